@@ -1,0 +1,3 @@
+import type { Endpoint } from '../api/endpoint.ts';
+
+export const interactionEndpoints = {} satisfies Record<string, Endpoint>;

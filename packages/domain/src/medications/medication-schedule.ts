@@ -1,0 +1,35 @@
+import type { InferType } from 'yup';
+
+import { recordSchema, type Authored, type ServerFields } from '../sync/record.ts';
+import {
+  createArrayField,
+  createEnumField,
+  createIntegerField,
+  createNumberField,
+  createRequiredTextField,
+  createTextField,
+  dateField,
+  idField,
+  timeField,
+} from '../validation/fields.ts';
+
+export const medicationScheduleFields = {
+  medicationId: idField,
+  effectiveDate: dateField,
+  strength: createTextField(100).nullable(),
+  dose: createNumberField(0, 100_000).moreThan(0, 'Enter an amount above 0'),
+  unit: createRequiredTextField(30, 'Choose a unit'),
+  /** The number of tablets, capsules or millilitres that one dose takes from the inventory. */
+  unitsPerDose: createNumberField(0, 1000).moreThan(0, 'Enter an amount above 0').nullable(),
+  times: createArrayField(timeField, 12),
+  frequency: createEnumField(['daily', 'selectedDays', 'schoolDays', 'asNeeded']),
+  /** 1 is Monday. */
+  daysOfWeek: createArrayField(createIntegerField(1, 7), 7),
+  minimumIntervalMinutes: createIntegerField(1, 10_080).nullable(),
+  maximumDosesPer24Hours: createIntegerField(1, 48).nullable(),
+};
+
+export const medicationScheduleSchema = recordSchema.shape(medicationScheduleFields);
+
+export interface MedicationSchedule
+  extends InferType<typeof medicationScheduleSchema>, ServerFields, Authored {}

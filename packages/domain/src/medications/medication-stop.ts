@@ -1,0 +1,14 @@
+import type { InferType } from 'yup';
+
+import { recordSchema, type Authored, type ServerFields } from '../sync/record.ts';
+import { dateField, idField } from '../validation/fields.ts';
+
+export const medicationStopSchema = recordSchema.shape({
+  medicationId: idField,
+  startDate: dateField,
+  /** Null until a restart. */
+  endDate: dateField.nullable(),
+});
+
+export interface MedicationStop
+  extends InferType<typeof medicationStopSchema>, ServerFields, Authored {}

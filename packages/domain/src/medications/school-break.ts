@@ -1,0 +1,8 @@
+import type { InferType } from 'yup';
+
+import { recordSchema, type Authored, type ServerFields } from '../sync/record.ts';
+import { dateField } from '../validation/fields.ts';
+
+export const schoolBreakSchema = recordSchema.shape({ startDate: dateField, endDate: dateField });
+
+export interface SchoolBreak extends InferType<typeof schoolBreakSchema>, ServerFields, Authored {}

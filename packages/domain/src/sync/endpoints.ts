@@ -1,0 +1,74 @@
+import { array, object } from 'yup';
+
+import {
+  COLLECTION_NAMES,
+  WRITABLE_COLLECTION_NAMES,
+  type CollectionName,
+  type WritableCollectionName,
+} from './collections.ts';
+import type { BaseRecord } from './record.ts';
+import { declareResponse, type Endpoint } from '../api/endpoint.ts';
+import type { ErrorCode } from '../api/errors.ts';
+import { childParamsSchema } from '../children/child.ts';
+import { MEGABYTE } from '../plans/plan.ts';
+import { createIntegerField } from '../validation/fields.ts';
+
+export const MAXIMUM_PUSH_RECORD_COUNT = 500;
+export const MAXIMUM_PULL_RECORD_COUNT = 2000;
+
+/** The WebSocket of change messages. Its subprotocols are "bearer" and the access token. */
+export const CHANGES_PATH = '/v1/changes';
+
+export type PushResult =
+  | { id: string; status: 'applied' | 'superseded'; record: BaseRecord }
+  /** `id` is null when the pushed record has no valid id. */
+  | { id: string | null; status: 'rejected'; errorCode: ErrorCode; message: string };
+
+export interface PullResponse {
+  records: BaseRecord[];
+  cursor: number;
+  hasMore: boolean;
+}
+
+const pullEndpoint = {
+  method: 'GET',
+  access: 'user',
+  params: childParamsSchema,
+  query: object({
+    cursor: createIntegerField(0, Number.MAX_SAFE_INTEGER).optional(),
+    limit: createIntegerField(1, MAXIMUM_PULL_RECORD_COUNT).optional(),
+  }),
+  response: declareResponse<PullResponse>(),
+} as const;
+
+const pushEndpoint = {
+  method: 'POST',
+  access: 'user',
+  params: childParamsSchema,
+  // Each record is validated separately, so that an invalid one does not block the others.
+  body: object({ records: array().defined().max(MAXIMUM_PUSH_RECORD_COUNT) }),
+  maximumBodyBytes: 10 * MEGABYTE,
+  response: declareResponse<{ results: PushResult[] }>(),
+} as const;
+
+function getCollectionPath(collectionName: CollectionName): string {
+  const pathSegment = collectionName.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+  return `/v1/children/:childId/${pathSegment}`;
+}
+
+export function getPullEndpoint(
+  collectionName: CollectionName,
+): typeof pullEndpoint & { path: string } {
+  return { ...pullEndpoint, path: getCollectionPath(collectionName) };
+}
+
+export function getPushEndpoint(
+  collectionName: WritableCollectionName,
+): typeof pushEndpoint & { path: string } {
+  return { ...pushEndpoint, path: getCollectionPath(collectionName) };
+}
+
+export const syncEndpoints = Object.fromEntries([
+  ...COLLECTION_NAMES.map((name) => [`pull:${name}`, getPullEndpoint(name)]),
+  ...WRITABLE_COLLECTION_NAMES.map((name) => [`push:${name}`, getPushEndpoint(name)]),
+]) as Record<`pull:${CollectionName}` | `push:${WritableCollectionName}`, Endpoint>;

@@ -1,0 +1,8 @@
+create table measurements (
+  kind text not null,
+  value numeric not null,
+  diastolic_value numeric,
+  unit text not null,
+  measured_date date not null
+);
+call define_collection('measurements', 'measurements', area => 'notes');

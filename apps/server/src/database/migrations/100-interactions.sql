@@ -1,0 +1,8 @@
+create table interaction_flags (
+  medication_id uuid not null,
+  other_medication_id uuid not null,
+  severity text not null check (severity in ('info', 'caution', 'serious')),
+  summary text not null,
+  checked_at timestamptz not null
+);
+call define_collection('interactionFlags', 'interaction_flags', area => 'meds');

@@ -1,0 +1,30 @@
+import type { Plan } from '@care/domain/plans/plan';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    displayName: string | null;
+    birthDate: string;
+    region: string;
+    aiConsentAt: string | null;
+    plan: Generated<Plan>;
+    planExpiresAt: string | null;
+    createdAt: string;
+  };
+  devices: {
+    id: Generated<string>;
+    userId: string;
+    name: string | null;
+    refreshTokenHash: string;
+    previousRefreshTokenHash: string | null;
+    pushToken: string | null;
+    pushPlatform: 'ios' | 'android' | null;
+    createdAt: string;
+    refreshedAt: string;
+    expiresAt: string;
+  };
+  signInCodes: { emailHash: string; codeHash: string; attemptCount: number; expiresAt: string };
+  rateLimits: { key: string; points: number; expire: number | null };
+}

@@ -1,0 +1,81 @@
+import { randomBytes } from 'node:crypto';
+
+import type { SessionTokens } from '@care/domain/auth/endpoints';
+import { addMilliseconds, DAY_MS } from '@care/domain/time/durations';
+
+import type { ServerContext } from '../../context.ts';
+import { signAccessToken } from '../../http/access-tokens.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { computeKeyedHash } from '../../http/keyed-hash.ts';
+
+const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
+
+function hashRefreshToken(serverSecret: string, refreshToken: string): string {
+  return computeKeyedHash(serverSecret, 'refreshToken', refreshToken);
+}
+
+function getValidityPeriod(now: Date): { refreshedAt: string; expiresAt: string } {
+  return {
+    refreshedAt: now.toISOString(),
+    expiresAt: addMilliseconds(now, REFRESH_TOKEN_LIFETIME_MS).toISOString(),
+  };
+}
+
+/** Registers a signed-in device. The caller has verified the user's credential. */
+export async function createSession(
+  { database, serverSecret, accessTokenKey, clock }: ServerContext,
+  userId: string,
+  deviceName: string | null,
+): Promise<SessionTokens> {
+  const now = clock.getTime();
+  const refreshToken = randomBytes(32).toString('base64url');
+
+  const identity = await database
+    .insertInto('devices')
+    .values({
+      userId,
+      name: deviceName,
+      refreshTokenHash: hashRefreshToken(serverSecret, refreshToken),
+      createdAt: now.toISOString(),
+      ...getValidityPeriod(now),
+    })
+    .returning(['userId', 'id as deviceId'])
+    .executeTakeFirstOrThrow();
+
+  return {
+    userId,
+    accessToken: await signAccessToken(accessTokenKey, identity, now),
+    refreshToken,
+  };
+}
+
+/**
+ * Rotates `refreshToken`. Its successor is derived from it, and it stays valid until that successor
+ * is used. A retry or a simultaneous refresh therefore receives the same successor.
+ */
+export async function refreshSession(
+  { database, serverSecret, accessTokenKey, clock }: ServerContext,
+  refreshToken: string,
+): Promise<SessionTokens> {
+  const now = clock.getTime();
+  const presentedHash = hashRefreshToken(serverSecret, refreshToken);
+  const nextRefreshToken = computeKeyedHash(serverSecret, 'nextRefreshToken', refreshToken);
+
+  const identity = await database
+    .updateTable('devices')
+    .set({
+      previousRefreshTokenHash: presentedHash,
+      refreshTokenHash: hashRefreshToken(serverSecret, nextRefreshToken),
+      ...getValidityPeriod(now),
+    })
+    .where((expression) =>
+      expression.or({ refreshTokenHash: presentedHash, previousRefreshTokenHash: presentedHash }),
+    )
+    .where('expiresAt', '>', now.toISOString())
+    .returning(['userId', 'id as deviceId'])
+    .executeTakeFirst();
+  if (!identity) throw new ApiError('UNAUTHENTICATED', 'refreshToken is unknown or expired');
+
+  const accessToken = await signAccessToken(accessTokenKey, identity, now);
+  return { userId: identity.userId, accessToken, refreshToken: nextRefreshToken };
+}

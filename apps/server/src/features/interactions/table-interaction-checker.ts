@@ -1,0 +1,5 @@
+import type { InteractionChecker } from './interaction-checker.ts';
+
+export async function loadInteractionChecker(): Promise<InteractionChecker> {
+  return {};
+}

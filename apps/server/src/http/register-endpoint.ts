@@ -1,0 +1,56 @@
+import type { Endpoint, EndpointInput, EndpointResponse } from '@care/domain/api/endpoint';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import { parseRequest } from './parse-request.ts';
+import { authenticateRequest, requireAllowedRegion } from './request-guards.ts';
+import { runUserTransaction, type Identity, type RunTransaction } from '../database/transaction.ts';
+
+export interface UserScope extends Identity {
+  runTransaction: RunTransaction;
+}
+
+type HandlerInput<Definition extends Endpoint> = EndpointInput<Definition> &
+  (Definition['access'] extends 'user' ? UserScope : unknown) & {
+    request: FastifyRequest;
+    reply: FastifyReply;
+  };
+
+function createUserScope({ identity, server }: FastifyRequest): UserScope {
+  return {
+    userId: identity.userId,
+    deviceId: identity.deviceId,
+    runTransaction: (callback) =>
+      runUserTransaction(server.httpContext.database, identity, callback),
+  };
+}
+
+function getBearerToken(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+}
+
+/** Checks the region and the access token before the body is read, then validates the input. */
+export function registerEndpoint<Definition extends Endpoint>(
+  server: FastifyInstance,
+  endpoint: Definition,
+  handleRequest: (input: HandlerInput<Definition>) => Promise<EndpointResponse<Definition>>,
+): void {
+  server.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    bodyLimit: endpoint.maximumBodyBytes,
+    onRequest: async (request) => {
+      if (endpoint.access !== 'unrestricted') requireAllowedRegion(request);
+      if (endpoint.access === 'user') await authenticateRequest(request, getBearerToken(request));
+    },
+    handler: async (request, reply) => {
+      const input = {
+        ...parseRequest(endpoint, request),
+        ...(endpoint.access === 'user' && createUserScope(request)),
+        request,
+        reply,
+      };
+      const response = await handleRequest(input as HandlerInput<Definition>);
+      return endpoint.response ? response : reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,33 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { Logger, parseCronItems, type RunnerOptions, type TaskList } from 'graphile-worker';
+
+import type { Job } from './job.ts';
+
+const JOB_CONCURRENCY = 8;
+
+/** Builds graphile-worker's options for `jobs`. */
+export function createRunnerOptions<
+  Context extends { databaseUrl: string; logger: FastifyBaseLogger },
+>(jobs: Job<Context, unknown>[], context: Context): RunnerOptions {
+  const taskList: TaskList = {};
+  for (const job of jobs) taskList[job.name] = (payload) => job.run(context, payload);
+
+  const cronItems = jobs.flatMap(({ name, cronSchedule }) =>
+    // The next scheduled run takes the place of a retry.
+    cronSchedule
+      ? [{ task: name, match: cronSchedule, options: { maxAttempts: 1, jobKey: name } }]
+      : [],
+  );
+
+  return {
+    connectionString: context.databaseUrl,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    taskList,
+    parsedCronItems: parseCronItems(cronItems),
+    // graphile-worker's own messages quote error text, which can hold record text.
+    logger: new Logger(() => (level, _message, metadata) => {
+      if (level === 'error') context.logger.error({ err: metadata?.error }, 'Job runner error');
+    }),
+  };
+}

@@ -1,0 +1,34 @@
+import type { ErrorCode } from '@care/domain/api/errors';
+import type {
+  CollectionRecords,
+  PushedRecord,
+  WritableCollectionName,
+} from '@care/domain/sync/collections';
+
+import type { ChildAccess } from '../database/tables/children.ts';
+import type { Transaction } from '../database/transaction.ts';
+
+export interface PushScope {
+  transaction: Transaction;
+  access: ChildAccess;
+  now: Date;
+}
+
+export interface RecordRejection {
+  id: string;
+  errorCode: ErrorCode;
+  message: string;
+}
+
+/** A feature's part in a push. Both methods run in its transaction, with the collection locked. */
+export interface PushHook<Name extends WritableCollectionName = WritableCollectionName> {
+  collectionName: Name;
+  /** Applies rules that depend on stored rows. `records` have passed the schema. */
+  findRejections?(scope: PushScope, records: PushedRecord<Name>[]): Promise<RecordRejection[]>;
+  /** Called when at least one record was written. */
+  onRecordsApplied?(scope: PushScope, records: CollectionRecords[Name][]): Promise<void>;
+}
+
+export type AnyPushHook = {
+  [Name in WritableCollectionName]: PushHook<Name>;
+}[WritableCollectionName];

@@ -1,0 +1,80 @@
+import {
+  COLLECTION_NAMES,
+  collections,
+  WRITABLE_COLLECTION_NAMES,
+  writableCollections,
+  type CollectionName,
+} from '@care/domain/sync/collections';
+import {
+  getPullEndpoint,
+  getPushEndpoint,
+  MAXIMUM_PULL_RECORD_COUNT,
+} from '@care/domain/sync/endpoints';
+import type { Clock } from '@care/domain/time/clock';
+import type { FastifyInstance } from 'fastify';
+
+import type { ChangePublisher } from './change-publisher.ts';
+import type { AnyPushHook } from './push-hook.ts';
+import { pushRecords, type PushTarget } from './push.ts';
+import { pullRecords } from './record-queries.ts';
+import { registerEndpoint } from '../http/register-endpoint.ts';
+import { requireAccess } from '../http/require-access.ts';
+
+interface SyncContext {
+  clock: Clock;
+  changePublisher: ChangePublisher;
+}
+
+function registerPull(server: FastifyInstance, collectionName: CollectionName): void {
+  const { area } = collections[collectionName];
+
+  registerEndpoint(
+    server,
+    getPullEndpoint(collectionName),
+    ({ params: { childId }, query, runTransaction }) =>
+      runTransaction(async (transaction) => {
+        await requireAccess(transaction, { childId, area, level: 'view' });
+
+        const { cursor = 0, limit = MAXIMUM_PULL_RECORD_COUNT } = query;
+        return pullRecords(transaction, { childId, collectionName }, { cursor, limit });
+      }),
+  );
+}
+
+function registerPush(
+  server: FastifyInstance,
+  { clock, changePublisher }: SyncContext,
+  target: PushTarget,
+): void {
+  const { collectionName } = target;
+  const { area, writeLevel } = writableCollections[collectionName];
+
+  registerEndpoint(
+    server,
+    getPushEndpoint(collectionName),
+    async ({ params: { childId }, body, runTransaction }) => {
+      const results = await runTransaction(async (transaction) => {
+        const access = await requireAccess(transaction, { childId, area, level: writeLevel });
+
+        return pushRecords({ transaction, access, now: clock.getTime() }, target, body.records);
+      });
+
+      if (results.some(({ status }) => status === 'applied')) {
+        await changePublisher.publishChildChange(childId, collectionName);
+      }
+      return { results };
+    },
+  );
+}
+
+export function registerSyncRoutes(
+  server: FastifyInstance,
+  context: SyncContext,
+  pushHooks: AnyPushHook[],
+): void {
+  for (const collectionName of COLLECTION_NAMES) registerPull(server, collectionName);
+  for (const collectionName of WRITABLE_COLLECTION_NAMES) {
+    const hooks = pushHooks.filter((hook) => hook.collectionName === collectionName);
+    registerPush(server, context, { collectionName, hooks });
+  }
+}

@@ -1,0 +1,46 @@
+import type { CollectionName } from '@care/domain/sync/collections';
+import { sql } from 'kysely';
+
+import type { Transaction } from '../database/transaction.ts';
+
+export interface CollectionKey<Name extends CollectionName = CollectionName> {
+  childId: string;
+  collectionName: Name;
+}
+
+async function advanceVersion(
+  transaction: Transaction,
+  { childId, collectionName }: CollectionKey,
+  versionCount: number,
+): Promise<number> {
+  const { version } = await transaction
+    .selectNoFrom(
+      sql<number>`advance_collection_version(${childId}, ${collectionName}, ${versionCount})`.as(
+        'version',
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
+/**
+ * Reserves consecutive versions, one for each row to write, and returns the first. Call it before
+ * any other write: it locks the collection until the transaction ends.
+ */
+export async function reserveVersions(
+  transaction: Transaction,
+  key: CollectionKey,
+  versionCount: number,
+): Promise<number> {
+  const lastVersion = await advanceVersion(transaction, key, versionCount);
+  return lastVersion - versionCount + 1;
+}
+
+/** Releases the last reserved versions. A counter above every row would keep devices pulling. */
+export async function releaseVersions(
+  transaction: Transaction,
+  key: CollectionKey,
+  versionCount: number,
+): Promise<void> {
+  if (versionCount > 0) await advanceVersion(transaction, key, -versionCount);
+}

@@ -1,0 +1,1 @@
+export { createTemplateDatabase as setup, dropTestDatabases as teardown } from './databases.ts';

@@ -1,0 +1,21 @@
+import type { ErrorCode, RegionBlockReason } from '@care/domain/api/errors';
+
+export type RequestErrorCode = ErrorCode | 'TIMEOUT' | 'UNREACHABLE';
+
+export class RequestError extends Error {
+  readonly errorCode: RequestErrorCode;
+  readonly reason: RegionBlockReason | undefined;
+
+  constructor(errorCode: RequestErrorCode, message: string, reason?: RegionBlockReason) {
+    super(`${errorCode}: ${message}`);
+    this.errorCode = errorCode;
+    this.reason = reason;
+  }
+}
+
+export function hasErrorCode(
+  error: unknown,
+  ...errorCodes: RequestErrorCode[]
+): error is RequestError {
+  return error instanceof RequestError && errorCodes.includes(error.errorCode);
+}

@@ -1,0 +1,1 @@
+export { ChildEditorScreen as default } from '../../../features/children/child-editor-screen.tsx';

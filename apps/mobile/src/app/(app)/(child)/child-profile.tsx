@@ -1,0 +1,1 @@
+export { ChildProfileScreen as default } from '../../../features/children/child-profile-screen.tsx';

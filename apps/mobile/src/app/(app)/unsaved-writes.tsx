@@ -1,0 +1,1 @@
+export { UnsavedWritesScreen as default } from '../../features/sync-status/unsaved-writes-screen.tsx';

@@ -1,0 +1,3 @@
+export interface AssistantTables {}
+
+export const assistantTableStatements: string[] = [];

@@ -1,0 +1,3 @@
+export interface BriefTables {}
+
+export const briefTableStatements: string[] = [];

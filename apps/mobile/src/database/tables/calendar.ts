@@ -1,0 +1,3 @@
+export interface CalendarTables {}
+
+export const calendarTableStatements: string[] = [];

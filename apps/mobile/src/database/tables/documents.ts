@@ -1,0 +1,3 @@
+export interface DocumentTables {}
+
+export const documentTableStatements: string[] = [];

@@ -1,0 +1,5 @@
+import type { BiometricService } from '../services/biometric-service.ts';
+
+export function createBiometricService(): BiometricService {
+  return {};
+}

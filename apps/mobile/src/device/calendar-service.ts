@@ -1,0 +1,5 @@
+import type { CalendarService } from '../services/calendar-service.ts';
+
+export function createCalendarService(): CalendarService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DictationService } from '../services/dictation-service.ts';
+
+export function createDictationService(): DictationService {
+  return {};
+}

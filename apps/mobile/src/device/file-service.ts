@@ -1,0 +1,5 @@
+import type { FileService } from '../services/file-service.ts';
+
+export function createFileService(): FileService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaService } from '../services/media-service.ts';
+
+export function createMediaService(): MediaService {
+  return {};
+}

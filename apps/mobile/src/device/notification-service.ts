@@ -1,0 +1,5 @@
+import type { NotificationService } from '../services/notification-service.ts';
+
+export function createNotificationService(): NotificationService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PrintService } from '../services/print-service.ts';
+
+export function createPrintService(): PrintService {
+  return {};
+}

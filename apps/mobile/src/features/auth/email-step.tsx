@@ -1,0 +1,62 @@
+import { endpoints } from '@care/domain/api/endpoints';
+import { emailField, normalizeEmail } from '@care/domain/auth/email';
+import type { ReactElement } from 'react';
+import { object } from 'yup';
+
+import { useSignInAction } from './use-sign-in-action.tsx';
+import { sendRequest } from '../../api/send-request.ts';
+import { useServices } from '../../services/services.ts';
+import { Button } from '../../ui/button.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
+import { Screen, ScrollContent } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+
+const emailSchema = object({ email: emailField });
+
+interface Props {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: Props): ReactElement {
+  const services = useServices();
+  const { control, handleSubmit } = useSchemaForm(emailSchema, { email: initialEmail });
+
+  const sendAction = useSignInAction(
+    handleSubmit(async (body) => {
+      await sendRequest(services, endpoints.requestSignInCode, { body });
+      onCodeSent(normalizeEmail(body.email));
+    }),
+  );
+  if (sendAction.blockingScreen) return sendAction.blockingScreen;
+
+  return (
+    <Screen navigation="none">
+      <ScrollContent>
+        <Text variant="headline" role="heading">
+          Sign in
+        </Text>
+        <Text>We’ll e-mail you a code. If you’re new, this creates your account.</Text>
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail address"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={() => sendAction.run()}
+        />
+        {sendAction.errorNotice}
+        <Button
+          variant="filled"
+          label="Send code"
+          isLoading={sendAction.isRunning}
+          onPress={sendAction.run}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+
+import { VpnBlockedScreen } from './vpn-blocked-screen.tsx';
+import { errorMessages, getErrorMessage } from '../../api/error-messages.ts';
+import { hasErrorCode, type RequestError } from '../../api/request-error.ts';
+import { Button } from '../../ui/button.tsx';
+import { Screen, ScrollContent } from '../../ui/screen.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+import type { Action } from '../../ui/use-action.ts';
+import { useSubmitAction } from '../../ui/use-submit-action.tsx';
+
+interface SignInAction extends Action {
+  errorNotice: ReactElement | null;
+  /** Replaces the whole screen when it is not null. */
+  blockingScreen: ReactElement | null;
+}
+
+function describeSignInError(error: unknown): string {
+  const isUnreachable = hasErrorCode(
+    error,
+    'UNREACHABLE',
+    'TIMEOUT',
+    'SERVICE_UNAVAILABLE',
+    'INTERNAL_ERROR',
+  );
+  return isUnreachable ? "Can't sign in right now, retry" : getErrorMessage(error);
+}
+
+function NotAvailableScreen({ onBack }: { onBack: () => void }): ReactElement {
+  return (
+    <Screen navigation="none">
+      <ScrollContent>
+        <EmptyState
+          icon="map-marker-off-outline"
+          title={errorMessages.NOT_ELIGIBLE}
+          message="For now, Child Care Companion is for adults aged 18 or over who live in Ontario and are in Canada."
+        >
+          <Button label="Go back" onPress={onBack} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+/** Wraps a request made before sign-in, with the handling of its eligibility and region errors. */
+export function useSignInAction(perform: () => Promise<void>): SignInAction {
+  const [blockingError, setBlockingError] = useState<RequestError | null>(null);
+
+  const action = useSubmitAction(async () => {
+    try {
+      await perform();
+      setBlockingError(null);
+    } catch (error) {
+      const isBlocking = hasErrorCode(error, 'NOT_ELIGIBLE', 'REGION_BLOCKED');
+      setBlockingError(isBlocking ? error : null);
+      if (!isBlocking) throw error;
+    }
+  }, describeSignInError);
+
+  if (blockingError?.reason === 'vpn') {
+    return {
+      ...action,
+      blockingScreen: <VpnBlockedScreen helpRoute="/emergency-numbers" onRetry={action.run} />,
+    };
+  }
+  return {
+    ...action,
+    blockingScreen: blockingError && <NotAvailableScreen onBack={() => setBlockingError(null)} />,
+  };
+}

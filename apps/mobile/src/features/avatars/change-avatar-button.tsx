@@ -1,0 +1,3 @@
+export function ChangeAvatarButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { SessionListener } from '../../session/session.ts';
+
+export const briefListener: SessionListener = { reconcile: () => Promise.resolve() };

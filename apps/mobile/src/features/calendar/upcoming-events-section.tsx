@@ -1,0 +1,3 @@
+export function UpcomingEventsSection(): null {
+  return null;
+}

@@ -1,0 +1,79 @@
+import { endpoints } from '@care/domain/api/endpoints';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import {
+  childFormSchema,
+  ChildProfileFields,
+  type ChildFormValues,
+} from './child-profile-fields.tsx';
+import { hasErrorCode } from '../../api/request-error.ts';
+import { selectChild, useAccountState } from '../../session/account-context.ts';
+import { useSession } from '../../session/session-context.ts';
+import { IconButton } from '../../ui/button.tsx';
+import { EditorScreen } from '../../ui/form/editor-screen.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
+
+/** With `isFirstRun`, no screen lies below this one. */
+export function ChildSetupScreen({ isFirstRun = false }: { isFirstRun?: boolean }): ReactElement {
+  const session = useSession();
+  const { api, services, syncEngine } = session;
+  const { account, children } = useAccountState();
+  const [childId] = useState(services.generateId);
+  const [needsDisplayName] = useState(account.displayName === null);
+  const form = useSchemaForm(childFormSchema, {
+    name: '',
+    timeZone: services.getDeviceTimeZone(),
+    birthDate: null,
+    diagnoses: [],
+    school: null,
+    notes: null,
+    displayName: null,
+  });
+
+  async function createChild({ displayName, ...profile }: ChildFormValues): Promise<'keepOpen'> {
+    try {
+      if (displayName) await api.sendRequest(endpoints.setDisplayName, { body: { displayName } });
+      await api.sendRequest(endpoints.createChild, { body: { ...profile, id: childId } });
+      await selectChild(session, childId);
+      await syncEngine.requestSync();
+    } catch (error) {
+      if (!hasErrorCode(error, 'PLAN_LIMIT_REACHED')) throw error;
+      router.push('/plans?limit=children');
+    }
+    // The editor closes when a sync has stored the child.
+    return 'keepOpen';
+  }
+
+  return (
+    <EditorScreen
+      title={isFirstRun ? 'Tell us about your child' : 'Add a child'}
+      form={form}
+      onSave={createChild}
+      isFinished={children.some(({ id }) => id === childId)}
+      navigation={isFirstRun ? 'none' : 'close'}
+      headerActions={
+        isFirstRun && (
+          <IconButton
+            icon="cog-outline"
+            label="Settings"
+            onPress={() => router.push('/settings')}
+          />
+        )
+      }
+    >
+      {needsDisplayName && (
+        <TextField
+          control={form.control}
+          name="displayName"
+          label="Your name"
+          hint="Shown beside what you write"
+          autoCapitalize="words"
+          isOptional
+        />
+      )}
+      <ChildProfileFields control={form.control} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { getContributorName, type Child } from '@care/domain/children/child';
+import { planLimits } from '@care/domain/plans/plan';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { selectChild, useAccountState } from '../../session/account-context.ts';
+import { useSession } from '../../session/session-context.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Button } from '../../ui/button.tsx';
+import { ListCard } from '../../ui/card.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { ChildAvatar } from '../avatars/child-avatar.tsx';
+
+function describeChild(child: Child): string {
+  const sharedByText = !child.isOwner && `Shared by ${getContributorName(child, child.ownerId)}`;
+  return [sharedByText, child.archived && 'Read-only'].filter(Boolean).join(' · ');
+}
+
+export function ChildSwitcher({ onDismiss }: { onDismiss: () => void }): ReactElement {
+  const session = useSession();
+  const { account, children, selectedChildId } = useAccountState();
+  const ownedChildCount = children.filter(({ isOwner }) => isOwner).length;
+
+  const switchAction = useAction(async (childId: string) => {
+    onDismiss();
+    await selectChild(session, childId);
+  });
+
+  function addChild(): void {
+    onDismiss();
+    router.push(
+      ownedChildCount < planLimits[account.plan].childCount
+        ? '/new-child-editor'
+        : '/plans?limit=children',
+    );
+  }
+
+  return (
+    <Sheet title="Children" onDismiss={onDismiss}>
+      <ListCard>
+        {children.map((child) => (
+          <ListRow
+            key={child.id}
+            title={child.name}
+            description={describeChild(child)}
+            leading={<ChildAvatar child={child} />}
+            onPress={() => switchAction.run(child.id)}
+          >
+            {child.id === selectedChildId && <Badge tone="positive" label="Showing now" />}
+          </ListRow>
+        ))}
+      </ListCard>
+      <Button icon="plus" label="Add child" onPress={addChild} />
+    </Sheet>
+  );
+}

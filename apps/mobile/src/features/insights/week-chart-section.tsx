@@ -1,0 +1,3 @@
+export function WeekChartSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { SessionListener } from '../../session/session.ts';
+
+export const interactionListener: SessionListener = { reconcile: () => Promise.resolve() };

@@ -1,0 +1,3 @@
+export function MedicationsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimeZoneChangeNotice(_props: { newTimeZone: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodaysDosesSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MembershipNotices(): null {
+  return null;
+}

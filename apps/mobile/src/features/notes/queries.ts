@@ -1,0 +1,31 @@
+import type { NoteCategory } from '@care/domain/notes/care-note';
+
+import type { Database } from '../../database/database.ts';
+import { listRecords, type LocalRecord } from '../../database/records.ts';
+import { matchSearchText } from '../../database/text-search.ts';
+
+const SEARCHED_FIELDS = ['text', 'tags', 'antecedent', 'caregiverResponse'];
+
+export interface NoteFilter {
+  category?: NoteCategory | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  searchText?: string;
+}
+
+/** Newest first. Without `limit`, lists every match. */
+export function listNotes(
+  database: Database,
+  childId: string,
+  { category, startDate, endDate, searchText }: NoteFilter,
+  limit?: number,
+): Promise<LocalRecord<'notes'>[]> {
+  return listRecords(database, 'notes', childId, (allNotes) => {
+    let query = allNotes.orderBy('occurredDate', 'desc').orderBy('occurredAt', 'desc');
+    if (category) query = query.where('category', '=', category);
+    if (startDate) query = query.where('occurredDate', '>=', startDate);
+    if (endDate) query = query.where('occurredDate', '<=', endDate);
+    if (searchText) query = query.where(matchSearchText(SEARCHED_FIELDS, searchText));
+    return limit === undefined ? query : query.limit(limit);
+  });
+}

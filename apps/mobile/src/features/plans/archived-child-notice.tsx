@@ -1,0 +1,3 @@
+export function ArchivedChildNotice(): null {
+  return null;
+}

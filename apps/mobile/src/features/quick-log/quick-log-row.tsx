@@ -1,0 +1,3 @@
+export function QuickLogRow(): null {
+  return null;
+}

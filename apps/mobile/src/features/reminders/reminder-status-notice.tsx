@@ -1,0 +1,3 @@
+export function ReminderStatusNotice(): null {
+  return null;
+}

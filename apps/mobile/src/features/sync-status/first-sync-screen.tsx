@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { errorMessages } from '../../api/error-messages.ts';
+import { useSession, useSyncStatus } from '../../session/session-context.ts';
+import { Screen } from '../../ui/screen.tsx';
+import { ErrorState, LoadingState } from '../../ui/states.tsx';
+import { VpnBlockedScreen } from '../auth/vpn-blocked-screen.tsx';
+
+/** Shown after the first sign-in on a device, until the list of children has arrived. */
+export function FirstSyncScreen(): ReactElement {
+  const { syncEngine } = useSession();
+  const hasFailed = useSyncStatus('hasFailed');
+  const regionBlockReason = useSyncStatus('regionBlockReason');
+  const retrySync = (): Promise<void> => syncEngine.requestSync();
+
+  if (regionBlockReason === 'vpn')
+    return <VpnBlockedScreen helpRoute="/emergency-numbers" onRetry={retrySync} />;
+  return (
+    <Screen navigation="none">
+      {hasFailed ? (
+        <ErrorState
+          message={errorMessages[regionBlockReason ? 'REGION_BLOCKED' : 'UNREACHABLE']}
+          onRetry={retrySync}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

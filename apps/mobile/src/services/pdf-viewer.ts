@@ -1,0 +1,3 @@
+export interface PdfViewerProps {
+  uri: string;
+}

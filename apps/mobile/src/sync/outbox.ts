@@ -1,0 +1,96 @@
+import type { WritableCollectionName } from '@care/domain/sync/collections';
+import type { BaseRecord } from '@care/domain/sync/record';
+import { sql } from 'kysely';
+
+import type { CollectionKey } from './sync-context.ts';
+import type { Database } from '../database/database.ts';
+import type { UnsavedReason } from '../database/tables/sync.ts';
+
+export type OutboxKey = CollectionKey<WritableCollectionName>;
+
+export interface OutboxEntry extends OutboxKey {
+  sequence: number;
+  /** The pending row, as it was when the entry was read. */
+  record: BaseRecord;
+  serverRecord: BaseRecord | null;
+  lastServerTime: string;
+}
+
+export async function countOutboxEntries(database: Database): Promise<number> {
+  const { entryCount } = await database
+    .selectFrom('outbox')
+    .select(sql<number>`count(*)`.as('entryCount'))
+    .executeTakeFirstOrThrow();
+  return entryCount;
+}
+
+/** Lists the collections that have entries, each with the sequence of its last entry. */
+export function listOutboxKeys(
+  database: Database,
+): Promise<(OutboxKey & { lastSequence: number })[]> {
+  return database
+    .selectFrom('outbox')
+    .select(['childId', 'collection', sql<number>`max(sequence)`.as('lastSequence')])
+    .groupBy(['childId', 'collection'])
+    .execute();
+}
+
+/** Lists a collection's entries, oldest first. SQLite treats a `limit` of -1 as none. */
+export async function listOutboxEntries(
+  database: Database,
+  { childId, collection, lastSequence }: OutboxKey & { lastSequence: number },
+  limit = -1,
+): Promise<OutboxEntry[]> {
+  const { rows } = await sql<{
+    sequence: number;
+    record: string;
+    serverRecord: string | null;
+    lastServerTime: string;
+  }>`
+    select sequence, record, serverRecord, lastServerTime
+    from outbox cross join ${sql.table(collection)} as pending
+      on pending.childId = outbox.childId and pending.id = outbox.recordId
+    where outbox.childId = ${childId} and collection = ${collection} and sequence <= ${lastSequence}
+    order by sequence limit ${limit}
+  `.execute(database);
+
+  return rows.map((row) => ({
+    ...row,
+    childId,
+    collection,
+    record: JSON.parse(row.record) as BaseRecord,
+    serverRecord: JSON.parse(row.serverRecord ?? 'null') as BaseRecord | null,
+  }));
+}
+
+export async function setServerRecord(
+  database: Database,
+  { childId, collection }: CollectionKey,
+  serverRecord: BaseRecord,
+): Promise<void> {
+  await sql`
+    update outbox set serverRecord = ${JSON.stringify(serverRecord)}
+    where childId = ${childId} and collection = ${collection} and recordId = ${serverRecord.id}
+  `.execute(database);
+}
+
+export async function deleteOutboxEntry(
+  database: Database,
+  { sequence }: OutboxEntry,
+): Promise<void> {
+  await database.deleteFrom('outbox').where('sequence', '=', sequence).execute();
+}
+
+/** Keeps the user's write in the "Not saved" list, until the user discards it. */
+export async function moveToUnsavedWrites(
+  database: Database,
+  entry: OutboxEntry,
+  reason: UnsavedReason,
+): Promise<void> {
+  const { childId, collection, record } = entry;
+  await database
+    .insertInto('unsavedWrites')
+    .values({ childId, collection, record: JSON.stringify(record), reason })
+    .execute();
+  await deleteOutboxEntry(database, entry);
+}

@@ -1,0 +1,96 @@
+import type { Child } from '@care/domain/children/child';
+import { COLLECTION_NAMES } from '@care/domain/sync/collections';
+import { getPullEndpoint, type PullResponse } from '@care/domain/sync/endpoints';
+import { sql } from 'kysely';
+
+import { setServerRecord } from './outbox.ts';
+import { storeRecords } from './stored-records.ts';
+import type { CollectionKey, SyncContext } from './sync-context.ts';
+import type { Database } from '../database/database.ts';
+
+export const PULL_PAGE_SIZE = 1000;
+
+interface StaleCollection extends CollectionKey {
+  cursor: number;
+  version: number;
+}
+
+/** Measured in versions, of which there is at least one for each record. */
+export interface PullProgress {
+  completedCount: number;
+  totalCount: number;
+}
+
+async function listStaleCollections(
+  database: Database,
+  children: Child[],
+): Promise<StaleCollection[]> {
+  const cursors = await database.selectFrom('syncCursors').selectAll().execute();
+  return COLLECTION_NAMES.flatMap((collection) =>
+    children.map((child) => ({
+      childId: child.id,
+      collection,
+      cursor:
+        cursors.find((row) => row.childId === child.id && row.collection === collection)?.cursor ??
+        0,
+      version: child.collectionVersions[collection] ?? 0,
+    })),
+  ).filter(({ cursor, version }) => cursor < version);
+}
+
+async function applyPage(
+  transaction: Database,
+  key: CollectionKey,
+  { records, cursor }: PullResponse,
+): Promise<void> {
+  const { rows } = await sql<{ recordId: string }>`
+    select recordId from outbox where childId = ${key.childId} and collection = ${key.collection}
+  `.execute(transaction);
+  const pendingIds = new Set(rows.map(({ recordId }) => recordId));
+
+  for (const record of records.filter(({ id }) => pendingIds.has(id))) {
+    await setServerRecord(transaction, key, record);
+  }
+  await storeRecords(
+    transaction,
+    key,
+    records.filter(({ id }) => !pendingIds.has(id)),
+  );
+  await transaction
+    .replaceInto('syncCursors')
+    .values({ ...key, cursor })
+    .execute();
+}
+
+/** Pulls each collection whose cursor is behind the version in `children`. */
+export async function pullChanges(
+  { database, api, invalidateTables }: SyncContext,
+  children: Child[],
+  onProgress: (progress: PullProgress) => void,
+): Promise<void> {
+  const staleCollections = await listStaleCollections(database, children);
+  const totalCount = staleCollections.reduce(
+    (sum, { cursor, version }) => sum + version - cursor,
+    0,
+  );
+  let completedCount = 0;
+
+  for (const { childId, collection, cursor: firstCursor } of staleCollections) {
+    let cursor = firstCursor;
+    let hasMore = true;
+    while (hasMore) {
+      onProgress({ completedCount, totalCount });
+      const page = await api.sendRequest(getPullEndpoint(collection), {
+        params: { childId },
+        query: { cursor, limit: PULL_PAGE_SIZE },
+      });
+      await database
+        .transaction()
+        .execute((transaction) => applyPage(transaction, { childId, collection }, page));
+      void invalidateTables([collection, 'syncCursors']);
+
+      completedCount += page.cursor - cursor;
+      ({ cursor, hasMore } = page);
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Button } from './button.tsx';
+import { Column } from './layout.tsx';
+import { Sheet } from './sheet.tsx';
+import { Text } from './text.tsx';
+import { useSubmitAction } from './use-submit-action.tsx';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** A rejection is shown in the sheet, which stays open. */
+  onConfirm: () => Promise<void> | void;
+  onDismiss: () => void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onConfirm,
+  onDismiss,
+}: Props): ReactElement {
+  const confirmation = useSubmitAction(async () => onConfirm());
+
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      <Text>{message}</Text>
+      {confirmation.errorNotice}
+      <Column>
+        <Button
+          variant={isDestructive ? 'destructive' : 'filled'}
+          label={confirmLabel}
+          isLoading={confirmation.isRunning}
+          onPress={confirmation.run}
+        />
+        <Button variant="text" label={cancelLabel} onPress={onDismiss} />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CONTENT_BOTTOM_PADDING } from './screen.tsx';
+import { spacing } from './theme.ts';
+
+function ItemSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+/** A virtualized list with the screen's margins. */
+export function List<Item>(props: FlashListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
+      ItemSeparatorComponent={ItemSeparator}
+      // Otherwise a row added at the top would appear above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.medium,
+    paddingTop: spacing.small,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
+  },
+  header: { paddingBottom: spacing.medium },
+  separator: { height: spacing.small },
+});

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './button.tsx';
+import { Text } from './text.tsx';
+import { MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
+
+/** Lets the end of the content scroll clear of a FloatingButton. */
+export const CONTENT_BOTTOM_PADDING = 2 * MINIMUM_TARGET_SIZE;
+
+/** A screen that a notification or a link opened has nothing below it, so it returns to Home. */
+export function closeScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface Props {
+  title?: string;
+  /** The leading button of the header. */
+  navigation?: 'back' | 'close' | 'none';
+  /** The trailing buttons of the header. */
+  headerActions?: ReactNode;
+  /** Stays visible above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen outside the tabs. Its child is a ScrollContent, a List or a state. */
+export function Screen({
+  title,
+  navigation = 'back',
+  headerActions,
+  footer,
+  children,
+}: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        styles.flexible,
+        {
+          backgroundColor: colors.background,
+          paddingTop: top,
+          paddingBottom: bottom,
+          paddingLeft: left,
+          paddingRight: right,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
+        <View style={[styles.header, navigation === 'none' && styles.headerWithoutButton]}>
+          {navigation === 'back' && (
+            <IconButton icon="arrow-left" label="Back" onPress={closeScreen} />
+          )}
+          {navigation === 'close' && (
+            <IconButton icon="close" label="Close" onPress={closeScreen} />
+          )}
+          <View style={styles.flexible}>
+            {title ? (
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+            ) : null}
+          </View>
+          {headerActions}
+        </View>
+        <View style={styles.flexible}>{children}</View>
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Padded content of a bounded length. Content that grows belongs in a List. */
+export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+    minHeight: MINIMUM_TARGET_SIZE + spacing.small,
+    paddingHorizontal: spacing.tiny,
+  },
+  headerWithoutButton: { paddingLeft: spacing.medium },
+  footer: {
+    gap: spacing.small,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.small,
+    borderTopWidth: 1,
+  },
+  content: {
+    flexGrow: 1,
+    gap: spacing.medium,
+    padding: spacing.medium,
+    paddingTop: spacing.small,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
+  },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  TextInput as PaperTextInput,
+  type TextInputProps as PaperTextInputProps,
+} from 'react-native-paper';
+
+import { CORNER_RADIUS, MINIMUM_TARGET_SIZE, useAppTheme } from './theme.ts';
+
+export type TextInputProps = Pick<
+  PaperTextInputProps,
+  | 'value'
+  | 'onChangeText'
+  | 'onBlur'
+  | 'onSubmitEditing'
+  | 'placeholder'
+  | 'multiline'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'inputMode'
+  | 'returnKeyType'
+  | 'editable'
+  | 'maxLength'
+  | 'error'
+> & {
+  /** The accessible name. FieldFrame shows it. */
+  label: string;
+  /** Starts a multiline input at the height of one line. */
+  isCompact?: boolean;
+};
+
+export function TextInput({ label, isCompact, ...inputProps }: TextInputProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <PaperTextInput
+      mode="outlined"
+      aria-label={label}
+      outlineStyle={styles.outline}
+      style={{ backgroundColor: colors.surface }}
+      contentStyle={inputProps.multiline && !isCompact && styles.multiline}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: CORNER_RADIUS },
+  multiline: { minHeight: 2.5 * MINIMUM_TARGET_SIZE },
+});

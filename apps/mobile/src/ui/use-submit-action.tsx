@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react';
+
+import { Notice } from './notice.tsx';
+import { useAction, type Action } from './use-action.ts';
+import { getErrorMessage } from '../api/error-messages.ts';
+
+/** Like `useAction`, for a form or a sheet: the failure stays on screen as `errorNotice`. */
+export function useSubmitAction<Args extends unknown[] = []>(
+  perform: (...args: Args) => Promise<unknown>,
+  describeError: (error: unknown) => string = getErrorMessage,
+): Action<Args> & { errorNotice: ReactElement | null } {
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const action = useAction(
+    (...args: Args) => {
+      setErrorMessage(null);
+      return perform(...args);
+    },
+    (error) => setErrorMessage(describeError(error)),
+  );
+
+  const errorNotice = errorMessage ? (
+    <Notice tone="caution" icon="alert-circle-outline" message={errorMessage} />
+  ) : null;
+  return { ...action, errorNotice };
+}

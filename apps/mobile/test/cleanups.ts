@@ -1,0 +1,18 @@
+const cleanups = [];
+
+/** Runs `cleanup` after the current test. Cleanups run in reverse order of registration. */
+export function addCleanup(cleanup) {
+  cleanups.push(cleanup);
+}
+
+export async function runCleanups() {
+  const errors = [];
+  for (const cleanup of cleanups.splice(0).reverse()) {
+    try {
+      await cleanup();
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw errors[0];
+}

@@ -1,0 +1,3 @@
+import { runCleanups } from './cleanups.ts';
+
+afterEach(runCleanups);

@@ -1,0 +1,3 @@
+import type { MediaService } from '@care/mobile/src/services/media-service.ts';
+
+export class FakeMediaService implements MediaService {}

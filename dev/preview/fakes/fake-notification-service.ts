@@ -1,0 +1,3 @@
+import type { NotificationService } from '@care/mobile/src/services/notification-service.ts';
+
+export class FakeNotificationService implements NotificationService {}

@@ -1,0 +1,3 @@
+import type { PasskeyService } from '@care/mobile/src/services/passkey-service.ts';
+
+export class FakePasskeyService implements PasskeyService {}

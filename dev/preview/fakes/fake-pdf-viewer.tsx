@@ -1,0 +1,3 @@
+export function FakePdfViewer(): null {
+  return null;
+}

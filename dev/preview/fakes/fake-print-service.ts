@@ -1,0 +1,3 @@
+import type { PrintService } from '@care/mobile/src/services/print-service.ts';
+
+export class FakePrintService implements PrintService {}

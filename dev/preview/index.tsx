@@ -1,0 +1,22 @@
+import { createApp } from '@care/mobile/src/create-app.tsx';
+import { registerRootComponent } from 'expo';
+
+import { browserDatabaseStorage, browserSecureStorage } from './browser-storage.ts';
+import { FakeNetwork } from './fakes/fake-network.ts';
+import { createFakeServices } from './fakes/fake-services.ts';
+
+const network = new FakeNetwork();
+window.addEventListener('online', () => network.setConnected(true));
+window.addEventListener('offline', () => network.setConnected(false));
+
+const apiUrl = `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
+const services = {
+  ...createFakeServices({ apiUrl, databaseStorage: browserDatabaseStorage }),
+  network,
+  secureStorage: browserSecureStorage,
+  errorReporter: { reportError: console.error },
+};
+// Lets the browser's console and the preview tests control the fakes.
+Object.assign(window, { services });
+
+registerRootComponent(createApp(services));

@@ -1,0 +1,79 @@
+import type { CalendarEvent } from '@care/domain/calendar/event';
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/database.ts';
+import { listRecords, type LocalRecord } from '../../database/records.ts';
+
+export type LocalEvent = LocalRecord<'events'>;
+
+/** Includes `startAt` and excludes `endAt`. */
+export interface TimeRange {
+  startAt: Date;
+  endAt: Date;
+}
+
+const eventEndAt = sql<string>`coalesce(record ->> 'endAt', startAt)`;
+const isNotDone = sql<boolean>`not (record ->> 'done')`;
+const isTask = sql<boolean>`record ->> 'type' = 'task'`;
+
+/** Lists the events that start or continue in `range`, earliest first. */
+export function listEvents(
+  database: Database,
+  childId: string,
+  range: TimeRange,
+): Promise<LocalEvent[]> {
+  const rangeStartAt = range.startAt.toISOString();
+  return listRecords(database, 'events', childId, (query) =>
+    query
+      .where('startAt', '<', range.endAt.toISOString())
+      .where((where) => where('startAt', '>=', rangeStartAt).or(eventEndAt, '>', rangeStartAt))
+      .orderBy('startAt')
+      .orderBy('id'),
+  );
+}
+
+/** Lists the first `limit` events that have not ended before `startAt`, earliest first. */
+export function listEventsFrom(
+  database: Database,
+  childId: string,
+  { startAt, limit, includesDone }: { startAt: Date; limit: number; includesDone: boolean },
+): Promise<LocalEvent[]> {
+  return listRecords(database, 'events', childId, (query) =>
+    (includesDone ? query : query.where(isNotDone))
+      .where(eventEndAt, '>=', startAt.toISOString())
+      .orderBy('startAt')
+      .orderBy('id')
+      .limit(limit),
+  );
+}
+
+/** Lists the tasks that ended before `instant` and are not done, earliest first. */
+export function listOverdueTasks(
+  database: Database,
+  childId: string,
+  instant: Date,
+): Promise<LocalEvent[]> {
+  return listRecords(database, 'events', childId, (query) =>
+    query
+      .where(isTask)
+      .where(isNotDone)
+      .where(eventEndAt, '<', instant.toISOString())
+      .orderBy('startAt')
+      .orderBy('id'),
+  );
+}
+
+/** Lists the other events of the series that do not start before `event`, earliest first. */
+export async function listFollowingEvents(
+  database: Database,
+  { id, childId, seriesId, startAt }: CalendarEvent,
+): Promise<LocalEvent[]> {
+  if (seriesId === null) return [];
+  return listRecords(database, 'events', childId, (query) =>
+    query
+      .where('seriesId', '=', seriesId)
+      .where('startAt', '>=', startAt)
+      .where('id', '!=', id)
+      .orderBy('startAt'),
+  );
+}

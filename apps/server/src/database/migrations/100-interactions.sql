@@ -6,3 +6,11 @@ create table interaction_flags (
   checked_at timestamptz not null
 );
 call define_collection('interactionFlags', 'interaction_flags', area => 'meds');
+
+-- One row for each child, whose id is the child's id.
+create table interaction_checks (
+  checked_medications jsonb not null,
+  flag_ids uuid[] not null,
+  checked_at timestamptz not null
+);
+call define_collection('interactionChecks', 'interaction_checks', area => 'meds');

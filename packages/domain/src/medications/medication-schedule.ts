@@ -33,3 +33,11 @@ export const medicationScheduleSchema = recordSchema.shape(medicationScheduleFie
 
 export interface MedicationSchedule
   extends InferType<typeof medicationScheduleSchema>, ServerFields, Authored {}
+
+export type Frequency = MedicationSchedule['frequency'];
+
+/** How much is given and when: the fields of a schedule that a user enters. */
+export type Dosage = Omit<
+  Pick<MedicationSchedule, keyof typeof medicationScheduleFields>,
+  'medicationId' | 'effectiveDate'
+>;

@@ -1,13 +1,15 @@
 import type { InferType } from 'yup';
 
 import { recordSchema, type Authored, type ServerFields } from '../sync/record.ts';
-import { dateField, idField } from '../validation/fields.ts';
+import { dateField, idField, instantField } from '../validation/fields.ts';
 
 export const medicationStopSchema = recordSchema.shape({
   medicationId: idField,
   startDate: dateField,
   /** Null until a restart. */
   endDate: dateField.nullable(),
+  /** When the restart was entered. An earlier dose on the day of the restart is not missed. */
+  restartedAt: instantField.nullable(),
 });
 
 export interface MedicationStop

@@ -29,7 +29,8 @@ call define_collection('medicationSchedules', 'medication_schedules', area => 'm
 create table medication_stops (
   medication_id uuid not null,
   start_date date not null,
-  end_date date
+  end_date date,
+  restarted_at timestamptz
 );
 call define_collection('medicationStops', 'medication_stops', area => 'meds');
 
@@ -46,8 +47,10 @@ create table dose_logs (
   units_per_dose numeric,
   comment text,
   administered_at timestamptz,
-  recorded_at timestamptz not null
+  recorded_at timestamptz not null,
+  same_dose_as_log_id uuid
 );
 call define_collection(
   'doseLogs', 'dose_logs', area => 'meds', write_level => 'log', author_column => 'recorded_by'
 );
+create index on dose_logs (child_id, scheduled_date, administered_at);

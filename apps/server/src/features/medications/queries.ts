@@ -1,0 +1,59 @@
+import { getAdministeredAtRange } from '@care/domain/medications/dose-log-range';
+import type { DoseLog } from '@care/domain/medications/dose-log';
+import type { MedicationRecords } from '@care/domain/medications/medication-records';
+import type { CollectionName, CollectionRecords } from '@care/domain/sync/collections';
+import type { DateRange } from '@care/domain/time/dates';
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/database.ts';
+
+interface ChildScope {
+  id: string;
+  timeZone: string;
+}
+
+async function listRecords<Name extends CollectionName>(
+  database: Database,
+  collectionName: Name,
+  childId: string,
+): Promise<CollectionRecords[Name][]> {
+  const { rows } = await sql<CollectionRecords[Name]>`
+    select * from ${sql.table(collectionName)} where child_id = ${childId} and deleted_at is null
+  `.execute(database);
+  return rows;
+}
+
+function listDoseLogs(database: Database, child: ChildScope, range: DateRange): Promise<DoseLog[]> {
+  const { startAt, endAt } = getAdministeredAtRange(range, child.timeZone);
+  return database
+    .selectFrom('doseLogs')
+    .selectAll()
+    .where('childId', '=', child.id)
+    .where('deletedAt', 'is', null)
+    .where(
+      sql<boolean>`(
+        scheduled_date between ${range.startDate} and ${range.endDate}
+        or (scheduled_date is null and administered_at >= ${startAt} and administered_at < ${endAt})
+      )`,
+    )
+    .execute();
+}
+
+/**
+ * Loads the child's records that are not deleted, with medications in name order. `doseLogs` holds
+ * the logs scheduled, or given as needed, in `logRange`, and is empty without one.
+ */
+export async function loadMedicationRecords(
+  database: Database,
+  child: ChildScope,
+  logRange?: DateRange,
+): Promise<MedicationRecords> {
+  const medications = await listRecords(database, 'medications', child.id);
+  return {
+    medications: medications.sort((first, second) => first.name.localeCompare(second.name)),
+    schedules: await listRecords(database, 'medicationSchedules', child.id),
+    stops: await listRecords(database, 'medicationStops', child.id),
+    schoolBreaks: await listRecords(database, 'schoolBreaks', child.id),
+    doseLogs: logRange ? await listDoseLogs(database, child, logRange) : [],
+  };
+}

@@ -1,0 +1,56 @@
+// Every function of insights/ expects notes that are not deleted, in any order.
+import { groupBy } from './group-by.ts';
+import { getMean, getSum } from './statistics.ts';
+import type { CareNote } from '../notes/care-note.ts';
+
+export interface DailyValue {
+  date: string;
+  value: number;
+}
+
+/** Returns one value for each date on which `getValue` gives a number, oldest first. */
+function aggregateByDate<Note extends Pick<CareNote, 'occurredDate'>>(
+  notes: readonly Note[],
+  getValue: (note: Note) => number | null,
+  aggregateValues: (values: number[]) => number,
+): DailyValue[] {
+  const dailyValues: DailyValue[] = [];
+  for (const [date, dateNotes] of groupBy(notes, (note) => note.occurredDate)) {
+    const values = dateNotes.map(getValue).filter((value) => value !== null);
+    if (values.length > 0) dailyValues.push({ date, value: aggregateValues(values) });
+  }
+  return dailyValues.sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
+/**
+ * Returns the hours of each night, on its waking date. A night is its date's longest entry that is
+ * not a nap, so a night that two caregivers log counts once.
+ */
+export function getSleepByNight(
+  notes: readonly Pick<CareNote, 'occurredDate' | 'sleepHours' | 'isNap'>[],
+): DailyValue[] {
+  return aggregateByDate(
+    notes,
+    (note) => (note.isNap ? null : note.sleepHours),
+    (hours) => hours.reduce((longest, value) => Math.max(longest, value)),
+  );
+}
+
+/** Returns each date's mean mood score. */
+export function getMoodByDay(
+  notes: readonly Pick<CareNote, 'occurredDate' | 'moodScore'>[],
+): DailyValue[] {
+  return aggregateByDate(notes, (note) => note.moodScore, getMean);
+}
+
+/** A date with other notes only counts 0. A date without notes is unknown, and is left out. */
+export function countBehaviourNotesByDay(
+  notes: readonly Pick<CareNote, 'occurredDate' | 'category'>[],
+): DailyValue[] {
+  return aggregateByDate(notes, (note) => (note.category === 'behaviour' ? 1 : 0), getSum);
+}
+
+/** Weights each date equally. Returns null without values. */
+export function getDailyMean(dailyValues: DailyValue[]): number | null {
+  return dailyValues.length > 0 ? getMean(dailyValues.map(({ value }) => value)) : null;
+}

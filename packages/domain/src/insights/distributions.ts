@@ -1,0 +1,147 @@
+import { groupByAntecedent } from './behaviour-statistics.ts';
+import { groupBy } from './group-by.ts';
+import {
+  MINIMUM_DAY_COUNT,
+  SIGNIFICANCE_LEVEL,
+  type Pattern,
+  type PatternNote,
+} from './pattern.ts';
+import { getBinomialPValue, getSum } from './statistics.ts';
+import { formatCount } from '../text/format-count.ts';
+import { getDayOfWeek } from '../time/dates.ts';
+import { getWeekdayName } from '../time/format.ts';
+import { getLocalDateTime } from '../time/time-zones.ts';
+
+/** A peak holds at least this multiple of its expected share. */
+const MINIMUM_SHARE_RATIO = 1.5;
+/** The notes of one difficult day are not independent observations. */
+const MAXIMUM_OBSERVATIONS_PER_DAY = 2;
+const MAXIMUM_GROUP_COUNT = 7;
+
+const DAYTIME_PERIODS = [
+  { label: '6 to 9 a.m.', startTime: '06:00', endTime: '09:00' },
+  { label: '9 a.m. to noon', startTime: '09:00', endTime: '12:00' },
+  { label: 'noon to 3 p.m.', startTime: '12:00', endTime: '15:00' },
+  { label: '3 to 6 p.m.', startTime: '15:00', endTime: '18:00' },
+  { label: '6 to 9 p.m.', startTime: '18:00', endTime: '21:00' },
+];
+const NIGHT_PERIOD = { label: '9 p.m. to 6 a.m.', expectedShare: 9 / 24 };
+
+interface Bin {
+  label: string;
+  notes: PatternNote[];
+  /** The share of the notes that chance alone would put in this bin. */
+  expectedShare: number;
+}
+
+interface Distribution {
+  id: string;
+  bins: Bin[];
+  getTitle: (peakLabel: string) => string;
+  sampleName: string;
+}
+
+function listDistinctDates(notes: readonly PatternNote[]): string[] {
+  return [...new Set(notes.map((note) => note.occurredDate))];
+}
+
+function getTimeOfDayDistribution(notes: PatternNote[], timeZone: string): Distribution {
+  const notesByLabel = groupBy(notes, (note) => {
+    const { time } = getLocalDateTime(note.occurredAt, timeZone);
+    const period = DAYTIME_PERIODS.find(
+      ({ startTime, endTime }) => startTime <= time && time < endTime,
+    );
+    return (period ?? NIGHT_PERIOD).label;
+  });
+  // Daytime periods are compared with each other only, since a child is asleep at night.
+  const periods = [
+    ...DAYTIME_PERIODS.map(({ label }) => ({ label, expectedShare: 1 / DAYTIME_PERIODS.length })),
+    NIGHT_PERIOD,
+  ];
+  return {
+    id: 'timeOfDay',
+    bins: periods.map((period) => ({ ...period, notes: notesByLabel.get(period.label) ?? [] })),
+    getTitle: (label) => `Behaviour notes were more common from ${label}`,
+    sampleName: 'behaviour notes',
+  };
+}
+
+/** Expects a weekday's share of `recordedDates`: logging only on weekends is not a pattern. */
+function getWeekdayDistribution(notes: PatternNote[], recordedDates: string[]): Distribution {
+  const notesByWeekday = groupBy(notes, (note) => getDayOfWeek(note.occurredDate));
+  const datesByWeekday = groupBy(recordedDates, getDayOfWeek);
+  return {
+    id: 'weekday',
+    bins: [1, 2, 3, 4, 5, 6, 7].map((dayOfWeek) => ({
+      label: getWeekdayName(dayOfWeek),
+      notes: notesByWeekday.get(dayOfWeek) ?? [],
+      expectedShare: (datesByWeekday.get(dayOfWeek)?.length ?? 0) / recordedDates.length,
+    })),
+    getTitle: (label) => `Behaviour notes were more common on ${label}s`,
+    sampleName: 'behaviour notes',
+  };
+}
+
+function getAntecedentDistribution(notes: PatternNote[]): Distribution {
+  const groups = [...groupByAntecedent(notes)];
+  const expectedShare = 1 / Math.max(2, groups.length);
+  return {
+    id: 'antecedent',
+    bins: groups
+      .map(([label, groupNotes]) => ({ label, notes: groupNotes, expectedShare }))
+      .sort((first, second) => second.notes.length - first.notes.length),
+    getTitle: (label) => `“${label}” was a common trigger`,
+    sampleName: 'behaviour notes that name a trigger',
+  };
+}
+
+function countObservations({ notes }: Bin): number {
+  const days = [...groupBy(notes, (note) => note.occurredDate).values()];
+  return getSum(days.map((dayNotes) => Math.min(dayNotes.length, MAXIMUM_OBSERVATIONS_PER_DAY)));
+}
+
+/** Returns the fullest bin among those that hold significantly more than their expected share. */
+function findPeak(bins: Bin[]): Bin | undefined {
+  const totalCount = getSum(bins.map(countObservations));
+  return bins
+    .filter((bin) => listDistinctDates(bin.notes).length >= MINIMUM_DAY_COUNT)
+    .sort((first, second) => second.notes.length - first.notes.length)
+    .find((bin) => {
+      const count = countObservations(bin);
+      return (
+        count >= MINIMUM_SHARE_RATIO * bin.expectedShare * totalCount &&
+        getBinomialPValue(count, totalCount, bin.expectedShare) < SIGNIFICANCE_LEVEL / bins.length
+      );
+    });
+}
+
+function describePeak({ id, bins, getTitle, sampleName }: Distribution, peak: Bin): Pattern {
+  const sampleSize = getSum(bins.map((bin) => bin.notes.length));
+  const days = formatCount(listDistinctDates(peak.notes).length, 'different day');
+  return {
+    id,
+    category: 'behaviour',
+    title: getTitle(peak.label),
+    description: `${peak.notes.length} of ${sampleSize} ${sampleName}, on ${days}.`,
+    groups: bins
+      .slice(0, MAXIMUM_GROUP_COUNT)
+      .map((bin) => ({ label: bin.label, value: bin.notes.length })),
+    noteIds: peak.notes.map((note) => note.id),
+  };
+}
+
+/** Finds a peak of behaviour notes by time of day, by weekday and by antecedent. */
+export function findDistributionPeaks(notes: readonly PatternNote[], timeZone: string): Pattern[] {
+  const recordedDates = listDistinctDates(notes);
+  if (recordedDates.length < 2 * MINIMUM_DAY_COUNT) return [];
+
+  const behaviourNotes = notes.filter((note) => note.category === 'behaviour');
+  return [
+    getTimeOfDayDistribution(behaviourNotes, timeZone),
+    getWeekdayDistribution(behaviourNotes, recordedDates),
+    getAntecedentDistribution(behaviourNotes),
+  ].flatMap((distribution) => {
+    const peak = findPeak(distribution.bins);
+    return peak ? describePeak(distribution, peak) : [];
+  });
+}

@@ -1,0 +1,1 @@
+export { CheckMedicineScreen as default } from '../../../features/interactions/check-medicine-screen.tsx';

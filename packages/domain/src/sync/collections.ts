@@ -3,6 +3,7 @@ import type { InferType, Schema } from 'yup';
 import type { BaseRecord } from './record.ts';
 import { eventSchema, type CalendarEvent } from '../calendar/event.ts';
 import type { Document } from '../documents/document.ts';
+import type { InteractionCheck } from '../interactions/interaction-check.ts';
 import type { InteractionFlag } from '../interactions/interaction-flag.ts';
 import { measurementSchema, type Measurement } from '../measurements/measurement.ts';
 import { doseLogSchema, type DoseLog } from '../medications/dose-log.ts';
@@ -27,6 +28,7 @@ export interface CollectionRecords {
   events: CalendarEvent;
   documents: Document;
   interactionFlags: InteractionFlag;
+  interactionChecks: InteractionCheck;
 }
 
 export type CollectionName = keyof CollectionRecords;
@@ -62,6 +64,7 @@ export const writableCollections = {
 export const collections: Record<CollectionName, Collection> = {
   ...writableCollections,
   interactionFlags: { area: 'meds' },
+  interactionChecks: { area: 'meds' },
   documents: { area: 'vault' },
 };
 

@@ -24,6 +24,7 @@ const collectionIndexes = {
   events: [['startAt'], ['seriesId', 'startAt']],
   documents: [['kind']],
   interactionFlags: [],
+  interactionChecks: [],
 } satisfies { [Name in CollectionName]: (keyof CollectionRecords[Name])[][] };
 
 type GeneratedField<Name extends CollectionName> = (

@@ -10,8 +10,23 @@ import {
   instantField,
 } from '../validation/fields.ts';
 
+export const EVENT_TYPES = ['appointment', 'task'] as const;
+
+export type EventType = (typeof EVENT_TYPES)[number];
+
+export interface EventTimes {
+  startAt: string;
+  endAt: string | null;
+}
+
+export function isEndBeforeStart({ startAt, endAt }: EventTimes): boolean {
+  // yup runs an object's tests before those of its fields, so either value can have any type.
+  if (typeof startAt !== 'string' || typeof endAt !== 'string') return false;
+  return Date.parse(endAt) < Date.parse(startAt);
+}
+
 export const eventFields = {
-  type: createEnumField(['appointment', 'task']),
+  type: createEnumField(EVENT_TYPES),
   title: createRequiredTextField(200, 'Enter a title'),
   startAt: instantField,
   endAt: instantField.nullable(),
@@ -21,6 +36,11 @@ export const eventFields = {
   seriesId: idField.nullable(),
 };
 
-export const eventSchema = recordSchema.shape(eventFields);
+export const eventSchema = recordSchema
+  .shape(eventFields)
+  .test('endNotBeforeStart', (event) => !isEndBeforeStart(event));
 
 export interface CalendarEvent extends InferType<typeof eventSchema>, ServerFields, Authored {}
+
+/** An event without the fields that sync maintains. */
+export type EventContent = Pick<CalendarEvent, 'id' | keyof typeof eventFields>;

@@ -1,1 +1,17 @@
-export interface DocumentTables {}
+import type { DocumentDetails } from '@care/domain/documents/document';
+
+export interface PendingUpload {
+  id: string;
+  childId: string;
+  storageKey: string;
+  sizeBytes: number;
+  /** Null for an avatar. */
+  documentDetails: DocumentDetails | null;
+  thumbnail: Buffer | null;
+  hasStarted: boolean;
+  createdAt: string;
+}
+
+export interface DocumentTables {
+  pendingUploads: PendingUpload;
+}

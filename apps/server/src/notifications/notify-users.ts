@@ -1,39 +1,33 @@
 import type { NotificationContent } from '@care/domain/notifications/notification-content';
+import { sql } from 'kysely';
 
-import type { PushSender } from './push-sender.ts';
+import { notifyDevice, type DeviceNotification, type PushContext } from './notify-device.ts';
 import type { Database } from '../database/database.ts';
-import { enqueueJob, type Job } from '../jobs/job.ts';
+import type { Job } from '../jobs/job.ts';
 
-const notifyUserJob: Job<
-  { database: Database; pushSender: PushSender },
-  { userId: string; content: NotificationContent }
-> = {
-  name: 'notifyUser',
-  async run({ database, pushSender }, { userId, content }) {
-    const devices = await database
-      .selectFrom('devices')
-      .select(['pushToken', 'pushPlatform'])
-      .where('userId', '=', userId)
-      .execute();
-    for (const { pushToken, pushPlatform } of devices) {
-      if (!pushToken || !pushPlatform) continue;
-      const result = await pushSender.sendNotification({
-        ...content,
-        pushToken,
-        platform: pushPlatform,
-      });
-      if (result === 'invalidToken') {
-        await database
-          .updateTable('devices')
-          .set({ pushToken: null })
-          .where('pushToken', '=', pushToken)
-          .execute();
-      }
-    }
+/** Queued by the SQL function enqueue_push_notifications. */
+const notifyDeviceJob: Job<PushContext, DeviceNotification> = {
+  name: 'notifyDevice',
+  async run(context, notification) {
+    await notifyDevice(context, notification);
   },
 };
 
-export const notificationJobs = [notifyUserJob];
+/** The queue keeps a job after its last attempt, and a notification's text can name a child. */
+const deleteFailedNotificationsJob: Job<PushContext> = {
+  name: 'deleteFailedNotifications',
+  cronSchedule: '43 * * * *',
+  async run({ database }) {
+    await sql`
+      select graphile_worker.complete_jobs(array(
+        select id from graphile_worker.jobs
+        where task_identifier = ${notifyDeviceJob.name} and attempts = max_attempts
+      ))
+    `.execute(database);
+  },
+};
+
+export const notificationJobs = [notifyDeviceJob, deleteFailedNotificationsJob];
 
 /** Queues a push notification to every device of each user. It is sent after commit. */
 export async function notifyUsers(
@@ -41,5 +35,7 @@ export async function notifyUsers(
   userIds: string[],
   content: NotificationContent,
 ): Promise<void> {
-  for (const userId of userIds) await enqueueJob(database, notifyUserJob, { userId, content });
+  await sql`select enqueue_push_notifications(${userIds}, ${JSON.stringify(content)})`.execute(
+    database,
+  );
 }

@@ -70,7 +70,9 @@ async function replaceReminders(
 }
 
 async function refreshChild(transaction: Database, childId: string, now: Date): Promise<void> {
-  // First, because its row lock keeps the records from changing until the transaction ends.
+  // Below deadlock_timeout: in a deadlock the refresh fails, not a batch that was already sent.
+  await sql`set local lock_timeout = '500ms'`.execute(transaction);
+  // Before the reads, because its row lock keeps the records from changing until the transaction ends.
   await transaction
     .updateTable('reminderRefreshes')
     .set({ refreshAt: addMilliseconds(now, REFRESH_INTERVAL_MS).toISOString() })

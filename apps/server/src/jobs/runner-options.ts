@@ -4,6 +4,8 @@ import { Logger, parseCronItems, type RunnerOptions, type TaskList } from 'graph
 import type { Job } from './job.ts';
 
 const JOB_CONCURRENCY = 8;
+/** Ahead of the default 0, so that a backlog of mail or notifications does not delay reminders. */
+const CRON_PRIORITY = -1;
 
 /** Builds graphile-worker's options for `jobs`. */
 export function createRunnerOptions<
@@ -15,7 +17,13 @@ export function createRunnerOptions<
   const cronItems = jobs.flatMap(({ name, cronSchedule }) =>
     // The next scheduled run takes the place of a retry.
     cronSchedule
-      ? [{ task: name, match: cronSchedule, options: { maxAttempts: 1, jobKey: name } }]
+      ? [
+          {
+            task: name,
+            match: cronSchedule,
+            options: { maxAttempts: 1, jobKey: name, priority: CRON_PRIORITY },
+          },
+        ]
       : [],
   );
 

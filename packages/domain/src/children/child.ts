@@ -61,6 +61,8 @@ export interface Child extends ChildProfile {
   plan: Plan;
   hasOwnerAiConsent: boolean;
   contributors: Contributor[];
+  /** Whether the user gets this child's dose reminders. */
+  areRemindersEnabled: boolean;
   /** Has an entry for each collection that the user may view. */
   collectionVersions: Partial<Record<CollectionName, number>>;
 }

@@ -21,6 +21,7 @@ export interface AccountTables {
     previousRefreshTokenHash: string | null;
     pushToken: string | null;
     pushPlatform: 'ios' | 'android' | null;
+    localReminderIds: Generated<string[]>;
     createdAt: string;
     refreshedAt: string;
     expiresAt: string;

@@ -49,7 +49,7 @@ export interface ChildTables {
   /** A view of every user's access. Jobs can read it; the request role cannot. */
   childAccess: ChildAccess;
   /** A view of the current user's children. `plan` and `planExpiresAt` are the owner's. */
-  accessibleChildren: Omit<Child, ProfileField | 'collectionVersions'> & {
+  accessibleChildren: Omit<Child, ProfileField | 'collectionVersions' | 'areRemindersEnabled'> & {
     planExpiresAt: string | null;
   };
 }

@@ -1,5 +1,6 @@
 import type { Child, ChildProfile } from '@care/domain/children/child';
 import { getEffectivePlan } from '@care/domain/plans/plan';
+import { sql } from 'kysely';
 
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -12,6 +13,7 @@ export async function listChildren(transaction: Transaction, now: Date): Promise
     .leftJoin('childProfiles', 'childProfiles.childId', 'accessibleChildren.id')
     .selectAll('accessibleChildren')
     .select(['birthDate', 'diagnoses', 'school', 'childProfiles.notes', 'emergencyCard'])
+    .select(sql<boolean>`are_reminders_enabled(id)`.as('areRemindersEnabled'))
     .orderBy('isOwner', 'desc')
     .orderBy('createdAt')
     .execute();

@@ -1,7 +1,9 @@
 import type { InferType } from 'yup';
 
 import { medicationScheduleFields } from './medication-schedule.ts';
+import { canAccess, type Rights } from '../memberships/rights.ts';
 import { recordSchema, type ServerFields } from '../sync/record.ts';
+import { getLocalDate } from '../time/time-zones.ts';
 import {
   createEnumField,
   createTextField,
@@ -27,7 +29,14 @@ export const doseLogFields = {
   sameDoseAsLogId: idField.nullable(),
 };
 
-export const doseLogSchema = recordSchema.shape(doseLogFields);
+export const doseLogSchema = recordSchema
+  .shape(doseLogFields)
+  .test(
+    'scheduledDateAndTime',
+    (log) => (log.scheduledDate === null) === (log.scheduledTime === null),
+  )
+  .test('skippedIsScheduled', (log) => log.status !== 'skipped' || log.scheduledDate !== null)
+  .test('takenHasAdministeredAt', (log) => log.status !== 'taken' || log.administeredAt !== null);
 
 export interface DoseLog extends InferType<typeof doseLogSchema>, ServerFields {
   recordedBy: string | null;
@@ -43,6 +52,20 @@ export function getDoseKey(
 /** Returns when the dose was given or, if it was skipped, recorded. */
 export function getDoseLogInstant(doseLog: DoseLog): string {
   return doseLog.administeredAt ?? doseLog.recordedAt;
+}
+
+/** Returns the date that a log is listed under: its dose's or, when as needed, its own. */
+export function getDoseLogDate(doseLog: DoseLog, timeZone: string): string {
+  return doseLog.scheduledDate ?? getLocalDate(getDoseLogInstant(doseLog), timeZone);
+}
+
+/** With `meds: log`, a user corrects or undoes only their own logs. */
+export function canChangeDoseLog(
+  access: { rights: Rights; archived: boolean },
+  userId: string,
+  doseLog: Pick<DoseLog, 'recordedBy'>,
+): boolean {
+  return canAccess(access, 'meds', doseLog.recordedBy === userId ? 'log' : 'edit');
 }
 
 /** Returns a copy, oldest first, in the same order on every device. */

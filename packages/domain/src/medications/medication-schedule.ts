@@ -13,6 +13,10 @@ import {
   timeField,
 } from '../validation/fields.ts';
 
+function hasDistinctItems(items: unknown[]): boolean {
+  return new Set(items).size === items.length;
+}
+
 export const medicationScheduleFields = {
   medicationId: idField,
   effectiveDate: dateField,
@@ -21,10 +25,17 @@ export const medicationScheduleFields = {
   unit: createRequiredTextField(30, 'Choose a unit'),
   /** The number of tablets, capsules or millilitres that one dose takes from the inventory. */
   unitsPerDose: createNumberField(0, 1000).moreThan(0, 'Enter an amount above 0').nullable(),
-  times: createArrayField(timeField, 12),
+  times: createArrayField(timeField, 12)
+    .test('distinct', 'Remove the repeated time', hasDistinctItems)
+    .when('frequency', { is: 'asNeeded', otherwise: (field) => field.min(1, 'Add a time') }),
   frequency: createEnumField(['daily', 'selectedDays', 'schoolDays', 'asNeeded']),
   /** 1 is Monday. */
-  daysOfWeek: createArrayField(createIntegerField(1, 7), 7),
+  daysOfWeek: createArrayField(createIntegerField(1, 7), 7)
+    .test('distinct', 'Choose each day once', hasDistinctItems)
+    .when('frequency', {
+      is: 'selectedDays',
+      then: (field) => field.min(1, 'Choose at least one day'),
+    }),
   minimumIntervalMinutes: createIntegerField(1, 10_080).nullable(),
   maximumDosesPer24Hours: createIntegerField(1, 48).nullable(),
 };

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 
+import { endDateField } from './end-date-field.ts';
 import { recordSchema, type Authored, type ServerFields } from '../sync/record.ts';
 import { dateField, idField, instantField } from '../validation/fields.ts';
 
@@ -7,7 +8,7 @@ export const medicationStopSchema = recordSchema.shape({
   medicationId: idField,
   startDate: dateField,
   /** Null until a restart. */
-  endDate: dateField.nullable(),
+  endDate: endDateField.nullable(),
   /** When the restart was entered. An earlier dose on the day of the restart is not missed. */
   restartedAt: instantField.nullable(),
 });

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 
+import { endDateField } from './end-date-field.ts';
 import { recordSchema, type Authored, type ServerFields } from '../sync/record.ts';
 import {
   booleanField,
@@ -13,7 +14,7 @@ import {
 export const medicationFields = {
   name: createRequiredTextField(200, "Enter the medication's name"),
   startDate: dateField,
-  endDate: dateField.nullable(),
+  endDate: endDateField.nullable(),
   prescriber: createTextField(200).nullable(),
   instructions: createTextField(1000).nullable(),
   reminders: booleanField,

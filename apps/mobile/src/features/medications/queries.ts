@@ -1,7 +1,9 @@
 import type { Child } from '@care/domain/children/child';
 import { getAdministeredAtRange } from '@care/domain/medications/dose-log-range';
+import type { Medication } from '@care/domain/medications/medication';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
-import type { DateRange } from '@care/domain/time/dates';
+import { addDays, type DateRange } from '@care/domain/time/dates';
+import { sql } from 'kysely';
 
 import type { Database, TableName } from '../../database/database.ts';
 import { listRecords, type LocalRecord } from '../../database/records.ts';
@@ -17,7 +19,24 @@ export const MEDICATION_TABLE_NAMES: TableName[] = [
 
 export type LocalDoseLog = LocalRecord<'doseLogs'>;
 
+export type LocalMedicationRecords = MedicationRecords<LocalDoseLog>;
+
+/** Covers the longest `minimumIntervalMinutes`. */
+export const RECENT_DAY_COUNT = 7;
+
 type ChildScope = Pick<Child, 'id' | 'timeZone'>;
+
+/** Includes a deleted medication that has a log, which another device can have recorded offline. */
+async function listMedications(database: Database, childId: string): Promise<Medication[]> {
+  const { rows } = await sql<{ record: string }>`
+    select record from medications
+    where childId = ${childId} and (deletedAt is null or exists (
+      select 1 from doseLogs
+      where childId = ${childId} and medicationId = medications.id and deletedAt is null
+    ))
+  `.execute(database);
+  return rows.map(({ record }) => JSON.parse(record) as Medication);
+}
 
 async function listDoseLogs(
   database: Database,
@@ -38,15 +57,15 @@ async function listDoseLogs(
 }
 
 /**
- * Loads the child's records that are not deleted, with medications in name order. `doseLogs` holds
+ * Loads the child's records, with medications in name order. `doseLogs` holds
  * the logs scheduled, or given as needed, in `logRange`, and is empty without one.
  */
 export async function loadMedicationRecords(
   database: Database,
   child: ChildScope,
   logRange?: DateRange,
-): Promise<MedicationRecords<LocalDoseLog>> {
-  const medications = await listRecords(database, 'medications', child.id);
+): Promise<LocalMedicationRecords> {
+  const medications = await listMedications(database, child.id);
   return {
     medications: medications.sort((first, second) => first.name.localeCompare(second.name)),
     schedules: await listRecords(database, 'medicationSchedules', child.id),
@@ -54,4 +73,40 @@ export async function loadMedicationRecords(
     schoolBreaks: await listRecords(database, 'schoolBreaks', child.id),
     doseLogs: logRange ? await listDoseLogs(database, child, logRange) : [],
   };
+}
+
+/** Lists the medication's last `taken` log, and every one since its inventory was counted. */
+async function listUsageLogs(
+  database: Database,
+  { id, childId, inventoryCount, inventoryCountedAt, createdAt }: Medication,
+): Promise<LocalDoseLog[]> {
+  const lastLogs = await listRecords(database, 'doseLogs', childId, (query) =>
+    query.where('medicationId', '=', id).orderBy('administeredAt', 'desc').limit(1),
+  );
+  if (inventoryCount === null) return lastLogs;
+
+  const inventoryLogs = await listRecords(database, 'doseLogs', childId, (query) =>
+    query
+      .where('medicationId', '=', id)
+      .where('administeredAt', '>=', inventoryCountedAt ?? createdAt),
+  );
+  return [...lastLogs, ...inventoryLogs];
+}
+
+/** Loads the logs within a week of `date`, and those that a last use or an inventory depends on. */
+export async function loadRecordsAroundDate(
+  database: Database,
+  child: ChildScope,
+  date: string,
+): Promise<LocalMedicationRecords> {
+  const records = await loadMedicationRecords(database, child, {
+    startDate: addDays(date, -RECENT_DAY_COUNT),
+    endDate: addDays(date, RECENT_DAY_COUNT),
+  });
+  const logsById = new Map(records.doseLogs.map((doseLog) => [doseLog.id, doseLog]));
+  for (const medication of records.medications) {
+    for (const doseLog of await listUsageLogs(database, medication))
+      logsById.set(doseLog.id, doseLog);
+  }
+  return { ...records, doseLogs: [...logsById.values()] };
 }

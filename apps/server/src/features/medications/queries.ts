@@ -1,5 +1,6 @@
 import { getAdministeredAtRange } from '@care/domain/medications/dose-log-range';
 import type { DoseLog } from '@care/domain/medications/dose-log';
+import type { Medication } from '@care/domain/medications/medication';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
 import type { CollectionName, CollectionRecords } from '@care/domain/sync/collections';
 import type { DateRange } from '@care/domain/time/dates';
@@ -23,6 +24,18 @@ async function listRecords<Name extends CollectionName>(
   return rows;
 }
 
+/** Includes a deleted medication that has a log, which another device can have recorded offline. */
+async function listMedications(database: Database, childId: string): Promise<Medication[]> {
+  const { rows } = await sql<Medication>`
+    select * from medications
+    where child_id = ${childId} and (deleted_at is null or exists (
+      select from dose_logs
+      where child_id = ${childId} and medication_id = medications.id and deleted_at is null
+    ))
+  `.execute(database);
+  return rows;
+}
+
 function listDoseLogs(database: Database, child: ChildScope, range: DateRange): Promise<DoseLog[]> {
   const { startAt, endAt } = getAdministeredAtRange(range, child.timeZone);
   return database
@@ -40,7 +53,7 @@ function listDoseLogs(database: Database, child: ChildScope, range: DateRange): 
 }
 
 /**
- * Loads the child's records that are not deleted, with medications in name order. `doseLogs` holds
+ * Loads the child's records, with medications in name order. `doseLogs` holds
  * the logs scheduled, or given as needed, in `logRange`, and is empty without one.
  */
 export async function loadMedicationRecords(
@@ -48,7 +61,7 @@ export async function loadMedicationRecords(
   child: ChildScope,
   logRange?: DateRange,
 ): Promise<MedicationRecords> {
-  const medications = await listRecords(database, 'medications', child.id);
+  const medications = await listMedications(database, child.id);
   return {
     medications: medications.sort((first, second) => first.name.localeCompare(second.name)),
     schedules: await listRecords(database, 'medicationSchedules', child.id),

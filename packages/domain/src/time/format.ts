@@ -1,5 +1,5 @@
 // Canadian English date text. Intl's en-CA output differs between iOS, Android and Node.
-import { countDaysBetween, getAge, getDayOfWeek } from './dates.ts';
+import { countDaysBetween, getAge, getDayOfWeek, type DateRange } from './dates.ts';
 import { getLocalDate, getLocalDateTime } from './time-zones.ts';
 
 const MONTH_NAMES =
@@ -36,6 +36,14 @@ export function formatMonthAndDay(date: string): string {
 /** Formats "2027-02-01" as "Feb 1, 2027". */
 export function formatDate(date: string): string {
   return `${formatMonthAndDay(date)}, ${date.slice(0, 4)}`;
+}
+
+/** Returns, for example, "Feb 1 to Feb 28, 2027", or one date if both ends are equal. */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  if (startDate === endDate) return formatDate(endDate);
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const startText = isSameYear ? formatMonthAndDay(startDate) : formatDate(startDate);
+  return `${startText} to ${formatDate(endDate)}`;
 }
 
 /** Returns "Today", "Yesterday", "Tomorrow", "Mon, Feb 1" or, in another year, "Feb 1, 2026". */

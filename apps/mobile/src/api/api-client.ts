@@ -8,7 +8,7 @@ import { sendRequest, type Transport } from './send-request.ts';
 export interface TokenCallbacks {
   saveTokens: (tokens: SessionTokens) => Promise<void>;
   /** Called when the server refuses the refresh token. */
-  onSessionExpired: () => void;
+  onSessionExpired?: () => void;
 }
 
 /** Sends requests as the signed-in user, and refreshes the access token when it expires. */
@@ -51,7 +51,7 @@ export class ApiClient {
       await this.#callbacks.saveTokens(tokens);
       this.#tokens = tokens;
     } catch (error) {
-      if (hasErrorCode(error, 'UNAUTHENTICATED')) this.#callbacks.onSessionExpired();
+      if (hasErrorCode(error, 'UNAUTHENTICATED')) this.#callbacks.onSessionExpired?.();
       throw error;
     } finally {
       this.#refreshInProgress = null;

@@ -5,6 +5,7 @@ import type { SecureStorage } from '../services/secure-storage.ts';
 
 interface Credentials {
   tokens: SessionTokens;
+  signedOutTokens: SessionTokens;
   eligibility: Eligibility;
 }
 

@@ -1,9 +1,9 @@
-import { endpoints } from '@care/domain/api/endpoints';
 import type { Eligibility } from '@care/domain/auth/eligibility';
 import type { SessionTokens } from '@care/domain/auth/endpoints';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { loadCredential, saveCredential } from './credential-storage.ts';
+import { queueSignOut, reportQueuedSignOut } from './pending-sign-outs.ts';
 import { startSession, type Session, type SessionListener } from './session.ts';
 import { ApiClient } from '../api/api-client.ts';
 import { openDatabase, type Database } from '../database/database.ts';
@@ -30,6 +30,7 @@ export class SessionManager {
   constructor(services: Services, listeners: SessionListener[]) {
     this.services = services;
     this.#listeners = listeners;
+    services.network.subscribe(() => void reportQueuedSignOut(services));
     services.backgroundTask.defineTask(async () => {
       await this.#restoration;
       await this.session?.syncEngine.requestSync();
@@ -43,6 +44,7 @@ export class SessionManager {
 
   /** Resumes the stored session, without a request. */
   restoreSession(): Promise<void> {
+    void reportQueuedSignOut(this.services);
     this.state.setState({ status: 'loading' });
     this.#restoration = this.#loadStoredSession().then(
       () => this.state.setState({ status: 'ready' }),
@@ -71,15 +73,18 @@ export class SessionManager {
     const { session } = this;
     if (!session) return;
 
+    await queueSignOut(this.services);
     await this.#endSession(session, async () => {
       await this.saveEligibility(null);
-      await Promise.allSettled([
-        ...this.#listeners.map(async (listener) => listener.cleanUp?.(session)),
-        session.api.sendRequest(endpoints.signOut, {}),
-      ]);
+      for (const listener of this.#listeners) {
+        await listener
+          .cleanUp?.(session)
+          .catch((error: unknown) => this.services.errorReporter.reportError(error));
+      }
       await session.database.destroy();
       await this.services.databaseStorage.deleteDatabase(session.userId);
     });
+    await reportQueuedSignOut(this.services);
   }
 
   async #loadStoredSession(): Promise<void> {

@@ -1,0 +1,36 @@
+// Until the server knows of a sign-out, it keeps sending push notifications to the device. The
+// tokens of a sign-out made offline are therefore kept, only to report it later.
+import { endpoints } from '@care/domain/api/endpoints';
+
+import { ApiClient } from '../api/api-client.ts';
+import { hasErrorCode, RequestError } from '../api/request-error.ts';
+import type { Services } from '../services/services.ts';
+import { loadCredential, saveCredential } from './credential-storage.ts';
+
+export async function queueSignOut({ secureStorage }: Services): Promise<void> {
+  await saveCredential(
+    secureStorage,
+    'signedOutTokens',
+    await loadCredential(secureStorage, 'tokens'),
+  );
+}
+
+/** Never rejects. A sign-out that cannot be reported stays queued. */
+export async function reportQueuedSignOut(services: Services): Promise<void> {
+  const { secureStorage, errorReporter } = services;
+  try {
+    const tokens = await loadCredential(secureStorage, 'signedOutTokens');
+    if (!tokens) return;
+
+    const api = new ApiClient(services, tokens, {
+      saveTokens: (refreshedTokens) =>
+        saveCredential(secureStorage, 'signedOutTokens', refreshedTokens),
+    });
+    await api.sendRequest(endpoints.signOut, {}).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'UNAUTHENTICATED')) throw error;
+    });
+    await saveCredential(secureStorage, 'signedOutTokens', null);
+  } catch (error) {
+    if (!(error instanceof RequestError)) errorReporter.reportError(error);
+  }
+}

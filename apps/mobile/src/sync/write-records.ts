@@ -31,7 +31,9 @@ async function writeRecord(
 
   // An edit must win over the row that it edits, even if another device's clock ran ahead.
   const earliestMs = storedRecord ? Date.parse(storedRecord.updatedAt) + 1 : 0;
-  const updatedAt = new Date(Math.max(clock.getTime().getTime(), earliestMs)).toISOString();
+  // The device's clock can have been set back since the last sync.
+  const nowMs = Math.max(clock.getTime().getTime(), Date.parse(clock.lastServerTime));
+  const updatedAt = new Date(Math.max(nowMs, earliestMs)).toISOString();
 
   const result = validateInput(schema, { ...input, updatedAt });
   if (!result.isValid)

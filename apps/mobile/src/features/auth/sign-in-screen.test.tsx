@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { pickDateOrTime, pressButton, pressControl, typeText } from '../../../test/interactions.ts';
+import { renderApp } from '../../../test/render-app.tsx';
+import { createTestContext } from '../../../test/test-context.ts';
+import { createDevice } from '../../../test/test-device.ts';
+
+async function submitEligibility() {
+  await pickDateOrTime('Your date of birth', '1988-04-12');
+  await pressControl('radio', 'Ontario, Canada');
+  await pressControl('checkbox', 'I accept the terms and the disclaimer');
+  await pressButton('Continue');
+}
+
+/** Answers every request with REGION_BLOCKED, until the returned function is called. */
+function blockRegion({ services: { network } }, reason) {
+  const { interceptRequest } = network;
+  network.interceptRequest = async () =>
+    Response.json({ errorCode: 'REGION_BLOCKED', reason }, { status: 403 });
+  return () => (network.interceptRequest = interceptRequest);
+}
+
+test('a new user signs in with the mailed code, adds a child and reaches Home', async () => {
+  const { server } = await createTestContext();
+  await renderApp(await createDevice(server));
+
+  await submitEligibility();
+  await typeText('E-mail address', ' New@Example.com ');
+  await pressButton('Send code');
+  await screen.findByText('Check your e-mail');
+  const [message] = await server.evaluate('mailInbox.listMessages', 'new@example.com');
+  await typeText('6-digit code', message.text.match(/\d{6}/)[0]);
+  await pressButton('Sign in');
+  await typeText("Child's name", 'Noor');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Add your first note')).toBeVisible();
+});
+
+test('an unreachable server shows the retry message', async () => {
+  const { server } = await createTestContext();
+  const device = await createDevice(server);
+  device.setOnline(false);
+  await renderApp(device);
+
+  await submitEligibility();
+
+  expect(await screen.findByText("Can't sign in right now, retry")).toBeVisible();
+});
+
+test('a VPN blocks sign-in until it is off and Retry is pressed', async () => {
+  const { server } = await createTestContext();
+  const device = await createDevice(server);
+  const unblockRegion = blockRegion(device, 'vpn');
+  await renderApp(device);
+  await submitEligibility();
+  await screen.findByText('Turn off your VPN to continue');
+
+  unblockRegion();
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('E-mail address')).toBeVisible();
+});
+
+test.each([
+  ['vpn', 'Turn off your VPN to continue'],
+  ['country', "Syncing isn't available outside Canada"],
+])('after sign-in, REGION_BLOCKED for %s shows "%s"', async (reason, expectedText) => {
+  const { server, owner } = await createTestContext();
+  const device = await createDevice(server, owner);
+  blockRegion(device, reason);
+  await device.runSync();
+
+  await renderApp(device);
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test('a signed-in user opens the app offline', async () => {
+  const { server, owner } = await createTestContext();
+  const device = await createDevice(server, owner);
+  device.setOnline(false);
+
+  await device.launchApp();
+  await renderApp(device);
+
+  expect(await screen.findByText('Add your first note')).toBeVisible();
+});
+
+test('an expired refresh token returns the user to Sign in', async () => {
+  const { server, owner } = await createTestContext();
+  const device = await createDevice(server, owner);
+  await renderApp(device);
+  await screen.findByText('Recent notes');
+
+  await server.evaluate('executeSql', 'delete from devices');
+  await device.runSync();
+
+  expect(await screen.findByLabelText('E-mail address')).toBeVisible();
+});

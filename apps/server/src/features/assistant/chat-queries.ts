@@ -1,0 +1,118 @@
+import type { ChatExchange, ChatMessage } from '@care/domain/assistant/chat-message';
+import type { ChatMessagePage } from '@care/domain/assistant/endpoints';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { AiMessage } from './ai-client.ts';
+import type { Tables } from '../../database/database.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import { lockAccount } from '../account/queries.ts';
+
+const PAGE_SIZE = 200;
+/** Even, so that the replayed history starts with a user message. */
+const REPLAYED_MESSAGE_COUNT = 10;
+
+/** One user's chat about one child. */
+export interface ChatKey {
+  childId: string;
+  userId: string;
+}
+
+function selectMessages(
+  transaction: Transaction,
+  { childId, userId }: ChatKey,
+): SelectQueryBuilder<Tables, 'chatMessages', ChatMessage> {
+  return transaction
+    .selectFrom('chatMessages')
+    .select(['id', 'role', 'content', 'replyToId', 'createdAt'])
+    .select(['emergencyServices', 'noteProposals', 'doseProposals', 'citations'])
+    .where('childId', '=', childId)
+    .where('userId', '=', userId);
+}
+
+export async function listChatMessages(
+  transaction: Transaction,
+  chatKey: ChatKey,
+  afterId: string | null,
+): Promise<ChatMessagePage> {
+  const cursorMessage = await selectMessages(transaction, chatKey)
+    .select('sequence')
+    .where('id', '=', afterId)
+    .executeTakeFirst();
+  const messages = await selectMessages(transaction, chatKey)
+    .where('sequence', '>', cursorMessage?.sequence ?? 0)
+    .orderBy('sequence')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return {
+    messages: messages.slice(0, PAGE_SIZE),
+    isFirstPage: !cursorMessage,
+    hasMore: messages.length > PAGE_SIZE,
+  };
+}
+
+/** Leaves out emergency exchanges: the user may have written them without consenting to AI. */
+export async function listReplayedMessages(
+  transaction: Transaction,
+  chatKey: ChatKey,
+): Promise<AiMessage[]> {
+  const messages = await selectMessages(transaction, chatKey)
+    .orderBy('sequence', 'desc')
+    .limit(REPLAYED_MESSAGE_COUNT)
+    .execute();
+  const emergencyMessageIds = messages
+    .filter(({ emergencyServices }) => emergencyServices.length > 0)
+    .flatMap(({ id, replyToId }) => [id, replyToId]);
+  return messages.filter(({ id }) => !emergencyMessageIds.includes(id)).reverse();
+}
+
+/** Finds the exchange that `messageId` belongs to, as its user message or its reply. */
+export async function findChatExchange(
+  transaction: Transaction,
+  chatKey: ChatKey,
+  messageId: string,
+): Promise<ChatExchange | null> {
+  const assistantMessage = await selectMessages(transaction, chatKey)
+    .where('role', '=', 'assistant')
+    .where((expression) => expression.or({ id: messageId, replyToId: messageId }))
+    .executeTakeFirst();
+  if (!assistantMessage) return null;
+
+  const userMessage = await selectMessages(transaction, chatKey)
+    .where('id', '=', assistantMessage.replyToId)
+    .executeTakeFirst();
+  return userMessage ? { userMessage, assistantMessage } : null;
+}
+
+/** Returns the stored exchange, which is an earlier one if a concurrent retry finished first. */
+export async function saveChatExchange(
+  transaction: Transaction,
+  chatKey: ChatKey,
+  exchange: ChatExchange,
+): Promise<ChatExchange> {
+  // The user's exchanges then commit in `sequence` order, so a cursor skips none.
+  await lockAccount(transaction, chatKey.userId);
+  const storedExchange = await findChatExchange(transaction, chatKey, exchange.userMessage.id);
+  if (storedExchange) return storedExchange;
+
+  const rows = [exchange.userMessage, exchange.assistantMessage].map((message) => ({
+    ...message,
+    ...chatKey,
+    emergencyServices: JSON.stringify(message.emergencyServices),
+    noteProposals: JSON.stringify(message.noteProposals),
+    doseProposals: JSON.stringify(message.doseProposals),
+    citations: JSON.stringify(message.citations),
+  }));
+  await transaction.insertInto('chatMessages').values(rows).execute();
+  return exchange;
+}
+
+export async function deleteChatMessages(
+  transaction: Transaction,
+  { childId, userId }: ChatKey,
+): Promise<void> {
+  await transaction
+    .deleteFrom('chatMessages')
+    .where('childId', '=', childId)
+    .where('userId', '=', userId)
+    .execute();
+}

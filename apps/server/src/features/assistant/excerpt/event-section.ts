@@ -1,0 +1,45 @@
+import { formatDate } from '@care/domain/time/format';
+import { getInstant, getLocalDateTime } from '@care/domain/time/time-zones';
+
+import type { ExcerptScope } from './excerpt-scope.ts';
+import type { ExcerptSection } from './serialize-excerpt.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+
+/** More than the section can hold, so that reaching it marks the section as cut. */
+const EVENT_LIMIT = 60;
+
+/** Leaves out each event's location and notes. */
+export async function loadEventSection(
+  transaction: Transaction,
+  { child, today }: ExcerptScope,
+): Promise<ExcerptSection> {
+  const events = await transaction
+    .selectFrom('events')
+    .select(['id', 'type', 'title', 'startAt', 'done'])
+    .where('childId', '=', child.id)
+    .where('deletedAt', 'is', null)
+    .where(
+      'startAt',
+      '>=',
+      getInstant({ date: today, time: '00:00' }, child.timeZone).toISOString(),
+    )
+    .orderBy('startAt')
+    .limit(EVENT_LIMIT)
+    .execute();
+
+  return {
+    name: 'upcomingEvents',
+    maximumLength: 4000,
+    entries: events.map(({ startAt, ...event }) => {
+      const { date, time } = getLocalDateTime(startAt, child.timeZone);
+      return {
+        value: { ...event, date, time },
+        citation: {
+          collection: 'events',
+          recordId: event.id,
+          label: `${event.title}, ${formatDate(date)}`,
+        },
+      };
+    }),
+  };
+}

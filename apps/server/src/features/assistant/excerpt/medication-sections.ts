@@ -1,0 +1,149 @@
+import {
+  getDoseLogInstant,
+  listAdministrations,
+  listAsNeededLogs,
+  type DoseLog,
+} from '@care/domain/medications/dose-log';
+import { listDoses, type Dose } from '@care/domain/medications/doses';
+import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
+import { formatAmount, formatDosage } from '@care/domain/medications/labels';
+import {
+  formatMedicationChange,
+  listMedicationChanges,
+} from '@care/domain/medications/medication-changes';
+import type { MedicationRecords } from '@care/domain/medications/medication-records';
+import { getMedicationStatus } from '@care/domain/medications/medication-status';
+import { isDateInPeriod } from '@care/domain/medications/scheduled-doses';
+import { addDays, addMonths } from '@care/domain/time/dates';
+import { getLocalDateTime, type LocalDateTime } from '@care/domain/time/time-zones';
+
+import type { ExcerptScope } from './excerpt-scope.ts';
+import type { ExcerptEntry, ExcerptSection } from './serialize-excerpt.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+import { loadMedicationRecords } from '../../medications/queries.ts';
+
+/** Bounds the work that a mistyped `startDate` can cause. */
+const DOSE_HISTORY_MONTH_COUNT = 20 * 12;
+const RECENT_DOSE_DAY_COUNT = 3;
+
+export interface MedicationHistory {
+  records: MedicationRecords;
+  /** The doses of the scope's range, oldest first. */
+  doses: Dose[];
+  asNeededDoses: (LocalDateTime & { medication: string; amount: string })[];
+  /** Oldest first, including changes entered ahead. */
+  changes: { date: string; description: string }[];
+}
+
+function getLocalLogTime(doseLog: DoseLog, timeZone: string): LocalDateTime {
+  return getLocalDateTime(getDoseLogInstant(doseLog), timeZone);
+}
+
+export async function loadMedicationHistory(
+  transaction: Transaction,
+  { child, now, range }: ExcerptScope,
+): Promise<MedicationHistory> {
+  const earliestDate = addMonths(range.endDate, -DOSE_HISTORY_MONTH_COUNT);
+  const doseRange = {
+    ...range,
+    startDate: range.startDate > earliestDate ? range.startDate : earliestDate,
+  };
+  const records = await loadMedicationRecords(transaction, child, doseRange);
+  const namesById = new Map(records.medications.map(({ id, name }) => [id, name]));
+
+  return {
+    records,
+    doses: listDoses(records, { child, now, ...doseRange }),
+    asNeededDoses: listAsNeededLogs(records.doseLogs).flatMap((doseLog) => {
+      const medication = namesById.get(doseLog.medicationId);
+      if (!medication) return [];
+      return {
+        medication,
+        amount: formatAmount(doseLog),
+        ...getLocalLogTime(doseLog, child.timeZone),
+      };
+    }),
+    changes: listMedicationChanges(records)
+      .filter(({ date }) => date >= range.startDate)
+      .map((change) => ({ date: change.date, description: formatMedicationChange(change) })),
+  };
+}
+
+/** Stopped medications come last. Leaves out the prescriber. */
+function listMedicationEntries(
+  { medications, schedules, stops }: MedicationRecords,
+  today: string,
+): ExcerptEntry[] {
+  return medications
+    .map((medication) => {
+      const { id, name, instructions } = medication;
+      const schedule = getCurrentSchedule(medication, schedules, today);
+      const status = getMedicationStatus(medication, stops, today);
+      return {
+        id,
+        name,
+        status,
+        dosage: schedule && formatDosage(schedule),
+        strength: schedule?.strength,
+        instructions,
+      };
+    })
+    .sort(
+      (first, second) => Number(first.status === 'stopped') - Number(second.status === 'stopped'),
+    )
+    .map((value) => ({
+      value,
+      citation: { collection: 'medications', recordId: value.id, label: value.name },
+    }));
+}
+
+/** Lists the doses of the last days and of the scope's periods, newest first. */
+function listDoseEntries(
+  { doses, asNeededDoses }: MedicationHistory,
+  { child, today, periods }: ExcerptScope,
+): ExcerptEntry[] {
+  const ranges = [
+    { startDate: addDays(today, 1 - RECENT_DOSE_DAY_COUNT), endDate: today },
+    ...periods,
+  ];
+  const isIncluded = (date: string): boolean => ranges.some((range) => isDateInPeriod(date, range));
+
+  const scheduledValues = doses
+    .filter((dose) => isIncluded(dose.scheduledDate))
+    .map((dose) => ({
+      medication: dose.medication.name,
+      amount: formatAmount(dose),
+      date: dose.scheduledDate,
+      time: dose.scheduledTime,
+      status: dose.status,
+      givenAt: listAdministrations(dose.doseLogs).map(
+        (doseLog) => getLocalLogTime(doseLog, child.timeZone).time,
+      ),
+    }));
+  const asNeededValues = asNeededDoses
+    .filter(({ date }) => isIncluded(date))
+    .map((dose) => ({ ...dose, status: 'givenAsNeeded' }));
+
+  return [...scheduledValues, ...asNeededValues]
+    .sort((first, second) => (second.date + second.time).localeCompare(first.date + first.time))
+    .map((value) => ({ value }));
+}
+
+export function listMedicationSections(
+  history: MedicationHistory,
+  scope: ExcerptScope,
+): ExcerptSection[] {
+  return [
+    {
+      name: 'medications',
+      maximumLength: 6000,
+      entries: listMedicationEntries(history.records, scope.today),
+    },
+    {
+      name: 'medicationChanges',
+      maximumLength: 3500,
+      entries: history.changes.toReversed().map((value) => ({ value })),
+    },
+    { name: 'doses', maximumLength: 4000, entries: listDoseEntries(history, scope) },
+  ];
+}

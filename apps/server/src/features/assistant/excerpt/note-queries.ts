@@ -1,0 +1,110 @@
+import { getPatternNoteRange } from '@care/domain/insights/find-patterns';
+import type { PatternNote } from '@care/domain/insights/pattern';
+import type { CareNote } from '@care/domain/notes/care-note';
+import type { DateRange } from '@care/domain/time/dates';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+
+import type { ExcerptScope } from './excerpt-scope.ts';
+import type { Tables } from '../../../database/database.ts';
+import type { Transaction } from '../../../database/transaction.ts';
+
+/** More than any section can hold, so that reaching it marks the section as cut. */
+const NOTE_LIMIT = 400;
+const SEARCH_TERM_LIMIT = 16;
+
+export type FigureNote = PatternNote & Pick<CareNote, 'durationMinutes'>;
+
+function matchAnyRange(ranges: DateRange[]): RawBuilder<boolean> {
+  const conditions = ranges.map(
+    ({ startDate, endDate }) => sql`occurred_date between ${startDate} and ${endDate}`,
+  );
+  return sql`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
+}
+
+function selectNotes(
+  transaction: Transaction,
+  childId: string,
+  ranges: DateRange[],
+): SelectQueryBuilder<Tables, 'notes', object> {
+  return transaction
+    .selectFrom('notes')
+    .where('childId', '=', childId)
+    .where('deletedAt', 'is', null)
+    .where(matchAnyRange(ranges));
+}
+
+/** Lists the fields that statistics and patterns need, without the text. */
+export function listFigureNotes(
+  transaction: Transaction,
+  { child, range }: ExcerptScope,
+): Promise<FigureNote[]> {
+  return selectNotes(transaction, child.id, [getPatternNoteRange(range)])
+    .select(['id', 'category', 'occurredAt', 'occurredDate', 'sleepHours', 'isNap', 'moodScore'])
+    .select(['antecedent', 'durationMinutes'])
+    .execute();
+}
+
+export function listRecentNotes(
+  transaction: Transaction,
+  { child, range }: ExcerptScope,
+): Promise<CareNote[]> {
+  return selectNotes(transaction, child.id, [range])
+    .selectAll()
+    .orderBy('occurredDate', 'desc')
+    .orderBy('occurredAt', 'desc')
+    .limit(NOTE_LIMIT)
+    .execute();
+}
+
+/** Milestones come first, then texts that are not repeated, spread over the dates. */
+export function listPeriodNotes(
+  transaction: Transaction,
+  { child, periods }: ExcerptScope,
+): Promise<CareNote[]> {
+  return selectNotes(transaction, child.id, periods)
+    .selectAll()
+    .orderBy('isMilestone', 'desc')
+    .orderBy(sql`count(*) over (partition by text) > 1`)
+    .orderBy(sql`row_number() over (partition by occurred_date order by length(text) desc)`)
+    .orderBy('occurredAt', 'desc')
+    .limit(NOTE_LIMIT)
+    .execute();
+}
+
+/**
+ * Ranks notes by the inverse document frequency of the question's word stems, so that one rare word
+ * outweighs several common ones. Equal scores alternate between the oldest and the newest note, which
+ * answers both "first" and "last". A stored tsvector would slow every push, so this scans the text.
+ */
+export async function listMatchingNotes(
+  transaction: Transaction,
+  { child, range, periods, question }: ExcerptScope,
+): Promise<CareNote[]> {
+  const { rows } = await sql<CareNote>`
+    with terms as materialized (
+      -- The stemmer turns a final "y" into "i": "happy" and "happiness" both give "happi".
+      select rtrim(lexeme, 'i') as prefix, '\\m' || regexp_replace(lexeme, 'i$', '[iy]') as pattern
+      from unnest(to_tsvector('english', ${question}))
+      where length(lexeme) >= 2 and lexeme !~ '[[:punct:][:digit:][:space:]]'
+      order by positions[1] desc limit ${SEARCH_TERM_LIMIT}
+    ), candidates as materialized (
+      select id, lower(concat_ws(' ', text, antecedent, caregiver_response, tags)) as searched_text
+      from notes where child_id = ${child.id} and deleted_at is null and ${matchAnyRange([range])}
+    ), matches as (
+      select id, count(*) over (partition by pattern) as match_count
+      from candidates join terms
+        on case when strpos(searched_text, prefix) > 0 then searched_text ~ pattern end
+    ), scores as (
+      select id, sum(round(100 * ln(1 + (select count(*) from candidates)::float / match_count))) as score
+      from matches group by id
+    )
+    select notes.* from scores join notes using (id)
+    where child_id = ${child.id}
+    window ties as (partition by score)
+    order by score * (1 + ${matchAnyRange(periods)}::int) desc, is_milestone desc, least(
+      row_number() over (ties order by occurred_at), row_number() over (ties order by occurred_at desc)
+    )
+    limit ${NOTE_LIMIT}
+  `.execute(transaction);
+  return rows;
+}

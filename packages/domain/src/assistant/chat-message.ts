@@ -1,0 +1,77 @@
+import type { EmergencyService } from '../emergency/emergency-numbers.ts';
+import type { DoseLog } from '../medications/dose-log.ts';
+import type { PushedRecord } from '../sync/collections.ts';
+
+/** The limit of a note's text, so that any message can be saved as a note. */
+export const MAXIMUM_MESSAGE_LENGTH = 5000;
+
+/** A proposal's `id` becomes the id of its record, so saving it twice writes one record. */
+export type NoteProposal = Omit<PushedRecord<'notes'>, 'updatedAt' | 'deletedAt'>;
+
+export interface DoseProposal extends Pick<
+  DoseLog,
+  'id' | 'medicationId' | 'scheduledDate' | 'scheduledTime' | 'status'
+> {
+  medicationName: string;
+  /** When the dose was given or skipped. */
+  occurredAt: string;
+}
+
+export interface Citation {
+  collection: 'notes' | 'medications' | 'events';
+  recordId: string;
+  label: string;
+}
+
+export interface ChatMessage {
+  id: string;
+  role: 'user' | 'assistant';
+  content: string;
+  /** The id of the user's message that an assistant message answers. */
+  replyToId: string | null;
+  /** The services to offer a call button for. Empty unless this replies to an emergency. */
+  emergencyServices: EmergencyService[];
+  noteProposals: NoteProposal[];
+  doseProposals: DoseProposal[];
+  citations: Citation[];
+  createdAt: string;
+}
+
+export interface ChatExchange {
+  userMessage: ChatMessage;
+  assistantMessage: ChatMessage;
+}
+
+/** The user's message, and what is needed to turn a reply to it into records. */
+export interface MessageContext {
+  messageId: string;
+  text: string;
+  now: Date;
+  generateId: () => string;
+}
+
+type Reply = Pick<ChatMessage, 'content'> &
+  Partial<Pick<ChatMessage, 'emergencyServices' | 'noteProposals' | 'doseProposals' | 'citations'>>;
+
+export function createChatExchange(
+  { messageId, text, now, generateId }: MessageContext,
+  reply: Reply,
+): ChatExchange {
+  const defaults = {
+    emergencyServices: [],
+    noteProposals: [],
+    doseProposals: [],
+    citations: [],
+    createdAt: now.toISOString(),
+  };
+  return {
+    userMessage: { ...defaults, id: messageId, role: 'user', replyToId: null, content: text },
+    assistantMessage: {
+      ...defaults,
+      id: generateId(),
+      role: 'assistant',
+      replyToId: messageId,
+      ...reply,
+    },
+  };
+}

@@ -37,3 +37,14 @@ export function getCurrentSchedule(
     null
   );
 }
+
+/** Lists the changes entered ahead: the schedules that follow the current one. */
+export function listPlannedSchedules(
+  medication: { id: string },
+  schedules: MedicationSchedule[],
+  date: string,
+): MedicationSchedule[] {
+  return listEffectiveSchedules(schedules, medication.id)
+    .slice(1)
+    .filter(({ effectiveDate }) => effectiveDate > date);
+}

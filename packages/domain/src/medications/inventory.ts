@@ -17,7 +17,7 @@ export interface LowInventory {
   depletionDate: string | null;
 }
 
-function getUnitsPerDose(source: { unitsPerDose: number | null } | null): number {
+export function getUnitsPerDose(source: { unitsPerDose: number | null } | null): number {
   return source?.unitsPerDose ?? 1;
 }
 

@@ -20,3 +20,15 @@ export function filterByMedication<Item extends { medicationId: string; deletedA
 ): Item[] {
   return records.filter((record) => record.medicationId === medicationId && !record.deletedAt);
 }
+
+/** Narrows `medications` and `doseLogs` to those of `medicationId`. */
+export function selectMedication<Log extends DoseLog>(
+  records: MedicationRecords<Log>,
+  medicationId: string,
+): MedicationRecords<Log> {
+  return {
+    ...records,
+    medications: records.medications.filter(({ id }) => id === medicationId),
+    doseLogs: filterByMedication(records.doseLogs, medicationId),
+  };
+}

@@ -13,6 +13,8 @@ import {
   timeField,
 } from '../validation/fields.ts';
 
+export const MAXIMUM_TIME_COUNT = 12;
+
 function hasDistinctItems(items: unknown[]): boolean {
   return new Set(items).size === items.length;
 }
@@ -25,7 +27,7 @@ export const medicationScheduleFields = {
   unit: createRequiredTextField(30, 'Choose a unit'),
   /** The number of tablets, capsules or millilitres that one dose takes from the inventory. */
   unitsPerDose: createNumberField(0, 1000).moreThan(0, 'Enter an amount above 0').nullable(),
-  times: createArrayField(timeField, 12)
+  times: createArrayField(timeField, MAXIMUM_TIME_COUNT)
     .test('distinct', 'Remove the repeated time', hasDistinctItems)
     .when('frequency', { is: 'asNeeded', otherwise: (field) => field.min(1, 'Add a time') }),
   frequency: createEnumField(['daily', 'selectedDays', 'schoolDays', 'asNeeded']),

@@ -1,0 +1,1 @@
+export { DoseHistoryScreen as default } from '../../../features/medications/dose-history-screen.tsx';

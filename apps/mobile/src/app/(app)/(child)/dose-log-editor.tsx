@@ -1,0 +1,1 @@
+export { DoseLogEditorScreen as default } from '../../../features/medications/dose-log-editor-screen.tsx';

@@ -1,0 +1,1 @@
+export { InventoryEditorScreen as default } from '../../../features/medications/inventory-editor-screen.tsx';

@@ -1,0 +1,1 @@
+export { MedicationEditorScreen as default } from '../../../features/medications/medication-editor-screen.tsx';

@@ -1,0 +1,1 @@
+export { MedicationRestartEditorScreen as default } from '../../../features/medications/medication-restart-editor-screen.tsx';

@@ -1,0 +1,1 @@
+export { MedicationStopEditorScreen as default } from '../../../features/medications/medication-stop-editor-screen.tsx';

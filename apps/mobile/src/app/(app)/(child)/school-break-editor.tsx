@@ -1,0 +1,1 @@
+export { SchoolBreakEditorScreen as default } from '../../../features/medications/school-break-editor-screen.tsx';

@@ -1,0 +1,1 @@
+export { SchoolBreaksScreen as default } from '../../../features/medications/school-breaks-screen.tsx';

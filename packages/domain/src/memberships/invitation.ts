@@ -1,10 +1,12 @@
-import type { Rights } from './rights.ts';
+import type { AccessGrant } from './membership.ts';
 
 /** A pending membership, as the invited user sees it. */
-export interface Invitation {
+export interface Invitation extends AccessGrant {
   membershipId: string;
+  childId: string;
   childName: string;
+  timeZone: string;
   ownerName: string | null;
-  rights: Rights;
-  expiresAt: string | null;
+  /** Verified at sign-in, unlike `ownerName`, which the owner types. */
+  ownerEmail: string;
 }

@@ -31,11 +31,14 @@ create table memberships (
   rights jsonb not null,
   invited_at timestamptz not null,
   expires_at timestamptz,
+  -- Whether the member revoked the membership, rather than the owner or an expiry.
+  has_left boolean not null default false,
   check (status <> 'active' or user_id is not null)
 );
 create unique index on memberships (invite_email, child_id) where status <> 'revoked';
 create index on memberships (child_id);
 create index on memberships (user_id);
+create index on memberships (expires_at) where status <> 'revoked';
 
 -- The only definition of who has access to a child. care_request reads it through the functions
 -- below, which restrict it to the current user.
@@ -119,7 +122,8 @@ create view accessible_children with (security_barrier) as
   select children.id, children.owner_id, children.name, children.time_zone, children.avatar_key,
     children.archived, children.archived_periods, children.created_at,
     access.is_owner, access.rights, access.expires_at as access_expires_at,
-    owners.plan, owners.plan_expires_at, owners.ai_consent_at is not null as has_owner_ai_consent,
+    owners.email as owner_email, owners.plan, owners.plan_expires_at,
+    owners.ai_consent_at is not null as has_owner_ai_consent,
     (
       select jsonb_agg(jsonb_build_object(
         'userId', users.id,

@@ -5,13 +5,20 @@ create table audit_events (
   action text not null,
   -- The id of the membership or document that the action concerns.
   subject_id uuid,
+  -- The rights and expiresAt that an invitation or a change of rights set.
+  access_grant jsonb,
   created_at timestamptz not null default now()
 );
 create index on audit_events (child_id, id);
+create index on audit_events (actor_id);
 
 alter table audit_events enable row level security;
-grant select, insert (child_id, action, subject_id) on audit_events to care_request;
-create policy owner_select on audit_events for select to care_request
+grant select, insert (child_id, action, subject_id, access_grant) on audit_events to care_request;
+create policy owner_access on audit_events to care_request
   using (child_id in (select get_owned_child_ids()));
 create policy member_insert on audit_events for insert to care_request
-  with check (child_id in (select get_accessible_child_ids()));
+  with check (
+    child_id in (select get_accessible_child_ids())
+    and action in ('documentOpened', 'recordExported', 'aiRequested')
+    and access_grant is null
+  );

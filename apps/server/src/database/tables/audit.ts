@@ -1,4 +1,5 @@
 import type { AuditAction } from '@care/domain/audit/audit-event';
+import type { AccessGrant } from '@care/domain/memberships/membership';
 import type { Generated } from 'kysely';
 
 export interface AuditTables {
@@ -8,6 +9,7 @@ export interface AuditTables {
     actorId: Generated<string | null>;
     action: AuditAction;
     subjectId: string | null;
+    accessGrant: AccessGrant | null;
     createdAt: Generated<string>;
   };
 }

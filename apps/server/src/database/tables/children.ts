@@ -1,5 +1,6 @@
 import type { ArchivedPeriod, Child } from '@care/domain/children/child';
 import type { EmergencyCard } from '@care/domain/emergency/emergency-card';
+import type { Invitation } from '@care/domain/memberships/invitation';
 import type { Rights } from '@care/domain/memberships/rights';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -45,7 +46,10 @@ export interface ChildTables {
     rights: Rights;
     invitedAt: string;
     expiresAt: string | null;
+    hasLeft: Generated<boolean>;
   };
+  /** A view of the pending memberships that are addressed to the current user. */
+  receivedInvitations: Invitation;
   /** A view of every user's access. Jobs can read it; the request role cannot. */
   childAccess: ChildAccess;
   /** A view of the current user's children. `plan` and `planExpiresAt` are the owner's. */

@@ -11,6 +11,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireOwnerOfActiveChild } from '../../http/require-access.ts';
 import { getAccount, lockAccount } from '../account/queries.ts';
+import { listLeftChildIds, listReceivedInvitations } from '../memberships/queries.ts';
 
 async function requireChildCountWithinPlan(
   transaction: Transaction,
@@ -43,7 +44,8 @@ export function registerChildRoutes(
       return {
         children: await listChildren(transaction, now),
         account: await getAccount(transaction, userId, now),
-        invitations: [],
+        invitations: await listReceivedInvitations(transaction),
+        leftChildIds: await listLeftChildIds(transaction, userId),
         syncEpoch,
         serverTime: clock.getTime().toISOString(),
       };

@@ -1,0 +1,54 @@
+import { areaLevels, hasRight, type Area, type Rights } from './rights.ts';
+import { addDays } from '../time/dates.ts';
+import { addMilliseconds } from '../time/durations.ts';
+import { getInstant, getLocalDate } from '../time/time-zones.ts';
+
+export const AREAS = Object.keys(areaLevels) as Area[];
+
+/** What the owner chooses for one member. */
+export interface AccessGrant {
+  rights: Rights;
+  /** The first instant without access. Null if access has no end. */
+  expiresAt: string | null;
+}
+
+export interface Membership extends AccessGrant {
+  id: string;
+  childId: string;
+  /** Null until the invitation is accepted. */
+  userId: string | null;
+  inviteEmail: string;
+  status: 'pending' | 'active' | 'revoked';
+  /** When the invitation was last sent. */
+  invitedAt: string;
+}
+
+/** Returns the end of `endDate`, the last date with access. */
+export function getExpiresAt(endDate: string, timeZone: string): string {
+  return getInstant({ date: addDays(endDate, 1), time: '00:00' }, timeZone).toISOString();
+}
+
+/** Returns the last date with access. */
+export function getEndDate(expiresAt: string, timeZone: string): string {
+  return getLocalDate(addMilliseconds(expiresAt, -1), timeZone);
+}
+
+export function hasAllRights(rights: Rights, requiredRights: Rights): boolean {
+  return AREAS.every((area) => hasRight(rights, area, requiredRights[area]));
+}
+
+function getExpiryEpochMs({ expiresAt }: AccessGrant): number {
+  return expiresAt === null ? Infinity : Date.parse(expiresAt);
+}
+
+/** Whether `newGrant` has a higher level than `oldGrant` in any area, or ends later. */
+export function isAccessWidened(oldGrant: AccessGrant, newGrant: AccessGrant): boolean {
+  return (
+    !hasAllRights(oldGrant.rights, newGrant.rights) ||
+    getExpiryEpochMs(newGrant) > getExpiryEpochMs(oldGrant)
+  );
+}
+
+export function isSameGrant(firstGrant: AccessGrant, secondGrant: AccessGrant): boolean {
+  return !isAccessWidened(firstGrant, secondGrant) && !isAccessWidened(secondGrant, firstGrant);
+}

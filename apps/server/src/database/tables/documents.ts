@@ -6,7 +6,7 @@ export interface PendingUpload {
   storageKey: string;
   sizeBytes: number;
   /** Null for an avatar. */
-  documentDetails: DocumentDetails | null;
+  documentDetails: (DocumentDetails & { id: string }) | null;
   thumbnail: Buffer | null;
   hasStarted: boolean;
   createdAt: string;

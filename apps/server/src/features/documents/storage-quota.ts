@@ -5,7 +5,7 @@ import type { Database } from '../../database/database.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
 
-interface OwnerStorage {
+export interface OwnerStorage {
   plan: Plan;
   planExpiresAt: string | null;
   usedBytes: number;

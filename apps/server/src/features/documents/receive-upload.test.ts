@@ -1,0 +1,160 @@
+import { rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { MEGABYTE } from '@care/domain/plans/plan';
+import { buildFileContent } from '@care/domain/test/build-file';
+import { HOUR_MS } from '@care/domain/time/durations';
+import { expect, test, vi } from 'vitest';
+
+import {
+  createDocumentContext,
+  EMPTY_STORAGE,
+  PDF_CONTENT,
+  startPartialUpload,
+  WAIT_OPTIONS,
+} from '../../../test/document-context.ts';
+import { forkServer } from '../../../test/forked-server.ts';
+
+async function killServerDuringUpload(context) {
+  const forkedServer = await forkServer(context);
+  startPartialUpload(forkedServer.url + (await context.createUploadUrl()));
+  await context.waitForTemporaryFiles();
+  await forkedServer.killProcess();
+}
+
+async function runLaterCleanUpJob({ clock, runJob }) {
+  clock.advanceTime(2 * HOUR_MS);
+  await runJob('deleteAbandonedUploads');
+}
+
+/** A file in place of `directoryName` fails every write below it, even for the root user. */
+async function uploadToFailingVolume(context, directoryName) {
+  const blockedPath = join(context.fileDirectory, directoryName);
+  await writeFile(blockedPath, '');
+  const response = await context.sendContent(await context.createUploadUrl());
+  await rm(blockedPath);
+  return response;
+}
+
+async function getStoredBytes({ fileDirectory, listStorageKeys }) {
+  const storageKeys = await listStorageKeys();
+  const stats = await Promise.all(storageKeys.map((key) => stat(join(fileDirectory, key))));
+  return stats.reduce((totalBytes, { size }) => totalBytes + size, 0);
+}
+
+test('a client that disconnects leaves no row, quota or file', async () => {
+  const context = await createDocumentContext();
+  const upload = startPartialUpload(context.url + (await context.createUploadUrl()));
+  await context.waitForTemporaryFiles();
+
+  upload.disconnect();
+
+  await expect.poll(context.getStorageState, WAIT_OPTIONS).toEqual(EMPTY_STORAGE);
+});
+
+test('a server killed during an upload leaves no document and uses no quota', async () => {
+  const context = await createDocumentContext();
+
+  await killServerDuringUpload(context);
+
+  expect(await context.getStorageState()).toMatchObject({ documentCount: 0, usedBytes: 0 });
+});
+
+test('the clean-up job deletes the partial file of a killed server', async () => {
+  const context = await createDocumentContext();
+  await killServerDuringUpload(context);
+
+  await runLaterCleanUpJob(context);
+
+  expect(await context.getStorageState()).toEqual(EMPTY_STORAGE);
+});
+
+test('the clean-up job deletes a file that was moved to its key without a commit', async () => {
+  const context = await createDocumentContext();
+  await context.createUploadUrl();
+  const [pendingUpload] = await context.executeSql('select storage_key from pending_uploads');
+  await context.fileStore.writeFile(pendingUpload.storage_key, [PDF_CONTENT]);
+
+  await runLaterCleanUpJob(context);
+
+  expect(await context.getStorageState()).toEqual(EMPTY_STORAGE);
+});
+
+test('the clean-up job keeps a stored document', async () => {
+  const context = await createDocumentContext();
+  await context.addDocument();
+
+  await runLaterCleanUpJob(context);
+
+  expect(await context.listStorageKeys()).toHaveLength(1);
+});
+
+test('the clean-up job keeps an upload in progress', async () => {
+  const context = await createDocumentContext();
+  const upload = startPartialUpload(context.url + (await context.createUploadUrl()));
+  await context.waitForTemporaryFiles();
+
+  await context.runJob('deleteAbandonedUploads');
+
+  expect(await upload.sendRemainder()).toBe(204);
+});
+
+test('a volume that refuses writes gives SERVICE_UNAVAILABLE', async () => {
+  const context = await createDocumentContext();
+
+  const response = await uploadToFailingVolume(context, 'temporary');
+
+  expect(response.errorCode).toBe('SERVICE_UNAVAILABLE');
+});
+
+test('a volume that fills up midway answers while the client is still sending', async () => {
+  const { fileStore, createUploadUrl, sendContent } = await createDocumentContext();
+  const content = buildFileContent('pdf', 20 * MEGABYTE);
+  fileStore.writeFile = async (_storageKey, chunks) => {
+    for await (const chunk of chunks) throw new Error(`ENOSPC at length=${chunk.length}`);
+  };
+
+  const response = await sendContent(await createUploadUrl({ sizeBytes: content.length }), content);
+
+  expect(response.errorCode).toBe('SERVICE_UNAVAILABLE');
+});
+
+test.each(['temporary', 'child'])(
+  'a refused write to the %s directory leaves no row, quota or file after the clean-up job',
+  async (directoryName) => {
+    const context = await createDocumentContext();
+    await uploadToFailingVolume(context, directoryName);
+
+    await runLaterCleanUpJob(context);
+
+    expect(await context.getStorageState()).toEqual(EMPTY_STORAGE);
+  },
+);
+
+test.for([
+  { uploadCount: 4, megabytes: 2 },
+  { uploadCount: 4, megabytes: 24 },
+  { uploadCount: 32, megabytes: 2 },
+])(
+  '$uploadCount simultaneous uploads of $megabytes MB hold under 1 MB of memory each',
+  async ({ uploadCount, megabytes }, { annotate }) => {
+    const context = await createDocumentContext();
+    const server = await forkServer(context);
+    const content = buildFileContent('pdf', megabytes * MEGABYTE);
+    const startUpload = async () => {
+      const uploadUrl = await context.createUploadUrl({ sizeBytes: content.length });
+      return startPartialUpload(server.url + uploadUrl, content);
+    };
+    // The first upload loads and compiles code, which stays in memory.
+    await (await startUpload()).sendRemainder();
+    const idleMemory = await server.measureMemory();
+
+    await Promise.all(Array.from({ length: uploadCount }, startUpload));
+    const expectedBytes = content.length * (1 + 0.45 * uploadCount);
+    await vi.waitUntil(async () => (await getStoredBytes(context)) > expectedBytes, WAIT_OPTIONS);
+    const heldBytes = (await server.measureMemory()).liveBytes - idleMemory.liveBytes;
+
+    await annotate(`heldBytes=${heldBytes}`);
+    expect(heldBytes).toBeLessThan(uploadCount * MEGABYTE);
+  },
+);

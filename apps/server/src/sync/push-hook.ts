@@ -20,11 +20,13 @@ export interface RecordRejection {
   message: string;
 }
 
-/** A feature's part in a push. Both methods run in its transaction, with the collection locked. */
+/** A feature's part in a push. Each method runs in its transaction, with the collection locked. */
 export interface PushHook<Name extends WritableCollectionName = WritableCollectionName> {
   collectionName: Name;
   /** Applies rules that depend on stored rows. `records` have passed the schema. */
   findRejections?(scope: PushScope, records: PushedRecord<Name>[]): Promise<RecordRejection[]>;
+  /** Called before the write, to compare with the stored rows. A stored row can still win. */
+  onRecordsAccepted?(scope: PushScope, records: PushedRecord<Name>[]): Promise<void>;
   /** Called when at least one record was written. */
   onRecordsApplied?(scope: PushScope, records: CollectionRecords[Name][]): Promise<void>;
 }

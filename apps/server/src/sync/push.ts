@@ -25,6 +25,7 @@ export interface PushTarget {
   collectionName: WritableCollectionName;
   hooks: {
     findRejections?(scope: PushScope, records: BaseRecord[]): Promise<RecordRejection[]>;
+    onRecordsAccepted?(scope: PushScope, records: BaseRecord[]): Promise<void>;
     onRecordsApplied?(scope: PushScope, records: BaseRecord[]): Promise<void>;
   }[];
 }
@@ -75,6 +76,7 @@ async function storeRecords(
   const acceptedRecords = records
     .filter(({ id }) => !rejectedIds.has(id))
     .map((record, index) => ({ ...record, version: firstVersion + index }));
+  for (const hook of hooks) await hook.onRecordsAccepted?.(scope, acceptedRecords);
 
   const appliedRows = await upsertRecords(transaction, key, acceptedRecords);
   const usedVersionCount = Math.max(

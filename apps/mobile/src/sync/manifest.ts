@@ -10,6 +10,13 @@ import { applySyncEpoch } from './sync-epoch.ts';
 import type { Database, TableName } from '../database/database.ts';
 import { setSetting, type Setting } from '../database/settings.ts';
 
+const RECORD_TABLE_NAMES: TableName[] = [
+  ...COLLECTION_NAMES,
+  'outbox',
+  'unsavedWrites',
+  'syncCursors',
+];
+
 /** Null until the first sync. */
 export const accountSetting: Setting<Account | null> = { key: 'account', defaultValue: null };
 export const invitationsSetting: Setting<Invitation[]> = { key: 'invitations', defaultValue: [] };
@@ -66,13 +73,15 @@ async function replaceChildren(
   transaction: Database,
   previousChildren: Child[],
   children: Child[],
+  leftChildIds: string[],
 ): Promise<void> {
   const removedChildren = previousChildren.filter(
     (previous) => !children.some(({ id }) => id === previous.id),
   );
   for (const { id, name, isOwner } of removedChildren) {
     await transaction.deleteFrom('children').where('id', '=', id).execute();
-    if (!isOwner) await transaction.replaceInto('removedChildren').values({ id, name }).execute();
+    if (isOwner || leftChildIds.includes(id)) continue;
+    await transaction.replaceInto('removedChildren').values({ id, name }).execute();
   }
 
   for (const [sortIndex, child] of children.entries()) {
@@ -89,7 +98,7 @@ async function replaceChildren(
 
 export async function applyManifest(
   context: SyncContext,
-  { children, account, invitations, syncEpoch }: SyncManifest,
+  { children, account, invitations, leftChildIds, syncEpoch }: SyncManifest,
 ): Promise<void> {
   const changedTables: TableName[] = ['children', 'removedChildren', 'settings'];
 
@@ -97,12 +106,31 @@ export async function applyManifest(
     const previousChildren = await listChildren(transaction);
     const hasLostCollections = await deleteLostCollections(transaction, previousChildren, children);
     const hasNewEpoch = await applySyncEpoch(context, transaction, syncEpoch);
-    if (hasLostCollections || hasNewEpoch)
-      changedTables.push(...COLLECTION_NAMES, 'outbox', 'unsavedWrites', 'syncCursors');
+    if (hasLostCollections || hasNewEpoch) changedTables.push(...RECORD_TABLE_NAMES);
 
-    await replaceChildren(transaction, previousChildren, children);
+    await replaceChildren(transaction, previousChildren, children, leftChildIds);
     await setSetting(transaction, accountSetting, account);
     await setSetting(transaction, invitationsSetting, invitations);
   });
   await context.invalidateTables(changedTables);
+}
+
+/** Applies `accessExpiresAt` on a device that cannot get a manifest. */
+export async function deleteExpiredChildren({
+  database,
+  clock,
+  invalidateTables,
+}: SyncContext): Promise<void> {
+  const previousChildren = await listChildren(database);
+  const children = previousChildren.filter(
+    ({ accessExpiresAt }) =>
+      accessExpiresAt === null || new Date(accessExpiresAt) > clock.getTime(),
+  );
+  if (children.length === previousChildren.length) return;
+
+  await database.transaction().execute(async (transaction) => {
+    await deleteLostCollections(transaction, previousChildren, children);
+    await replaceChildren(transaction, previousChildren, children, []);
+  });
+  await invalidateTables(['children', 'removedChildren', ...RECORD_TABLE_NAMES]);
 }

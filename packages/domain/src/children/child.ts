@@ -48,6 +48,7 @@ export interface Contributor {
 export interface Child extends ChildProfile {
   id: string;
   ownerId: string;
+  ownerEmail: string;
   avatarKey: string | null;
   emergencyCard: EmergencyCard | null;
   archived: boolean;

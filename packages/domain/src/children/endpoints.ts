@@ -9,6 +9,8 @@ export interface SyncManifest {
   children: Child[];
   account: Account;
   invitations: Invitation[];
+  /** The children whose circle the user left by choice, which need no "Access removed" notice. */
+  leftChildIds: string[];
   syncEpoch: string;
   serverTime: string;
 }

@@ -1,6 +1,6 @@
 import { endpoints } from '@care/domain/api/endpoints';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import {
   childFormSchema,
@@ -15,8 +15,14 @@ import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
 
-/** With `isFirstRun`, no screen lies below this one. */
-export function ChildSetupScreen({ isFirstRun = false }: { isFirstRun?: boolean }): ReactElement {
+interface Props {
+  /** No screen lies below this one. */
+  isFirstRun?: boolean;
+  /** Shown above the fields. */
+  notices?: ReactNode;
+}
+
+export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactElement {
   const session = useSession();
   const { api, services, syncEngine } = session;
   const { account, children } = useAccountState();
@@ -63,6 +69,7 @@ export function ChildSetupScreen({ isFirstRun = false }: { isFirstRun?: boolean 
         )
       }
     >
+      {notices}
       {needsDisplayName && (
         <TextField
           control={form.control}

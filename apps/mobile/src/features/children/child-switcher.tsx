@@ -1,4 +1,5 @@
-import { getContributorName, type Child } from '@care/domain/children/child';
+import type { Child } from '@care/domain/children/child';
+import { getSharedByLabel } from '@care/domain/memberships/labels';
 import { planLimits } from '@care/domain/plans/plan';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -13,9 +14,10 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { ChildAvatar } from '../avatars/child-avatar.tsx';
 
-function describeChild(child: Child): string {
-  const sharedByText = !child.isOwner && `Shared by ${getContributorName(child, child.ownerId)}`;
-  return [sharedByText, child.archived && 'Read-only'].filter(Boolean).join(' · ');
+function describeChild(child: Child, children: Child[]): string {
+  return [getSharedByLabel(child, children), child.archived && 'Read-only']
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function ChildSwitcher({ onDismiss }: { onDismiss: () => void }): ReactElement {
@@ -44,7 +46,7 @@ export function ChildSwitcher({ onDismiss }: { onDismiss: () => void }): ReactEl
           <ListRow
             key={child.id}
             title={child.name}
-            description={describeChild(child)}
+            description={describeChild(child, children)}
             leading={<ChildAvatar child={child} />}
             onPress={() => switchAction.run(child.id)}
           >

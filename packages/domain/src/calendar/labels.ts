@@ -2,13 +2,15 @@ import type { EventTimes, EventType } from './event.ts';
 import { formatInstant, formatTime } from '../time/format.ts';
 import { getLocalDateTime } from '../time/time-zones.ts';
 
+const DAY_PERIOD_PATTERN = / [ap]\.m\.$/;
+
 export const eventTypeLabels: Record<EventType, string> = {
   appointment: 'Appointment',
   task: 'Task',
 };
 
 /**
- * Returns, for example, "Tomorrow, 4:00 p.m. to 4:45 p.m." It omits the start's date when that is
+ * Returns, for example, "Tomorrow, 4:00 to 4:45 p.m." It omits the start's date when that is
  * `headingDate`, which a list shows above the event.
  */
 export function formatEventTimes(
@@ -21,5 +23,11 @@ export function formatEventTimes(
   };
   const startText = formatPart(startAt, headingDate);
   if (endAt === null) return startText;
-  return `${startText} to ${formatPart(endAt, getLocalDateTime(startAt, timeZone).date)}`;
+
+  const start = getLocalDateTime(startAt, timeZone);
+  const end = getLocalDateTime(endAt, timeZone);
+  const crossesNoon = start.time < '12:00' && end.time >= '12:00';
+  const hasOneDayPeriod = start.date === end.date && !crossesNoon;
+  const prefix = hasOneDayPeriod ? startText.replace(DAY_PERIOD_PATTERN, '') : startText;
+  return `${prefix} to ${formatPart(endAt, start.date)}`;
 }

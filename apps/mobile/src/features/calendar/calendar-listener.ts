@@ -11,7 +11,7 @@ import {
 import type { EventCopyDetails } from '../../services/calendar-service.ts';
 import type { Session, SessionListener } from '../../session/session.ts';
 
-/** Omits the notes and the child's name: a device calendar can be shared outside the memberships. */
+/** Omits the notes and the child's name: a device calendar can be shared with non-members. */
 function getCopyDetails(event: CalendarEvent, timeZone: string): EventCopyDetails {
   return {
     title: event.done ? `Done: ${event.title}` : event.title,

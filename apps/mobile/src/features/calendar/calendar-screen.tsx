@@ -7,7 +7,6 @@ import { MonthView } from './month-view.tsx';
 import { useTimeZoneHint } from './use-time-zone-hint.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useToday } from '../../session/use-now.ts';
-import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { FloatingButton } from '../../ui/floating-button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -40,14 +39,6 @@ export function CalendarScreen(): ReactElement {
           isSelected={isAgenda}
           onPress={() => router.setParams({ view: 'agenda' })}
         />
-        {selectedDate !== today && (
-          <Button
-            variant="text"
-            label="Today"
-            accessibilityLabel="Go to today"
-            onPress={() => setChosenDate(null)}
-          />
-        )}
       </Row>
       {timeZoneHint ? <Text variant="secondary">Shown in {timeZoneHint}</Text> : null}
     </Column>
@@ -62,7 +53,7 @@ export function CalendarScreen(): ReactElement {
           header={header}
           today={today}
           selectedDate={selectedDate}
-          onSelectDate={setChosenDate}
+          onSelectDate={(date) => setChosenDate(date === today ? null : date)}
         />
       )}
       {canAccess(child, 'calendar', 'edit') && (

@@ -52,6 +52,15 @@ test('an event added offline appears on the selected date as pending', async () 
   expect(await screen.findByText('Waiting to sync')).toBeVisible();
 });
 
+test('the next month lists its events', async () => {
+  await openScreen('/calendar', { events: [buildEvent({ startAt: '2027-04-20T20:00:00Z' })] });
+
+  await pressButton('Next month');
+  await pressControl('radio', 'Tuesday, April 20, 1 event');
+
+  expect(await screen.findByText('Speech therapy')).toBeVisible();
+});
+
 test('every repeat of a synced weekly event is copied to the chosen calendar', async () => {
   const { device } = await openScreen('/event-editor?date=2027-03-09');
 

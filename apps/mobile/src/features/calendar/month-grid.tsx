@@ -13,8 +13,6 @@ import { Text } from '../../ui/text.tsx';
 import { CORNER_RADIUS, MINIMUM_TARGET_SIZE, spacing, useAppTheme } from '../../ui/theme.ts';
 
 const DAYS_OF_WEEK = [7, 1, 2, 3, 4, 5, 6];
-/** The largest scale at which two digits fit in a seventh of a 320-point screen. */
-const MAXIMUM_FONT_SCALE = 2;
 
 interface DayCellProps {
   date: string;
@@ -51,7 +49,6 @@ function DayCell({ date, eventCount, isSelected, isToday, onPress }: DayCellProp
       <>
         <PaperText
           variant={isToday || isSelected ? 'titleMedium' : 'bodyLarge'}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={{ color: isSelected ? colors.onPrimary : colors.onSurface }}
@@ -76,21 +73,29 @@ export function MonthGrid({ selectedDate, today, countEvents, onSelectDate }: Pr
   return (
     <ListCard>
       <View style={styles.grid}>
-        <Row gap="none">
-          <IconButton
-            icon="chevron-left"
-            label="Previous month"
-            onPress={() => onSelectDate(addMonths(selectedDate, -1))}
-          />
-          <Text variant="title" role="heading" isCentered isFlexible>
+        <View style={styles.header}>
+          <Text variant="title" role="heading">
             {getMonthName(selectedDate)} {selectedDate.slice(0, 4)}
           </Text>
-          <IconButton
-            icon="chevron-right"
-            label="Next month"
-            onPress={() => onSelectDate(addMonths(selectedDate, 1))}
-          />
-        </Row>
+          <Row gap="none">
+            <IconButton
+              icon="calendar-today-outline"
+              label="Go to today"
+              isDisabled={selectedDate === today}
+              onPress={() => onSelectDate(today)}
+            />
+            <IconButton
+              icon="chevron-left"
+              label="Previous month"
+              onPress={() => onSelectDate(addMonths(selectedDate, -1))}
+            />
+            <IconButton
+              icon="chevron-right"
+              label="Next month"
+              onPress={() => onSelectDate(addMonths(selectedDate, 1))}
+            />
+          </Row>
+        </View>
         <Row gap="none">
           {DAYS_OF_WEEK.map((dayOfWeek) => (
             <View key={dayOfWeek} aria-hidden style={styles.cell}>
@@ -125,6 +130,13 @@ const DOT_SIZE = 1.5 * spacing.tiny;
 
 const styles = StyleSheet.create({
   grid: { padding: spacing.tiny },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.small,
+  },
   cell: { flex: 1, alignItems: 'center' },
   day: { minHeight: MINIMUM_TARGET_SIZE, justifyContent: 'center', borderRadius: CORNER_RADIUS },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },

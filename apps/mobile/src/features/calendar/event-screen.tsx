@@ -1,3 +1,4 @@
+import { getAiAvailability } from '@care/domain/assistant/ai-access';
 import { eventTypeLabels } from '@care/domain/calendar/labels';
 import { canAccess } from '@care/domain/memberships/rights';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -47,8 +48,7 @@ function EventView(details: EventDetails): ReactElement {
   const { account } = useAccountState();
   const toggleDone = useToggleDone(event);
   const canEdit = canAccess(child, 'calendar', 'edit');
-  const canUseAi =
-    canAccess(child, 'assistant', 'use') && child.hasOwnerAiConsent && account.aiConsentAt !== null;
+  const canUseAi = getAiAvailability(child, account) === 'available';
 
   const headerActions = canEdit && (
     <>

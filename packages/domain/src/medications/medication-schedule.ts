@@ -14,6 +14,8 @@ import {
 } from '../validation/fields.ts';
 
 export const MAXIMUM_TIME_COUNT = 12;
+/** The longest `minimumIntervalMinutes`, in days. */
+export const MAXIMUM_INTERVAL_DAY_COUNT = 7;
 
 function hasDistinctItems(items: unknown[]): boolean {
   return new Set(items).size === items.length;
@@ -38,7 +40,7 @@ export const medicationScheduleFields = {
       is: 'selectedDays',
       then: (field) => field.min(1, 'Choose at least one day'),
     }),
-  minimumIntervalMinutes: createIntegerField(1, 10_080).nullable(),
+  minimumIntervalMinutes: createIntegerField(1, MAXIMUM_INTERVAL_DAY_COUNT * 24 * 60).nullable(),
   maximumDosesPer24Hours: createIntegerField(1, 48).nullable(),
 };
 

@@ -50,7 +50,7 @@ export function CurrentDosesCard({ records }: Props): ReactElement {
   return (
     <ListCard>
       {doses.map((dose) => (
-        <DoseRow key={getDoseKey(dose)} dose={dose} records={records} showsInstructions />
+        <DoseRow key={getDoseKey(dose)} dose={dose} records={records} isCurrent />
       ))}
       {asNeededItems.map((item) => (
         <AsNeededRow key={item.medication.id} {...item} records={records} />

@@ -1,4 +1,5 @@
 import type { DoseLog } from '@care/domain/medications/dose-log';
+import { getDoseStatus } from '@care/domain/medications/dose-status';
 import type { Dose } from '@care/domain/medications/doses';
 import { formatTime } from '@care/domain/time/format';
 import { getInstant } from '@care/domain/time/time-zones';
@@ -65,7 +66,14 @@ function LateRecordingSheet({
   );
 }
 
-/** Taken and Skipped, for a dose that nobody has recorded as taken. */
+const takenLabels = {
+  due: 'Taken',
+  missed: 'Taken',
+  skipped: 'Taken after all',
+  taken: 'I gave it too',
+};
+
+/** Taken and Skipped or, once the dose has a log, a quieter button that adds a `taken` log. */
 export function DoseButtons({
   dose,
   timingText,
@@ -78,20 +86,19 @@ export function DoseButtons({
   const recordAction = useAction((status: DoseLog['status']) =>
     recordDose(buildRecording(dose, status)),
   );
+  const isUnrecorded = dose.doseLogs.length === 0;
+  const isLate = getDoseStatus(dose.scheduledAt, [], useNow()) === 'missed';
   const doseName = `${dose.medication.name}, ${timingText}`;
 
   return (
     <Row isWrapping>
       <Button
-        icon="check"
-        label="Taken"
-        accessibilityLabel={`Taken: ${doseName}`}
-        isFlexible
-        onPress={() =>
-          dose.status === 'missed' ? setIsAskingTime(true) : recordAction.run('taken')
-        }
+        {...(isUnrecorded ? { icon: 'check', isFlexible: true } : { variant: 'text' })}
+        label={takenLabels[dose.status]}
+        accessibilityLabel={`${takenLabels[dose.status]}: ${doseName}`}
+        onPress={() => (isLate ? setIsAskingTime(true) : recordAction.run('taken'))}
       />
-      {dose.status !== 'skipped' && (
+      {isUnrecorded && (
         <Button
           variant="text"
           label="Skipped"

@@ -54,3 +54,23 @@ call define_collection(
   'doseLogs', 'dose_logs', area => 'meds', write_level => 'log', author_column => 'recorded_by'
 );
 create index on dose_logs (child_id, scheduled_date, administered_at);
+
+-- meds:log changes only the user's own logs.
+create policy recorder_update on dose_logs as restrictive for update to care_request
+  using (
+    recorded_by = get_user_id() or child_id in (select get_permitted_child_ids('meds', 'edit'))
+  );
+
+-- The logs that a duplicate dose alert has covered, so that editing one does not repeat the alert.
+create table duplicate_dose_alerts (
+  child_id uuid not null references children on delete cascade,
+  dose_log_id uuid not null,
+  primary key (child_id, dose_log_id)
+);
+alter table duplicate_dose_alerts enable row level security;
+
+create function get_sync_epoch() returns uuid language sql stable as
+$$ select sync_epoch from public.sync_state $$;
+
+-- Differs from the current epoch once the child has been restored from a backup.
+alter table children add initial_sync_epoch uuid default get_sync_epoch();

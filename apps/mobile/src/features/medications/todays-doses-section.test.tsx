@@ -1,0 +1,154 @@
+import { buildAsNeededLog, buildDoseLog } from '@care/domain/test/build-medication';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pickDateOrTime, pressButton, typeText } from '../../../test/interactions.ts';
+import { createMedicationContext } from '../../../test/medication-context.ts';
+import { renderApp } from '../../../test/render-app.tsx';
+import { createDevice } from '../../../test/test-device.ts';
+
+const MONDAY_MORNING = '2027-02-01T08:05:00-05:00';
+
+test('a dose recorded with no signal says that others cannot see it yet', async () => {
+  const { device } = await createMedicationContext({ now: MONDAY_MORNING });
+  device.setOnline(false);
+  await renderApp(device);
+
+  await pressButton('Taken: Biphentin, 8:00 a.m.');
+
+  expect(await screen.findByText(/^Given by Dana at/)).toBeVisible();
+  expect(screen.getByText("Others can't see this yet")).toBeVisible();
+});
+
+test("a corrected time and a comment show on another user's device", async () => {
+  const { device, server, createMember } = await createMedicationContext({ now: MONDAY_MORNING });
+  await renderApp(device);
+  await pressButton(/^Taken: Biphentin/);
+
+  await pressButton(/^Change or undo Biphentin/);
+  await pickDateOrTime('Time given', '07:55');
+  await typeText('Comment', 'In yogurt');
+  await pressButton('Save');
+  await screen.findByText('Given by Dana at 7:55 a.m.');
+  await device.runSync();
+  await renderApp(await createDevice(server, await createMember({ meds: 'view' })));
+
+  expect(await screen.findByText('Given by Dana at 7:55 a.m.')).toBeVisible();
+  expect(screen.getByText('In yogurt')).toBeVisible();
+});
+
+test('a missed dose is recorded with the time at which it was given', async () => {
+  const { device } = await createMedicationContext({ now: '2027-02-01T18:00:00-05:00' });
+  await renderApp(device);
+  await screen.findByText('Nobody recorded this dose');
+
+  await pressButton(/^Taken: Biphentin/);
+  await pickDateOrTime('Time given', '07:50');
+  await pressButton('Taken at 7:50 a.m.');
+
+  expect(await screen.findByText('Given by Dana at 7:50 a.m.')).toBeVisible();
+});
+
+test("a device in Vancouver shows the dose in the child's time zone, labelled", async () => {
+  const { device } = await createMedicationContext({
+    now: MONDAY_MORNING,
+    schedule: { times: ['19:00'] },
+  });
+  device.services.getDeviceTimeZone = () => 'America/Vancouver';
+
+  await renderApp(device);
+
+  expect(await screen.findByText('7:00 p.m. Toronto time')).toBeVisible();
+});
+
+test('a member with meds:view sees the dose and no buttons', async () => {
+  const { server, createMember } = await createMedicationContext({ now: MONDAY_MORNING });
+
+  await renderApp(await createDevice(server, await createMember({ meds: 'view' })));
+
+  expect(await screen.findByText('Biphentin · 10 mg')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^(Taken|Skipped)/ })).not.toBeOnTheScreen();
+});
+
+test('"No school today" removes a school-day dose', async () => {
+  const { device } = await createMedicationContext({
+    now: MONDAY_MORNING,
+    schedule: { frequency: 'schoolDays' },
+  });
+  await renderApp(device);
+
+  await pressButton('No school today');
+
+  expect(await screen.findByText('Next: Biphentin · Tomorrow, 8:00 a.m.')).toBeVisible();
+});
+
+describe('a dose that another user recorded while this device was offline', () => {
+  async function recordDuplicateDose() {
+    const context = await createMedicationContext({ now: MONDAY_MORNING });
+    const { server, owner, child, medication, createMember } = context;
+    const sitterDevice = await createDevice(server, await createMember({ meds: 'log' }));
+    sitterDevice.setOnline(false);
+    await renderApp(sitterDevice);
+    await pressButton(/^Taken: Biphentin/);
+    await screen.findByText(/^Given by Sam/);
+    await owner.seedRecords('doseLogs', child.id, [buildDoseLog(medication)]);
+    sitterDevice.setOnline(true);
+    await screen.findByText('Possible double dose of Biphentin');
+    return { ...context, sitterDevice };
+  }
+
+  test("shows both users both logs and the poison centre's number", async () => {
+    const { device } = await recordDuplicateDose();
+
+    await device.runSync();
+    await renderApp(device);
+
+    expect(await screen.findByRole('button', { name: 'Call 1-844-764-7669' })).toBeVisible();
+    expect(screen.getAllByText(/^Given by (Dana|Sam)/)).toHaveLength(2);
+  });
+
+  test('can be marked as the same dose by a member with meds:log', async () => {
+    const { sitterDevice, owner, child } = await recordDuplicateDose();
+
+    await pressButton('It was the same dose');
+    await pressButton('Yes, only once');
+    await waitFor(() => expect(screen.queryByText(/^Possible double dose/)).not.toBeOnTheScreen());
+    await sitterDevice.runSync();
+
+    const [ownerLog, sitterLog] = (await owner.pullRecords('doseLogs', child.id)).body.records;
+    expect(sitterLog).toMatchObject({ sameDoseAsLogId: ownerLog.id, deletedAt: null });
+  });
+});
+
+describe('an as-needed medication', () => {
+  test('shows a reached limit before any tap, and records another dose after confirmation', async () => {
+    const { device } = await createMedicationContext({
+      now: '2027-02-02T06:00:00-05:00',
+      schedule: { frequency: 'asNeeded', maximumDosesPer24Hours: 2 },
+      buildLogs: (medication) =>
+        ['2027-02-01T19:00:00Z', '2027-02-02T03:00:00Z'].map((instant) =>
+          buildAsNeededLog(medication, instant),
+        ),
+    });
+    await renderApp(device);
+    expect(await screen.findByText('2 doses given in 24 hours')).toBeVisible();
+
+    await pressButton('Record a dose of Biphentin');
+    await pressButton('Record anyway');
+
+    expect(await screen.findByText('3 doses given in 24 hours')).toBeVisible();
+  });
+
+  test('shows who gave the last dose and when the interval ends, and never says "safe"', async () => {
+    const { device } = await createMedicationContext({
+      now: '2027-02-01T22:00:00-05:00',
+      schedule: { frequency: 'asNeeded', minimumIntervalMinutes: 360 },
+      buildLogs: (medication) => [buildAsNeededLog(medication, '2027-02-02T01:00:00Z')],
+    });
+
+    await renderApp(device);
+
+    expect(await screen.findByText(/ends: Tomorrow, 2:00 a\.m\./)).toBeVisible();
+    expect(screen.getAllByText('Given by Dana at 8:00 p.m.')[0]).toBeVisible();
+    expect(screen.queryByText(/safe/i)).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,138 @@
+import {
+  buildDoseLog,
+  buildMedication,
+  buildSchedule,
+  buildSchoolBreak,
+  buildStop,
+} from '@care/domain/test/build-medication';
+import { describe, expect, test } from 'vitest';
+
+import { createMedicationContext } from '../../../test/medication-context.ts';
+import { registerPushToken } from '../../../test/push-tokens.ts';
+
+const updatedAt = '2027-02-10T16:00:00.000Z';
+
+/** Each user's push token is their key in `users`. */
+async function createCircleContext() {
+  const context = await createMedicationContext();
+  const users = {
+    owner: context.owner,
+    sitter: await context.createMember({ meds: 'log' }),
+    editor: await context.createMember({ meds: 'edit' }),
+    viewer: await context.createMember({ meds: 'view' }),
+  };
+  for (const [pushToken, user] of Object.entries(users)) await registerPushToken(user, pushToken);
+
+  async function listRecipients() {
+    await context.runQueuedJobs();
+    return context.pushSender.sentMessages.map(({ pushToken }) => pushToken).sort();
+  }
+  return { ...context, ...users, listRecipients };
+}
+
+describe('a change', () => {
+  test.each([
+    [
+      'a dose',
+      'medicationSchedules',
+      (medication) => buildSchedule(medication, { effectiveDate: '2027-02-11', dose: 15 }),
+    ],
+    ['a stop', 'medicationStops', (medication) => buildStop(medication)],
+    [
+      'endDate',
+      'medications',
+      (medication) => ({ ...medication, updatedAt, endDate: '2027-02-10' }),
+    ],
+    [
+      'deletedAt',
+      'medications',
+      (medication) => ({ ...medication, updatedAt, deletedAt: updatedAt }),
+    ],
+    ["today's school break", 'schoolBreaks', () => buildSchoolBreak('2027-02-10')],
+  ])(
+    'of %s notifies the others who give doses, once despite a retry',
+    async (_, collectionName, buildRecord) => {
+      const { owner, medication, pushRecord, listRecipients } = await createCircleContext();
+      const record = buildRecord(medication);
+
+      await pushRecord(owner, collectionName, record);
+      await pushRecord(owner, collectionName, record);
+
+      expect(await listRecipients()).toEqual(['editor', 'sitter']);
+    },
+  );
+
+  test('opens the medication without naming it', async () => {
+    const { owner, child, medication, pushRecord, runQueuedJobs, pushSender } =
+      await createCircleContext();
+
+    await pushRecord(owner, 'medicationStops', buildStop(medication));
+    await runQueuedJobs();
+
+    expect(pushSender.sentMessages[0].target).toEqual({
+      childId: child.id,
+      route: `/medication?medicationId=${medication.id}`,
+    });
+    expect(JSON.stringify(pushSender.sentMessages)).not.toContain(medication.name);
+  });
+});
+
+test('a new medication notifies nobody', async () => {
+  const { owner, pushRecord, listRecipients } = await createCircleContext();
+  const medication = buildMedication();
+
+  await pushRecord(owner, 'medications', medication);
+  await pushRecord(owner, 'medicationSchedules', buildSchedule(medication));
+
+  expect(await listRecipients()).toEqual([]);
+});
+
+test('a school break next month notifies nobody', async () => {
+  const { owner, pushRecord, listRecipients } = await createCircleContext();
+
+  await pushRecord(owner, 'schoolBreaks', buildSchoolBreak('2027-03-15', '2027-03-19'));
+
+  expect(await listRecipients()).toEqual([]);
+});
+
+describe('two taken logs of one dose, pushed at the same time', () => {
+  async function createDuplicateContext() {
+    const context = await createCircleContext();
+    const { sitter, editor, medication, pushRecord } = context;
+    const sitterLog = buildDoseLog(medication);
+    await Promise.all([
+      pushRecord(sitter, 'doseLogs', sitterLog),
+      pushRecord(editor, 'doseLogs', buildDoseLog(medication)),
+    ]);
+    return { ...context, sitterLog };
+  }
+
+  test("alert both recorders and the owner, with the poison centre's number", async () => {
+    const { listRecipients, pushSender } = await createDuplicateContext();
+
+    expect(await listRecipients()).toEqual(['editor', 'owner', 'sitter']);
+    expect(pushSender.sentMessages[0].body).toContain('1-844-764-7669');
+  });
+
+  test('do not alert again when a log is edited', async () => {
+    const { sitter, sitterLog, pushRecord, listRecipients } = await createDuplicateContext();
+
+    await pushRecord(sitter, 'doseLogs', {
+      ...sitterLog,
+      updatedAt,
+      comment: 'Called the pharmacy',
+    });
+
+    expect(await listRecipients()).toHaveLength(3);
+  });
+
+  test('do not alert a recorder whose access has ended', async () => {
+    const { sitter, executeSql, listRecipients } = await createDuplicateContext();
+
+    await executeSql("update memberships set status = 'revoked' where id = $1", [
+      sitter.membershipId,
+    ]);
+
+    expect(await listRecipients()).toEqual(['editor', 'owner']);
+  });
+});

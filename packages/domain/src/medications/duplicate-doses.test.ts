@@ -1,0 +1,77 @@
+import { expect, test } from 'vitest';
+
+import { listAdministrations } from './dose-log.ts';
+import { listDuplicateDoses } from './duplicate-doses.ts';
+import {
+  buildAsNeededLog,
+  buildDoseLog,
+  buildMedication,
+  buildSchedule,
+} from '../../test/build-medication.ts';
+
+const medication = buildMedication();
+
+function listDuplicates(doseLogs, scheduleOverrides) {
+  return listDuplicateDoses(
+    { doseLogs, schedules: [buildSchedule(medication, scheduleOverrides)] },
+    'America/Toronto',
+  );
+}
+
+test('two taken logs of one dose are a duplicate', () => {
+  const doseLogs = [
+    buildDoseLog(medication, { administeredAt: '2027-02-01T12:55:00Z' }),
+    buildDoseLog(medication),
+  ];
+
+  expect(listDuplicates(doseLogs)).toEqual([
+    { medicationId: medication.id, date: '2027-02-01', doseLogs },
+  ]);
+});
+
+test.each([
+  ['skipped', { status: 'skipped' }],
+  ['undone', { deletedAt: '2027-02-01T14:00:00Z' }],
+  ['for another time', { scheduledTime: '12:00' }],
+  ['marked as the same dose', { sameDoseAsLogId: 'first' }],
+])('a second log that is %s is not a duplicate', (_, overrides) => {
+  expect(
+    listDuplicates([
+      buildDoseLog(medication, { id: 'first' }),
+      buildDoseLog(medication, overrides),
+    ]),
+  ).toEqual([]);
+});
+
+test('two logs that each name the other as the same dose count as one administration', () => {
+  const doseLogs = [
+    buildDoseLog(medication, { id: 'a', sameDoseAsLogId: 'b' }),
+    buildDoseLog(medication, { id: 'b', sameDoseAsLogId: 'a' }),
+  ];
+
+  expect(listAdministrations(doseLogs)).toHaveLength(1);
+});
+
+test('a log marked as the same dose counts once the other log is undone', () => {
+  expect(
+    listAdministrations([buildDoseLog(medication, { sameDoseAsLogId: 'undone' })]),
+  ).toHaveLength(1);
+});
+
+test.each([
+  ['two users within the interval', 'sam', '2027-02-01T22:00:00Z', 1],
+  ['two users a full interval apart', 'sam', '2027-02-02T02:00:00Z', 0],
+  ['one user, who was warned', 'dana', '2027-02-01T22:00:00Z', 0],
+])(
+  'as-needed doses by %s (%s at %s) give %i duplicates',
+  (_, recordedBy, administeredAt, expectedCount) => {
+    const doseLogs = [
+      buildAsNeededLog(medication, '2027-02-01T20:00:00Z', { recordedBy: 'dana' }),
+      buildAsNeededLog(medication, administeredAt, { recordedBy }),
+    ];
+
+    expect(
+      listDuplicates(doseLogs, { frequency: 'asNeeded', minimumIntervalMinutes: 360 }),
+    ).toHaveLength(expectedCount);
+  },
+);

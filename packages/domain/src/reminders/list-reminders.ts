@@ -46,6 +46,7 @@ function buildReminders(child: ReminderQuery['child'], doses: DoseGroup): Remind
     kind,
     remindAt,
     expiresAt,
+    scheduledAt,
     scheduledDate,
     scheduledTime,
     doses,

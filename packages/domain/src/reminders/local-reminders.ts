@@ -11,7 +11,7 @@ export const MAXIMUM_REPORTED_REMINDER_COUNT = 2 * MAXIMUM_SCHEDULED_COUNT;
 const SCHEDULING_MARGIN_MS = 5 * SECOND_MS;
 
 export interface ChildReminder extends Reminder {
-  child: Pick<Child, 'name' | 'contributors'>;
+  child: Pick<Child, 'name' | 'contributors' | 'accessExpiresAt'>;
 }
 
 interface DeviceState {
@@ -37,6 +37,10 @@ function isLeftToServer({ kind, child }: ChildReminder, device: DeviceState): bo
   return kind === 'followUp' && device.isOnline && canOthersRecord;
 }
 
+function isWithinMembership({ remindAt, child }: ChildReminder): boolean {
+  return child.accessExpiresAt === null || remindAt < new Date(child.accessExpiresAt);
+}
+
 /** Selects the reminders that the device shows by itself. The server pushes the others. */
 export function selectLocalReminders(
   reminders: ChildReminder[],
@@ -44,7 +48,7 @@ export function selectLocalReminders(
 ): LocalReminders {
   const cutoffAt = addMilliseconds(device.now, SCHEDULING_MARGIN_MS);
   const dueReminders = reminders
-    .filter((reminder) => countDueDoses(reminder) > 0)
+    .filter((reminder) => countDueDoses(reminder) > 0 && isWithinMembership(reminder))
     .sort(compareRemindAt);
 
   return {

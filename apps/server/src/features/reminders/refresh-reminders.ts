@@ -49,7 +49,7 @@ async function replaceReminders(
   await transaction
     .insertInto('reminders')
     .values(
-      reminders.map(({ doses, remindAt, expiresAt, ...fields }) => ({
+      reminders.map(({ doses, remindAt, expiresAt, scheduledAt, ...fields }) => ({
         ...fields,
         doseMedicationIds: doses.map(({ medicationId }) => medicationId),
         doseScheduledTimes: doses.map(({ scheduledTime }) => scheduledTime),

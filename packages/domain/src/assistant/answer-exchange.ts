@@ -53,6 +53,7 @@ export function createAnswerExchange(
 
   return createChatExchange(message, {
     content: paragraphs.join('\n\n'),
+    isAiGenerated: true,
     emergencyServices: output.isEmergency ? ['emergency', 'poisonCentre', 'crisisHelpline'] : [],
     noteProposals: notes.map((note) => createNoteProposal(note, timeZone, message)),
     doseProposals: deduplicateDoseProposals(doseProposals),

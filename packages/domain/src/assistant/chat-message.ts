@@ -29,6 +29,8 @@ export interface ChatMessage {
   content: string;
   /** The id of the user's message that an assistant message answers. */
   replyToId: string | null;
+  /** False for the user's message and for the fixed emergency reply. */
+  isAiGenerated: boolean;
   /** The services to offer a call button for. Empty unless this replies to an emergency. */
   emergencyServices: EmergencyService[];
   noteProposals: NoteProposal[];
@@ -50,7 +52,7 @@ export interface MessageContext {
   generateId: () => string;
 }
 
-type Reply = Pick<ChatMessage, 'content'> &
+type Reply = Pick<ChatMessage, 'content' | 'isAiGenerated'> &
   Partial<Pick<ChatMessage, 'emergencyServices' | 'noteProposals' | 'doseProposals' | 'citations'>>;
 
 export function createChatExchange(
@@ -58,6 +60,7 @@ export function createChatExchange(
   reply: Reply,
 ): ChatExchange {
   const defaults = {
+    isAiGenerated: false,
     emergencyServices: [],
     noteProposals: [],
     doseProposals: [],

@@ -29,6 +29,7 @@ export function createEmergencyExchange(
   };
   return createChatExchange(message, {
     content: emergency.reply,
+    isAiGenerated: false,
     emergencyServices: emergency.services,
     noteProposals: canAccess(child, 'notes', 'edit') ? [noteProposal] : [],
   });

@@ -6,6 +6,7 @@ create table chat_messages (
   role text not null check (role in ('user', 'assistant')),
   content text not null,
   reply_to_id uuid,
+  is_ai_generated boolean not null default false,
   emergency_services jsonb not null,
   note_proposals jsonb not null,
   dose_proposals jsonb not null,

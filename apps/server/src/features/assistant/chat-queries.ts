@@ -23,7 +23,7 @@ function selectMessages(
 ): SelectQueryBuilder<Tables, 'chatMessages', ChatMessage> {
   return transaction
     .selectFrom('chatMessages')
-    .select(['id', 'role', 'content', 'replyToId', 'createdAt'])
+    .select(['id', 'role', 'content', 'replyToId', 'isAiGenerated', 'createdAt'])
     .select(['emergencyServices', 'noteProposals', 'doseProposals', 'citations'])
     .where('childId', '=', childId)
     .where('userId', '=', userId);

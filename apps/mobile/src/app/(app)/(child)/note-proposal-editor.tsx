@@ -1,0 +1,1 @@
+export { NoteProposalEditorScreen as default } from '../../../features/assistant/note-proposal-editor-screen.tsx';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { AiConsentSheet } from './ai-consent-sheet.tsx';
+import { Chat } from './chat.tsx';
+import { getMessageDraftKey, type MessageDraft } from './queries.ts';
+import { useAiAvailability } from './use-ai-availability.ts';
+import { useSelectedChild } from '../../session/account-context.ts';
+import { loadDraft } from '../../session/drafts.ts';
+import { useLocalQuery } from '../../session/use-local-query.ts';
+import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
+import { QueryContent } from '../../ui/query-content.tsx';
+import { closeScreen, Screen } from '../../ui/screen.tsx';
+import { EmptyState } from '../../ui/states.tsx';
+
+function ChatLoader(): ReactElement {
+  const { id: childId } = useSelectedChild();
+  const draftQuery = useLocalQuery({
+    key: ['messageDraft', childId],
+    // Read once: the chat then holds the text that the user is typing.
+    tables: [],
+    runQuery: (database) => loadDraft<MessageDraft>(database, getMessageDraftKey(childId)),
+  });
+
+  return <QueryContent query={draftQuery}>{(draft) => <Chat initialDraft={draft} />}</QueryContent>;
+}
+
+export function AssistantScreen(): ReactElement {
+  const availability = useAiAvailability();
+  if (availability === 'noRight') return <NoAccessScreen />;
+  if (availability === 'available') return <ChatLoader />;
+
+  return (
+    <Screen title="Assistant">
+      {availability === 'needsConsent' ? (
+        <AiConsentSheet onDismiss={closeScreen} />
+      ) : (
+        <EmptyState
+          icon="creation-outline"
+          title="The assistant is off for this record"
+          message="The record's owner can allow AI features in their Settings."
+        />
+      )}
+    </Screen>
+  );
+}

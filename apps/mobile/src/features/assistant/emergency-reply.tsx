@@ -1,0 +1,56 @@
+import { EMERGENCY_NUMBERS, type EmergencyService } from '@care/domain/emergency/emergency-numbers';
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../services/services.ts';
+import { Button } from '../../ui/button.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { showToast } from '../../ui/toast.tsx';
+import { useAction } from '../../ui/use-action.ts';
+
+function ServiceButtons({ service }: { service: EmergencyService }): ReactElement {
+  const { linkOpener } = useServices();
+  const { displayNumber, callUrl, textUrl } = EMERGENCY_NUMBERS[service];
+  const openAction = useAction(
+    (url: string) => linkOpener.openUrl(url),
+    () => showToast(`That didn't start. Dial ${displayNumber} on any phone.`),
+  );
+
+  return (
+    <Row isWrapping>
+      <Button
+        variant="filled"
+        icon="phone"
+        label={`Call ${displayNumber}`}
+        isFlexible
+        onPress={() => openAction.run(callUrl)}
+      />
+      {textUrl && (
+        <Button
+          icon="message-text-outline"
+          label={`Text ${displayNumber}`}
+          isFlexible
+          onPress={() => openAction.run(textUrl)}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** The buttons precede the text, so that large text cannot push them off the screen. */
+export function EmergencyReply({
+  text,
+  services,
+}: {
+  text: string;
+  services: EmergencyService[];
+}): ReactElement {
+  return (
+    <Column>
+      {services.map((service) => (
+        <ServiceButtons key={service} service={service} />
+      ))}
+      <Notice tone="serious" icon="alert" message={text} />
+    </Column>
+  );
+}

@@ -14,6 +14,10 @@ import { IconButton } from '../../ui/button.tsx';
 import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
+import { showToast } from '../../ui/toast.tsx';
+import { useAction } from '../../ui/use-action.ts';
+import { AvatarPicker } from '../avatars/avatar-picker.tsx';
+import { uploadAvatar } from '../avatars/upload-avatar.ts';
 
 interface Props {
   /** No screen lies below this one. */
@@ -28,6 +32,7 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
   const { account, children } = useAccountState();
   const [childId] = useState(services.generateId);
   const [needsDisplayName] = useState(account.displayName === null);
+  const [avatarBase64, setAvatarBase64] = useState<string | null>(null);
   const form = useSchemaForm(childFormSchema, {
     name: '',
     timeZone: services.getDeviceTimeZone(),
@@ -38,10 +43,16 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
     displayName: null,
   });
 
+  // It continues after this screen closes, and its failure does not undo the child.
+  const avatarUpload = useAction(uploadAvatar, () =>
+    showToast("The photo didn't upload. You can add it in Child profile."),
+  );
+
   async function createChild({ displayName, ...profile }: ChildFormValues): Promise<'keepOpen'> {
     try {
       if (displayName) await api.sendRequest(endpoints.setDisplayName, { body: { displayName } });
       await api.sendRequest(endpoints.createChild, { body: { ...profile, id: childId } });
+      if (avatarBase64) avatarUpload.run(session, childId, avatarBase64);
       await selectChild(session, childId);
       await syncEngine.requestSync();
     } catch (error) {
@@ -80,6 +91,7 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
           isOptional
         />
       )}
+      <AvatarPicker avatarBase64={avatarBase64} onChange={setAvatarBase64} />
       <ChildProfileFields control={form.control} />
     </EditorScreen>
   );

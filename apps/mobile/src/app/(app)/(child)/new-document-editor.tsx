@@ -1,0 +1,1 @@
+export { NewDocumentEditorScreen as default } from '../../../features/documents/new-document-editor-screen.tsx';

@@ -15,7 +15,13 @@ import {
 import { getMean, getMeanDifferencePValue, roundToTenth } from './statistics.ts';
 import type { NoteCategory } from '../notes/care-note.ts';
 import { formatCount } from '../text/format-count.ts';
-import { addDays, listDates } from '../time/dates.ts';
+import {
+  addDays,
+  countDaysBetween,
+  isDateInRange,
+  listDates,
+  type DateRange,
+} from '../time/dates.ts';
 import { formatDate } from '../time/format.ts';
 
 /** The number of days compared on each side of a medication change. */
@@ -138,34 +144,53 @@ export function findSleepCorrelations(notes: readonly PatternNote[]): Pattern[] 
   );
 }
 
+function describeChanges(date: string, changes: readonly DatedChange[]): string[] {
+  const descriptions = changes
+    .filter((change) => change.date === date)
+    .map((change) => change.description);
+  const hasNearbyChange = changes.some(
+    (change) =>
+      change.date !== date &&
+      Math.abs(countDaysBetween(date, change.date)) <= CHANGE_WINDOW_DAY_COUNT,
+  );
+  return [
+    // A description can end in "a.m."
+    `That day: ${descriptions.join('; ').replace(/\.$/, '')}.`,
+    ...(hasNearbyChange ? ['Another medication change falls in these weeks.'] : []),
+  ];
+}
+
 /**
- * Compares the two weeks before and after each date with a change. That date is on neither side,
- * because its night precedes the change.
+ * Compares the two weeks before and after each date of `range` with a change. That date is on
+ * neither side, because its night precedes the change.
  */
 export function findChangeCorrelations(
   notes: readonly PatternNote[],
   changes: readonly DatedChange[],
+  range: DateRange,
 ): Pattern[] {
   const notesByDate = groupBy(notes, (note) => note.occurredDate);
-  const changesByDate = groupBy(changes, (change) => change.date);
+  const changeDates = new Set(
+    changes.map(({ date }) => date).filter((date) => isDateInRange(date, range)),
+  );
 
   function listWindowNotes(startDate: string): PatternNote[] {
     const endDate = addDays(startDate, CHANGE_WINDOW_DAY_COUNT - 1);
     return listDates({ startDate, endDate }).flatMap((date) => notesByDate.get(date) ?? []);
   }
 
-  return [...changesByDate].flatMap(([date, dateChanges]) => {
+  return [...changeDates].flatMap((date) => {
     const comparison = {
       id: `change-${date}`,
       condition: `in the two weeks after ${formatDate(date)}`,
-      context: [`That day: ${dateChanges.map((change) => change.description).join('; ')}.`],
+      context: describeChanges(date, changes),
       baseline: {
         label: 'Before',
         notes: listWindowNotes(addDays(date, -CHANGE_WINDOW_DAY_COUNT)),
       },
       exposed: { label: 'After', notes: listWindowNotes(addDays(date, 1)) },
       // Bonferroni correction: more changes must not mean more chance patterns.
-      significanceLevel: SIGNIFICANCE_LEVEL / changesByDate.size,
+      significanceLevel: SIGNIFICANCE_LEVEL / changeDates.size,
     };
     return [sleepMetric, moodMetric, behaviourMetric].flatMap(
       (metric) => findCorrelation(comparison, metric) ?? [],

@@ -6,11 +6,12 @@ import {
 } from './correlations.ts';
 import { findDistributionPeaks } from './distributions.ts';
 import type { Pattern, PatternNote } from './pattern.ts';
-import { addDays, type DateRange } from '../time/dates.ts';
+import { addDays, isDateInRange, type DateRange } from '../time/dates.ts';
 
 interface PatternInput {
   /** The notes of `getPatternNoteRange(range)`. */
   notes: readonly PatternNote[];
+  /** The changes of the same extended range. */
   medicationChanges: readonly DatedChange[];
   range: DateRange;
   timeZone: string;
@@ -27,11 +28,9 @@ export function findPatterns({
   range,
   timeZone,
 }: PatternInput): Pattern[] {
-  const isInRange = (date: string): boolean => range.startDate <= date && date <= range.endDate;
-  const rangeNotes = notes.filter((note) => isInRange(note.occurredDate));
-  const rangeChanges = medicationChanges.filter((change) => isInRange(change.date));
+  const rangeNotes = notes.filter((note) => isDateInRange(note.occurredDate, range));
   return [
-    ...findChangeCorrelations(notes, rangeChanges),
+    ...findChangeCorrelations(notes, medicationChanges, range),
     ...findSleepCorrelations(rangeNotes),
     ...findDistributionPeaks(rangeNotes, timeZone),
   ];

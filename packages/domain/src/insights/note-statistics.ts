@@ -34,7 +34,7 @@ export function countNotesByCategory(
   return counts;
 }
 
-function getRoundedMean(dailyValues: DailyValue[]): number | null {
+export function getRoundedMean(dailyValues: DailyValue[]): number | null {
   const mean = getDailyMean(dailyValues);
   return mean === null ? null : roundToTenth(mean);
 }

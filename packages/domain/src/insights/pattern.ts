@@ -1,8 +1,8 @@
 import type { StatisticsNote } from './note-statistics.ts';
 import type { CareNote, NoteCategory } from '../notes/care-note.ts';
 
-/** The probability that random records show one kind of pattern. */
-export const SIGNIFICANCE_LEVEL = 0.01;
+/** The probability that random records show a given one of the eight kinds of pattern. */
+export const SIGNIFICANCE_LEVEL = 0.005;
 /** The number of recorded days that each side of a comparison needs. */
 export const MINIMUM_DAY_COUNT = 5;
 

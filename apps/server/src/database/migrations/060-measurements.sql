@@ -1,5 +1,5 @@
 create table measurements (
-  kind text not null,
+  kind text not null check (kind in ('weight', 'height', 'pulse', 'bloodPressure')),
   value numeric not null,
   diastolic_value numeric,
   unit text not null,

@@ -1,0 +1,57 @@
+import { html, type Html } from './html.ts';
+import type { ReportData } from './report-data.ts';
+import { formatUsage, type MedicationUsage } from '../insights/medication-insights.ts';
+import { getCurrentSchedule } from '../medications/effective-schedules.ts';
+import { formatDosage } from '../medications/labels.ts';
+import { getNextActiveDate } from '../medications/medication-status.ts';
+import { formatDate } from '../time/format.ts';
+
+type MedicationData = NonNullable<ReportData['medications']>;
+
+/** Returns null for a stopped medication that was not used in the range. */
+function renderRow(usage: MedicationUsage, data: MedicationData, today: string): Html | null {
+  const { medication } = usage;
+  const usageText = formatUsage(usage);
+  const activeDate = getNextActiveDate(medication, data.stops, today);
+  if (activeDate === null && usageText === null) return null;
+
+  const schedule = activeDate && getCurrentSchedule(medication, data.schedules, activeDate);
+  const statusParts = [
+    activeDate === null && 'Stopped',
+    activeDate !== null && activeDate > today && `From ${formatDate(activeDate)}`,
+    schedule && formatDosage(schedule),
+    schedule && schedule.strength && `Strength: ${schedule.strength}`,
+  ];
+  return html`<tr>
+    <td><strong>${medication.name}</strong></td>
+    <td>${statusParts.filter(Boolean).join(' · ')}</td>
+    <td>${usageText ?? 'No doses recorded'}</td>
+  </tr>`;
+}
+
+export function renderMedicationSections(data: MedicationData, today: string): Html {
+  const rows = data.usages.flatMap((usage) => renderRow(usage, data, today) ?? []);
+  const table = html`<table>
+    <thead>
+      <tr>
+        <th>Name</th>
+        <th>Now</th>
+        <th>Adherence in this period</th>
+      </tr>
+    </thead>
+    ${rows}
+  </table>`;
+  const changeItems = data.changes.map(
+    ({ date, description }) => html`<li>${formatDate(date)}: ${description}</li>`,
+  );
+
+  return html`<h2>Current medications and changes</h2>
+    ${rows.length > 0 ? table : html`<p>No current medications recorded.</p>`}
+    ${
+      changeItems.length > 0
+        ? html`<ul>
+            ${changeItems}
+          </ul>`
+        : html`<p>No changes recorded in this period.</p>`
+    }`;
+}

@@ -1,0 +1,1 @@
+export { MeasurementEditorScreen as default } from '../../../features/measurements/measurement-editor-screen.tsx';

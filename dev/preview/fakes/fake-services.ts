@@ -24,6 +24,9 @@ export function createFakeServices({
   apiUrl,
   databaseStorage,
 }: Pick<Services, 'apiUrl' | 'databaseStorage'>): Services {
+  const network = new FakeNetwork();
+  const files = new FakeFileService(network);
+
   return {
     apiUrl,
     deviceName: 'Browser preview',
@@ -37,10 +40,10 @@ export function createFakeServices({
     calendar: new FakeCalendarService(),
     dictation: new FakeDictationService(),
     errorReporter: new FakeErrorReporter(),
-    files: new FakeFileService(),
+    files,
     linkOpener: new FakeLinkOpener(),
-    media: new FakeMediaService(),
-    network: new FakeNetwork(),
+    media: new FakeMediaService(files),
+    network,
     notifications: new FakeNotificationService(),
     passkeys: new FakePasskeyService(),
     printing: new FakePrintService(),

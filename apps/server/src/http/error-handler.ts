@@ -31,7 +31,8 @@ export function sendErrorResponse(
   const statusCode = errorStatusCodes[response.errorCode];
   if (statusCode >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
-  void reply.code(statusCode).send(response);
+  // A file stream that fails before its first byte has already set another Content-Type.
+  void reply.code(statusCode).type('application/json').send(response);
 }
 
 export function registerErrorHandlers(server: FastifyInstance): void {

@@ -84,19 +84,12 @@ export function getNameCheckResult(
   { pairs, unrecognizedNames }: InteractionCheckResponse,
   name: string,
 ): CheckResult {
-  // If `name` is in the request twice, so is each of its pairs.
-  const pairsByOtherName = new Map(
-    pairs.filter(({ a }) => a === name).map((pair) => [pair.b, pair]),
-  );
-
   return {
     name,
     status: unrecognizedNames.includes(name) ? 'unrecognized' : 'checked',
-    interactions: [...pairsByOtherName].map(([otherName, { severity, summary }]) => ({
-      severity,
-      summary,
-      otherName,
-    })),
+    interactions: pairs
+      .filter(({ a }) => a === name)
+      .map(({ b, severity, summary }) => ({ severity, summary, otherName: b })),
     otherUnrecognizedNames: unrecognizedNames.filter((otherName) => otherName !== name),
   };
 }

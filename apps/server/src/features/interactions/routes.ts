@@ -1,0 +1,42 @@
+import { endpoints } from '@care/domain/api/endpoints';
+import { canAccess } from '@care/domain/memberships/rights';
+import type { FastifyInstance } from 'fastify';
+
+import { checkChild, refreshChildCheck } from './child-check.ts';
+import { buildCheckResponse, runCheck } from './run-check.ts';
+import type { ServerContext } from '../../context.ts';
+import { registerEndpoint } from '../../http/register-endpoint.ts';
+import { requireAccess } from '../../http/require-access.ts';
+
+export function registerInteractionRoutes(
+  server: FastifyInstance,
+  { interactionChecker, clock, changePublisher }: ServerContext,
+): void {
+  registerEndpoint(server, endpoints.checkInteractions, ({ body }) => {
+    const medications = body.medicationNames.map((name) => ({ name }));
+    return Promise.resolve(buildCheckResponse(runCheck(interactionChecker, medications)));
+  });
+
+  registerEndpoint(server, endpoints.suggestMedicationNames, ({ body }) =>
+    Promise.resolve(interactionChecker.suggestNames(body.text)),
+  );
+
+  registerEndpoint(
+    server,
+    endpoints.checkChildInteractions,
+    async ({ params: { childId }, userId, runTransaction }) => {
+      const check = await runTransaction(async (transaction) => {
+        const access = await requireAccess(transaction, { childId, area: 'meds', level: 'view' });
+
+        const { timeZone } = access;
+        const scope = { transaction, childId, timeZone, userId, now: clock.getTime() };
+        return canAccess(access, 'meds', 'edit')
+          ? refreshChildCheck(interactionChecker, scope)
+          : checkChild(interactionChecker, scope);
+      });
+
+      if (check.hasChanges) await changePublisher.publishChildChange(childId, 'interactionFlags');
+      return buildCheckResponse(check);
+    },
+  );
+}

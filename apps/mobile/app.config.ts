@@ -12,7 +12,17 @@ const config: ExpoConfig = {
   icon: `${__dirname}/assets/icon.png`,
   ios: { bundleIdentifier: BUNDLE_ID },
   android: { package: BUNDLE_ID, allowBackup: false },
-  plugins: ['expo-router', ['expo-sqlite', { useSQLCipher: true }]],
+  plugins: [
+    'expo-router',
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: 'The microphone lets you dictate a message to the assistant.',
+        speechRecognitionPermission: 'Your speech is turned into text on this phone.',
+      },
+    ],
+    ['expo-sqlite', { useSQLCipher: true }],
+  ],
 };
 
 export default config;

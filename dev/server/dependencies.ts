@@ -32,6 +32,7 @@ export function createDevDependencies({
   return {
     databaseUrl,
     publicUrl: 'https://care.example.com',
+    supportEmail: 'support@example.com',
     serverSecret: 'development-secret-that-protects-nothing',
     trustedProxies: LOOPBACK_PREFIXES,
     appIdentity: {

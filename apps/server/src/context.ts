@@ -27,6 +27,8 @@ export interface ServerDependencies {
   databaseUrl: string;
   /** The origin at which devices and browsers reach the server. */
   publicUrl: string;
+  /** The operator's address, which the public pages show for privacy and deletion requests. */
+  supportEmail: string;
   /** The key of every token, signature and keyed hash. */
   serverSecret: string;
   /** Addresses or CIDR prefixes whose X-Forwarded-For header is trusted. */

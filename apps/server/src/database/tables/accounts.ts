@@ -12,6 +12,7 @@ export interface AccountTables {
     plan: Generated<Plan>;
     planExpiresAt: string | null;
     createdAt: string;
+    deletedAt: string | null;
   };
   devices: {
     id: Generated<string>;

@@ -5,7 +5,7 @@ import { createEnumField, createRequiredTextField } from '../validation/fields.t
 /** Accompanies every AI output, on screen and in a PDF. */
 export const AI_FOOTER_TEXT = 'Not medical advice';
 
-export const AI_REPORT_REASONS = ['inaccurate', 'unsafe', 'offensive', 'other'] as const;
+const AI_REPORT_REASONS = ['inaccurate', 'unsafe', 'offensive', 'other'] as const;
 
 export const aiReportSchema = object({
   outputKind: createEnumField(['chat', 'narrative', 'brief']),

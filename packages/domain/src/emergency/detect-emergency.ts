@@ -69,7 +69,7 @@ function mentionsKind(text: string, kind: EmergencyKind): boolean {
 
 /**
  * Returns the fixed reply if `message` mentions an emergency, past or present, in English or French.
- * A false positive costs one tap, so only an explicit denial suppresses a match.
+ * A false negative is the greater harm, so only an explicit denial suppresses a match.
  */
 export function detectEmergency(message: string): Emergency | null {
   const text = normalizeText(message);

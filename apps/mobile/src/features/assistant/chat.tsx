@@ -17,6 +17,7 @@ import { useLocalQuery } from '../../session/use-local-query.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
 import { useSubmitAction } from '../../ui/use-submit-action.tsx';
 
 const PAGE_SIZE = 100;
@@ -61,11 +62,7 @@ export function Chat({ initialDraft }: { initialDraft: MessageDraft | null }): R
       {isOnline ? (
         draft?.messageId === sentMessageId && sendAction.errorNotice
       ) : (
-        <Notice
-          icon="cloud-off-outline"
-          title="Assistant needs a connection"
-          message="In an emergency, call 911."
-        />
+        <Notice icon="cloud-off-outline" message="Assistant needs a connection" />
       )}
       <Composer
         text={sendAction.isRunning ? '' : (draft?.text ?? '')}
@@ -75,6 +72,11 @@ export function Chat({ initialDraft }: { initialDraft: MessageDraft | null }): R
         onSend={() => draft && sendAction.run(draft)}
       />
       {isOnline && serverQuery.data && <QuotaStatus usage={serverQuery.data.usage} />}
+      {!isOnline && (
+        <Text variant="secondary" isCentered>
+          In an emergency, call 911
+        </Text>
+      )}
     </>
   );
 

@@ -5,35 +5,39 @@ import { useServices } from '../../services/services.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { Text } from '../../ui/text.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { useAction } from '../../ui/use-action.ts';
 
 function ServiceButtons({ service }: { service: EmergencyService }): ReactElement {
   const { linkOpener } = useServices();
-  const { displayNumber, callUrl, textUrl } = EMERGENCY_NUMBERS[service];
+  const { name, displayNumber, callUrl, textUrl } = EMERGENCY_NUMBERS[service];
   const openAction = useAction(
     (url: string) => linkOpener.openUrl(url),
     () => showToast(`That didn't start. Dial ${displayNumber} on any phone.`),
   );
 
   return (
-    <Row isWrapping>
-      <Button
-        variant="filled"
-        icon="phone"
-        label={`Call ${displayNumber}`}
-        isFlexible
-        onPress={() => openAction.run(callUrl)}
-      />
-      {textUrl && (
+    <Column gap="tiny">
+      <Text variant="label">{name}</Text>
+      <Row isWrapping>
         <Button
-          icon="message-text-outline"
-          label={`Text ${displayNumber}`}
+          variant="filled"
+          icon="phone"
+          label={`Call ${displayNumber}`}
           isFlexible
-          onPress={() => openAction.run(textUrl)}
+          onPress={() => openAction.run(callUrl)}
         />
-      )}
-    </Row>
+        {textUrl && (
+          <Button
+            icon="message-text-outline"
+            label={`Text ${displayNumber}`}
+            isFlexible
+            onPress={() => openAction.run(textUrl)}
+          />
+        )}
+      </Row>
+    </Column>
   );
 }
 

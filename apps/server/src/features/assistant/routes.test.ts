@@ -262,15 +262,13 @@ test('stores a report of AI output', async () => {
   ]);
 });
 
-test.each(
-  [
-    ['sendChatMessage', { text: 'slept badly' }],
-    ['listChatMessages'],
-    ['deleteChatMessages'],
-    ['getAiUsage'],
-    ['reportAiOutput', { outputKind: 'chat', reason: 'other', content: 'Reply' }],
-  ].map(([name, body]) => ({ name, body })),
-)('$name needs assistant:use', async ({ name, body }) => {
+test.each([
+  { name: 'sendChatMessage', body: { text: 'slept badly' } },
+  { name: 'listChatMessages' },
+  { name: 'deleteChatMessages' },
+  { name: 'getAiUsage' },
+  { name: 'reportAiOutput', body: { outputKind: 'chat', reason: 'other', content: 'Reply' } },
+])('$name needs assistant:use', async ({ name, body }) => {
   const { createChatMember, params } = await createChatContext();
   const member = await createChatMember({ notes: 'edit', assistant: 'none' });
 

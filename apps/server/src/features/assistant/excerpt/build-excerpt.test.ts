@@ -3,6 +3,7 @@ import { OWNER_RIGHTS } from '@care/domain/memberships/rights';
 import { buildEvent } from '@care/domain/test/build-event';
 import { buildDoseLog, buildMedication, buildSchedule } from '@care/domain/test/build-medication';
 import { buildNote } from '@care/domain/test/build-note';
+import { listDates } from '@care/domain/time/dates';
 import { describe, expect, test } from 'vitest';
 
 import { buildExcerpt } from './build-excerpt.ts';
@@ -121,6 +122,24 @@ describe('figures', () => {
     expect(monthlyStatistics).toMatchObject([
       { month: '2026-03', meanSleepHours: 9, nightCount: 2 },
     ]);
+  });
+
+  test.each([
+    ['view', true],
+    ['none', false],
+  ])('with insights:%s, the excerpt has patterns: %s', async (insights, expected) => {
+    const { sendMessage, getLastExcerpt, createChatMember, owner, child } =
+      await createChatContext();
+    const afternoonNotes = listDates({ startDate: '2027-01-01', endDate: '2027-01-31' }).map(
+      (date) => buildNote({ category: 'behaviour', occurredAt: `${date}T21:00:00.000Z` }),
+    );
+    await owner.seedRecords('notes', child.id, afternoonNotes);
+
+    await sendMessage('Any patterns?', {
+      user: await createChatMember({ notes: 'view', insights }),
+    });
+
+    expect(getLastExcerpt().patterns.length > 0).toBe(expected);
   });
 
   test('gives recent doses and their adherence', async () => {

@@ -13,8 +13,7 @@ import {
 } from '@care/domain/medications/medication-changes';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
 import { getMedicationStatus } from '@care/domain/medications/medication-status';
-import { isDateInPeriod } from '@care/domain/medications/scheduled-doses';
-import { addDays, addMonths } from '@care/domain/time/dates';
+import { addDays, addMonths, isDateInRange } from '@care/domain/time/dates';
 import { getLocalDateTime, type LocalDateTime } from '@care/domain/time/time-zones';
 
 import type { ExcerptScope } from './excerpt-scope.ts';
@@ -106,7 +105,7 @@ function listDoseEntries(
     { startDate: addDays(today, 1 - RECENT_DOSE_DAY_COUNT), endDate: today },
     ...periods,
   ];
-  const isIncluded = (date: string): boolean => ranges.some((range) => isDateInPeriod(date, range));
+  const isIncluded = (date: string): boolean => ranges.some((range) => isDateInRange(date, range));
 
   const scheduledValues = doses
     .filter((dose) => isIncluded(dose.scheduledDate))

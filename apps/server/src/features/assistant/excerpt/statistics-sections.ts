@@ -7,9 +7,8 @@ import {
   listAdherenceByMedication,
   type Adherence,
 } from '@care/domain/medications/adherence';
-import { isDateInPeriod } from '@care/domain/medications/scheduled-doses';
 import { hasRight } from '@care/domain/memberships/rights';
-import { addDays, type DateRange } from '@care/domain/time/dates';
+import { addDays, isDateInRange, type DateRange } from '@care/domain/time/dates';
 
 import type { ExcerptScope } from './excerpt-scope.ts';
 import type { MedicationHistory } from './medication-sections.ts';
@@ -35,7 +34,7 @@ function roundPercentage({ percentage }: Adherence): number | null {
 }
 
 function getNoteFigures(notes: FigureNote[], period: DateRange): object {
-  const periodNotes = notes.filter((note) => isDateInPeriod(note.occurredDate, period));
+  const periodNotes = notes.filter((note) => isDateInRange(note.occurredDate, period));
   const behaviour = getBehaviourStatistics(periodNotes);
   return {
     ...getNoteStatistics(periodNotes),
@@ -47,9 +46,9 @@ function getNoteFigures(notes: FigureNote[], period: DateRange): object {
 }
 
 function getDoseFigures({ doses, asNeededDoses }: MedicationHistory, period: DateRange): object {
-  const periodDoses = doses.filter((dose) => isDateInPeriod(dose.scheduledDate, period));
+  const periodDoses = doses.filter((dose) => isDateInRange(dose.scheduledDate, period));
   const asNeededDosesByMedication = Map.groupBy(
-    asNeededDoses.filter(({ date }) => isDateInPeriod(date, period)),
+    asNeededDoses.filter(({ date }) => isDateInRange(date, period)),
     ({ medication }) => medication,
   );
   return {
@@ -70,7 +69,7 @@ function listMonthlyFigures(
   { notes, medicationHistory }: FigureSources,
   range: DateRange,
 ): object[] {
-  const rangeNotes = (notes ?? []).filter((note) => isDateInPeriod(note.occurredDate, range));
+  const rangeNotes = (notes ?? []).filter((note) => isDateInRange(note.occurredDate, range));
   const statisticsByMonth = new Map(
     getMonthlyStatistics(rangeNotes).map((statistics) => [statistics.month, statistics]),
   );

@@ -104,27 +104,24 @@ export function getSenderLabel({
   return ownerName ? `${ownerName.replace(/\s+/g, ' ')} (${ownerEmail})` : ownerEmail;
 }
 
-type SharedChild = Pick<Child, 'id' | 'name' | 'isOwner' | 'ownerId' | 'contributors'> & {
-  ownerEmail: string;
-};
-
 function isSameName(firstName: string, secondName: string): boolean {
   return firstName.toLowerCase() === secondName.toLowerCase();
+}
+
+export function listSameNamedChildren(child: Child, children: Child[]): Child[] {
+  return children.filter(({ id, name }) => id !== child.id && isSameName(name, child.name));
 }
 
 /**
  * Returns "Shared by Dana", or null for the user's own child. It adds the owner's address when
  * another of `children` would read the same: many owners call themselves "Mom".
  */
-export function getSharedByLabel(child: SharedChild, children: SharedChild[]): string | null {
+export function getSharedByLabel(child: Child, children: Child[]): string | null {
   if (child.isOwner) return null;
 
   const ownerName = getContributorName(child, child.ownerId);
-  const isAmbiguous = children.some(
-    (otherChild) =>
-      otherChild.id !== child.id &&
-      isSameName(otherChild.name, child.name) &&
-      isSameName(getContributorName(otherChild, otherChild.ownerId), ownerName),
+  const isAmbiguous = listSameNamedChildren(child, children).some((otherChild) =>
+    isSameName(getContributorName(otherChild, otherChild.ownerId), ownerName),
   );
   return isAmbiguous ? `Shared by ${ownerName} (${child.ownerEmail})` : `Shared by ${ownerName}`;
 }

@@ -10,6 +10,7 @@ import {
   resendInvitation,
   revokeMembership,
 } from '../../../test/memberships.ts';
+import { registerPushToken } from '../../../test/push-tokens.ts';
 import { createTestContext } from '../../../test/test-context.ts';
 
 const PAST_INSTANT = '2020-01-01T00:00:00.000Z';
@@ -142,10 +143,7 @@ describe('delivery', () => {
   test('an existing user gets a push that opens the invitation', async () => {
     const context = await createTestContext();
     const invitee = await context.createUser();
-    await context.executeSql(
-      "update devices set push_token = 'token', push_platform = 'ios' where id = $1",
-      [invitee.deviceId],
-    );
+    await registerPushToken(invitee, 'token');
 
     await inviteMember(context.owner, context.child.id, { inviteEmail: invitee.email });
     await context.runQueuedJobs();

@@ -1,0 +1,1 @@
+export { AuditEventsScreen as default } from '../../../features/audit/audit-events-screen.tsx';

@@ -1,0 +1,1 @@
+export { InvitationEditorScreen as default } from '../../../features/memberships/invitation-editor-screen.tsx';

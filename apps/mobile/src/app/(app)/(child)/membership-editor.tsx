@@ -1,0 +1,1 @@
+export { MembershipEditorScreen as default } from '../../../features/memberships/membership-editor-screen.tsx';

@@ -1,38 +1,13 @@
-import { once } from 'node:events';
-
-import { CHANGES_PATH } from '@care/domain/sync/endpoints';
 import { buildNote } from '@care/domain/test/build-note';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
+import {
+  collectMessages,
+  LISTENER_CONDITION,
+  openSocket,
+  POLL_OPTIONS,
+} from '../../test/change-messages.ts';
 import { createTestContext, startServerForTest } from '../../test/test-context.ts';
-
-const POLL_OPTIONS = { timeout: 20_000 };
-const LISTENER_CONDITION =
-  "datname = current_database() and query = 'listen changes' and state = 'idle'";
-
-function openSocket(server, accessToken) {
-  const socket = new WebSocket(server.url.replace('http', 'ws') + CHANGES_PATH, [
-    'bearer',
-    accessToken,
-  ]);
-  onTestFinished(() => socket.close());
-  return socket;
-}
-
-/** Returns the array into which the user's messages arrive, once `listenerCount` servers listen. */
-async function collectMessages(server, user, listenerCount = 1) {
-  await expect
-    .poll(
-      () => server.executeSql(`select from pg_stat_activity where ${LISTENER_CONDITION}`),
-      POLL_OPTIONS,
-    )
-    .toHaveLength(listenerCount);
-  const messages = [];
-  const socket = openSocket(server, user.tokens.accessToken);
-  socket.onmessage = ({ data }) => messages.push(JSON.parse(data));
-  await once(socket, 'open');
-  return messages;
-}
 
 test('a push to one server reaches a socket on another', async () => {
   const { owner, child } = await createTestContext();

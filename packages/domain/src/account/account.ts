@@ -11,4 +11,14 @@ export interface Account {
   planExpiresAt: string | null;
 }
 
+export interface Device {
+  id: string;
+  name: string | null;
+  /** Whether this device made the request. */
+  isCurrent: boolean;
+  createdAt: string;
+  /** A device in use refreshes its tokens every 15 minutes. */
+  refreshedAt: string;
+}
+
 export const displayNameField = createRequiredTextField(60, 'Enter your name');

@@ -1,7 +1,7 @@
 import { endpoints } from '@care/domain/api/endpoints';
 import type { FastifyInstance } from 'fastify';
 
-import { updateAccount, type AccountChanges } from './queries.ts';
+import { deleteDevice, listDevices, updateAccount, type AccountChanges } from './queries.ts';
 import type { ServerContext } from '../../context.ts';
 import { registerEndpoint, type UserScope } from '../../http/register-endpoint.ts';
 
@@ -32,4 +32,16 @@ export function registerAccountRoutes(
       aiConsentAt: body.isGranted ? clock.getTime().toISOString() : null,
     }),
   );
+
+  registerEndpoint(server, endpoints.listDevices, ({ userId, deviceId, runTransaction }) =>
+    runTransaction(async (transaction) => ({
+      devices: await listDevices(transaction, { userId, deviceId }, clock.getTime()),
+    })),
+  );
+
+  registerEndpoint(server, endpoints.signOutDevice, async ({ params, userId, runTransaction }) => {
+    await runTransaction((transaction) => deleteDevice(transaction, { ...params, userId }));
+    // If the app is open on that device, its sync gets a 401 and it returns to Sign in.
+    await changePublisher.publishUserChange(userId);
+  });
 }

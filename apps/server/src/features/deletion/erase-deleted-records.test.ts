@@ -1,0 +1,154 @@
+import { endpoints } from '@care/domain/api/endpoints';
+import { erasedContent } from '@care/domain/deletion/erased-content';
+import { buildDoseLog, buildMedication, buildSchedule } from '@care/domain/test/build-medication';
+import { buildNote } from '@care/domain/test/build-note';
+import { addMilliseconds, DAY_MS } from '@care/domain/time/durations';
+import { expect, test } from 'vitest';
+
+import { getManifest } from '../../../test/memberships.ts';
+import { populateAccount } from '../../../test/populate-account.ts';
+import { createTestContext } from '../../../test/test-context.ts';
+
+const DELETED_AT = '2027-02-01T14:00:00.000Z';
+const DELETION = { deletedAt: DELETED_AT, updatedAt: DELETED_AT };
+
+async function createErasureContext() {
+  const context = await createTestContext({
+    now: DELETED_AT,
+    owner: { plan: 'core', hasAiConsent: true },
+  });
+  const { owner, child, clock, runJob } = context;
+
+  return {
+    ...context,
+    seedRecords: (collectionName, records) => owner.seedRecords(collectionName, child.id, records),
+    pullRecords: async (collectionName, query) =>
+      (await owner.pullRecords(collectionName, child.id, query)).body.records,
+    runErasure({ elapsedDayCount = 26 } = {}) {
+      clock.setTime(addMilliseconds(DELETED_AT, elapsedDayCount * DAY_MS));
+      return runJob('eraseDeletedRecords');
+    },
+  };
+}
+
+test('erases the content of a deleted record in every collection', async () => {
+  const context = await createErasureContext();
+  await populateAccount(context, context.owner, context.child.id);
+  for (const collectionName of Object.keys(erasedContent)) {
+    await context.database.updateTable(collectionName).set(DELETION).execute();
+  }
+
+  await context.runErasure();
+
+  for (const [collectionName, expectedContent] of Object.entries(erasedContent)) {
+    const [record] = await context.pullRecords(collectionName);
+    expect(record).toMatchObject({ ...expectedContent, ...DELETION });
+  }
+});
+
+test('keeps a record that is not deleted', async () => {
+  const { seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const note = buildNote();
+  await seedRecords('notes', [note, buildNote(DELETION)]);
+
+  await runErasure();
+
+  expect(await pullRecords('notes')).toMatchObject([note, erasedContent.notes]);
+});
+
+test('keeps the content of a record that was deleted 24 days ago', async () => {
+  const { seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const note = buildNote(DELETION);
+  await seedRecords('notes', [note]);
+
+  await runErasure({ elapsedDayCount: 24 });
+
+  expect(await pullRecords('notes')).toMatchObject([note]);
+});
+
+test('a deletedAt in the future does not delay the erasure', async () => {
+  const { seedRecords, pullRecords, runErasure } = await createErasureContext();
+  await seedRecords('notes', [buildNote({ ...DELETION, deletedAt: '2099-01-01T00:00:00.000Z' })]);
+
+  await runErasure();
+
+  expect(await pullRecords('notes')).toMatchObject([erasedContent.notes]);
+});
+
+test('a device that has the tombstones pulls each erased copy once', async () => {
+  const { owner, seedRecords, pullRecords, runErasure } = await createErasureContext();
+  await seedRecords('notes', [buildNote(DELETION), buildNote(DELETION)]);
+
+  await runErasure();
+  await runErasure();
+
+  expect(await pullRecords('notes', { cursor: 2 })).toMatchObject([{ version: 3 }, { version: 4 }]);
+  expect((await getManifest(owner)).children[0].collectionVersions.notes).toBe(4);
+});
+
+test('an undo that was made offline restores the record after its erasure', async () => {
+  const { seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const note = buildNote(DELETION);
+  await seedRecords('notes', [note]);
+  await runErasure();
+
+  const restoredNote = { ...note, deletedAt: null, updatedAt: '2027-02-01T14:00:05.000Z' };
+  await seedRecords('notes', [restoredNote]);
+
+  expect(await pullRecords('notes')).toMatchObject([restoredNote]);
+});
+
+test('a retried deletion does not bring the content back', async () => {
+  const { owner, child, seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const note = buildNote(DELETION);
+  await seedRecords('notes', [note]);
+  await runErasure();
+
+  await owner.pushRecords('notes', child.id, [note]);
+
+  expect(await pullRecords('notes')).toMatchObject([erasedContent.notes]);
+});
+
+test("erases a deleted medication's schedule, and no other", async () => {
+  const { seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const medications = [buildMedication(), buildMedication(DELETION)];
+  const schedules = medications.map((medication) => buildSchedule(medication));
+  await seedRecords('medications', medications);
+  await seedRecords('medicationSchedules', schedules);
+
+  await runErasure();
+
+  expect(await pullRecords('medicationSchedules')).toMatchObject([
+    schedules[0],
+    { ...erasedContent.medicationSchedules, deletedAt: expect.any(String) },
+  ]);
+});
+
+test('keeps a deleted medication that has a dose log, with its schedule', async () => {
+  const { seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const medication = buildMedication(DELETION);
+  const schedule = buildSchedule(medication);
+  await seedRecords('medications', [medication]);
+  await seedRecords('medicationSchedules', [schedule]);
+  await seedRecords('doseLogs', [buildDoseLog(medication)]);
+
+  await runErasure();
+
+  expect(await pullRecords('medications')).toMatchObject([medication]);
+  expect(await pullRecords('medicationSchedules')).toMatchObject([schedule]);
+});
+
+test("erases a deleted medication's name from the last interaction check and its flags", async () => {
+  const { owner, child, seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const medication = buildMedication({ name: 'Sertraline' });
+  await seedRecords('medications', [medication, buildMedication({ name: 'Ibuprofen' })]);
+  await owner.sendRequest(endpoints.checkChildInteractions, { params: { childId: child.id } });
+  await seedRecords('medications', [{ ...medication, ...DELETION }]);
+
+  await runErasure();
+
+  expect(await pullRecords('interactionFlags')).toMatchObject([erasedContent.interactionFlags]);
+  expect(await pullRecords('interactionChecks')).toMatchObject([
+    { checkedMedications: [], deletedAt: null },
+  ]);
+});

@@ -1,0 +1,38 @@
+import { endpoints } from '@care/domain/api/endpoints';
+import type { FastifyInstance } from 'fastify';
+
+import { eraseAccountJob, eraseChildJob } from './jobs.ts';
+import { markAccountDeleted, markChildDeleted } from './queries.ts';
+import type { ServerContext } from '../../context.ts';
+import { registerEndpoint } from '../../http/register-endpoint.ts';
+import { requireOwner } from '../../http/require-access.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+
+export function registerDeletionRoutes(
+  server: FastifyInstance,
+  { changePublisher }: ServerContext,
+): void {
+  async function publishUserChanges(userIds: string[]): Promise<void> {
+    for (const userId of new Set(userIds)) await changePublisher.publishUserChange(userId);
+  }
+
+  registerEndpoint(server, endpoints.deleteAccount, async ({ userId, runTransaction }) => {
+    const affectedUserIds = await runTransaction(async (transaction) => {
+      await enqueueJob(transaction, eraseAccountJob, { userId });
+      return markAccountDeleted(transaction);
+    });
+
+    await publishUserChanges([...affectedUserIds, userId]);
+  });
+
+  registerEndpoint(server, endpoints.deleteChild, async ({ params, userId, runTransaction }) => {
+    const affectedUserIds = await runTransaction(async (transaction) => {
+      await requireOwner(transaction, params.childId);
+
+      await enqueueJob(transaction, eraseChildJob, params);
+      return markChildDeleted(transaction, params.childId);
+    });
+
+    await publishUserChanges([...affectedUserIds, userId]);
+  });
+}

@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest';
+
+import { erasedContent } from './erased-content.ts';
+import { buildRecord } from '../../test/build-record.ts';
+import { WRITABLE_COLLECTION_NAMES, writableCollections } from '../sync/collections.ts';
+import { validateInput } from '../validation/validate-input.ts';
+
+test.each(WRITABLE_COLLECTION_NAMES)('an erased tombstone of %s is a valid record', (name) => {
+  const tombstone = buildRecord({
+    ...erasedContent[name],
+    medicationId: buildRecord().id,
+    effectiveDate: '2027-02-01',
+    deletedAt: '2027-02-01T13:00:00.000Z',
+  });
+
+  const result = validateInput(writableCollections[name].schema, tombstone);
+
+  expect(result).toEqual({ isValid: true, value: expect.anything() });
+});

@@ -1,0 +1,105 @@
+import { buffer } from 'node:stream/consumers';
+
+import { getDocumentFileName } from '@care/domain/documents/file-names';
+import { detectMimeType } from '@care/domain/documents/file-rules';
+import {
+  CSV_COLLECTION_NAMES,
+  csvTables,
+  type CsvCollectionName,
+  type CsvContext,
+} from '@care/domain/export/csv-tables';
+import { getDocumentPath } from '@care/domain/export/file-names';
+import { hasRight } from '@care/domain/memberships/rights';
+import { canViewCollection, COLLECTION_NAMES } from '@care/domain/sync/collections';
+
+import { readPages, readRecordPages, requireUnreducedRights, type ChildScope } from './queries.ts';
+import { serializeCsv, serializeJsonArray } from './serializers.ts';
+import type { ZipEntry } from './zip-stream.ts';
+import type { FileStore } from '../../files/file-store.ts';
+import { getDocumentKey } from '../../files/storage-keys.ts';
+
+async function collectRows<Row>(pages: AsyncIterable<Row[]>): Promise<Row[]> {
+  const rows: Row[] = [];
+  for await (const page of pages) rows.push(...page);
+  return rows;
+}
+
+function createCsvEntry<Name extends CsvCollectionName>(
+  scope: ChildScope,
+  collectionName: Name,
+  csvContext: CsvContext,
+): ZipEntry {
+  const table = csvTables[collectionName];
+  return {
+    path: table.fileName,
+    openContent: () =>
+      serializeCsv(readRecordPages(scope, collectionName, table.sortField), table, csvContext),
+  };
+}
+
+function listJsonEntries(scope: ChildScope): ZipEntry[] {
+  const { child } = scope;
+  const canUseAssistant = hasRight(child.rights, 'assistant', 'use');
+  const otherTables = [
+    { tableName: 'chatMessages', sortField: 'sequence', isVisible: canUseAssistant },
+    { tableName: 'memberships', sortField: 'id', isVisible: true },
+    { tableName: 'auditEvents', sortField: 'id', isVisible: child.isOwner },
+  ] as const;
+
+  return [
+    { path: 'json/child.json', openContent: () => [JSON.stringify(child, null, 2)] },
+    // An id never changes, so a record that is edited during the export is still listed once.
+    ...COLLECTION_NAMES.filter((name) => canViewCollection(child.rights, name)).map((name) => ({
+      path: `json/${name}.json`,
+      openContent: () => serializeJsonArray(readRecordPages(scope, name, 'id')),
+    })),
+    ...otherTables
+      .filter(({ isVisible }) => isVisible)
+      .map((table) => ({
+        path: `json/${table.tableName}.json`,
+        openContent: () =>
+          serializeJsonArray(readPages<Record<'id' | 'sequence', unknown>>(scope, table)),
+      })),
+  ];
+}
+
+/** Reads the avatar, of at most 1 MB, at once: only its content tells its file extension. */
+async function createAvatarEntry(fileStore: FileStore, avatarKey: string): Promise<ZipEntry> {
+  const content = await buffer(await fileStore.readFile(avatarKey));
+  const mimeType = detectMimeType(content);
+  if (!mimeType) throw new Error(`avatarKey=${avatarKey} has an unknown file type`);
+  return { path: getDocumentFileName({ title: 'photo', mimeType }), openContent: () => [content] };
+}
+
+/** Lists the files that the user may see, with paths relative to the child's directory. */
+export async function listChildEntries(
+  scope: ChildScope,
+  fileStore: FileStore,
+): Promise<ZipEntry[]> {
+  const { child } = scope;
+  const medications = await collectRows(readRecordPages(scope, 'medications', 'id'));
+  const documents = await collectRows(readRecordPages(scope, 'documents', 'title'));
+
+  const documentEntries = documents.map((document, index) => ({
+    documentId: document.id,
+    path: getDocumentPath(document, index),
+    isCompressed: true,
+    async openContent() {
+      await scope.runTransaction((transaction) => requireUnreducedRights(transaction, child));
+      return fileStore.readFile(getDocumentKey(child.id, document.id));
+    },
+  }));
+  const csvContext: CsvContext = {
+    child,
+    medicationNamesById: new Map(medications.map(({ id, name }) => [id, name])),
+    documentPathsById: new Map(documentEntries.map(({ documentId, path }) => [documentId, path])),
+  };
+  const csvEntries = CSV_COLLECTION_NAMES.filter((name) =>
+    canViewCollection(child.rights, name),
+  ).map((name) => createCsvEntry(scope, name, csvContext));
+  const avatarEntries = child.avatarKey
+    ? [await createAvatarEntry(fileStore, child.avatarKey)]
+    : [];
+
+  return [...csvEntries, ...listJsonEntries(scope), ...avatarEntries, ...documentEntries];
+}

@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { deleteIfPresent } from './file-service.ts';
 import type { PrintService } from '../services/print-service.ts';
 
 // Android closes the share sheet before the receiving app has read the file.
@@ -24,10 +25,6 @@ function getFileName(title: string): string {
   return `${[...words].slice(0, MAXIMUM_NAME_LENGTH).join('') || 'Document'}.pdf`;
 }
 
-function deleteDirectory(directory: Directory): void {
-  if (directory.exists) directory.delete();
-}
-
 /** iOS rejects when the user closes the print dialog. */
 function isPrintCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
@@ -36,7 +33,7 @@ function isPrintCancellation(error: unknown): boolean {
 export function createPrintService(): PrintService {
   // expo-print writes here. Files remain if the app was killed before their deletion.
   const outputDirectory = new Directory(Paths.cache, 'Print');
-  deleteDirectory(outputDirectory);
+  deleteIfPresent(outputDirectory);
 
   return {
     async sharePdf({ html, title }) {
@@ -50,7 +47,7 @@ export function createPrintService(): PrintService {
         await renderedFile.move(sharedFile);
         await shareAsync(sharedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
       } finally {
-        setTimeout(() => deleteDirectory(shareDirectory), DELETION_DELAY_MS);
+        setTimeout(() => deleteIfPresent(shareDirectory), DELETION_DELAY_MS);
       }
     },
 

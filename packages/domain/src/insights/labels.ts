@@ -54,9 +54,9 @@ export function describeBehaviour(statistics: BehaviourStatistics): FigureText {
 }
 
 /** Never rounds to 0% or 100%, which a reader takes for "none" and "all". */
-function formatPercentage(percentage: number): string {
+export function roundPercentage(percentage: number): number {
   const isExact = percentage === 0 || percentage === 100;
-  return `${isExact ? percentage : Math.min(99, Math.max(1, Math.round(percentage)))}%`;
+  return isExact ? percentage : Math.min(99, Math.max(1, Math.round(percentage)));
 }
 
 export function describeAdherence(adherence: Adherence, dueCount = 0): FigureText {
@@ -72,7 +72,7 @@ export function describeAdherence(adherence: Adherence, dueCount = 0): FigureTex
     skippedCount > 0 && `${skippedCount} skipped`,
     missedCount > 0 && `${missedCount} missed`,
   ];
-  return { headline: formatPercentage(percentage), detail: counts.filter(Boolean).join(', ') };
+  return { headline: `${roundPercentage(percentage)}%`, detail: counts.filter(Boolean).join(', ') };
 }
 
 export function formatFigure({ headline, detail }: FigureText): string {

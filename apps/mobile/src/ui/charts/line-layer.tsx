@@ -22,9 +22,10 @@ interface Props {
 type PointCallback = (x: number, y: number) => void;
 
 /** d3-shape's custom curve interface, which wagmi takes as `shape`. */
-type CurveFactory = (
-  path: Record<'moveTo' | 'lineTo', PointCallback>,
-) => Record<'areaStart' | 'areaEnd' | 'lineStart' | 'lineEnd', () => void> & {
+type CurveFactory = (path: Record<'moveTo' | 'lineTo', PointCallback>) => Record<
+  'areaStart' | 'areaEnd' | 'lineStart' | 'lineEnd',
+  () => void
+> & {
   point: PointCallback;
 };
 

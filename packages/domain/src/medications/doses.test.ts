@@ -212,7 +212,7 @@ test('in a new time zone, the last dose keeps its instant and the next follows t
 
   const adjacentDoses = listAdjacentDoses(
     records,
-    { ...child, timeZone: 'America/Winnipeg' },
+    { ...child, timeZone: 'America/Regina' },
     new Date('2027-02-01T13:30:00Z'),
   );
 

@@ -10,12 +10,14 @@ import type { ReactElement } from 'react';
 import { DoseLogLine } from './dose-log-line.tsx';
 import { DoseTitle } from './dose-title.tsx';
 import { DoseWarningNotices } from './dose-warning-notices.tsx';
+import { formatDoseWarning } from './format-dose-warning.ts';
 import type { LocalMedicationRecords } from './queries.ts';
 import { useRecordDose, type DoseRecording } from './use-record-dose.tsx';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useNow, useToday } from '../../session/use-now.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
 
@@ -40,9 +42,8 @@ export function AsNeededRow({ medication, schedule, records }: Props): ReactElem
 
   const limitsText = formatAsNeededLimits(schedule);
   const lastLog = listAdministrations(filterByMedication(records.doseLogs, medication.id)).at(-1);
-  const limitWarnings = listDoseWarnings(records, recording, child, now).filter(
-    ({ kind }) => kind !== 'alreadyTaken',
-  );
+  const warnings = listDoseWarnings(records, recording, child, now);
+  const intervalWarning = warnings.find(({ kind }) => kind === 'minimumInterval');
 
   return (
     <Column isPadded>
@@ -54,11 +55,23 @@ export function AsNeededRow({ medication, schedule, records }: Props): ReactElem
       />
       {limitsText && <Text variant="secondary">From the label: {limitsText}</Text>}
       {lastLog ? (
-        <DoseLogLine doseLog={lastLog} medicationName={medication.name} referenceDate={today} />
+        <DoseLogLine
+          doseLog={lastLog}
+          medicationName={medication.name}
+          referenceDate={today}
+          isLastUse
+        />
       ) : (
         <Text variant="secondary">No dose recorded yet</Text>
       )}
-      <DoseWarningNotices warnings={limitWarnings} />
+      {intervalWarning && (
+        <Notice
+          tone="caution"
+          icon="clock-outline"
+          message={formatDoseWarning(intervalWarning, child, now).message}
+        />
+      )}
+      <DoseWarningNotices warnings={warnings.filter(({ kind }) => kind === 'maximumDoses')} />
       {canAccess(child, 'meds', 'log') && (
         <Button
           icon="plus"

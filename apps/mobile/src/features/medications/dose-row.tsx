@@ -82,7 +82,7 @@ export function DoseRow({
         amount={dose}
         timingText={timingText}
         badge={!isUntracked && <DoseStatusBadge dose={dose} />}
-        showsInstructions={isCurrent}
+        showsInstructions={isCurrent && !isTaken}
       />
       {dose.status === 'missed' && !isUntracked && (
         <Text variant="secondary">Nobody recorded this dose</Text>

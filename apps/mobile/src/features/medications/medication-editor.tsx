@@ -3,7 +3,7 @@ import {
   listPlannedSchedules,
 } from '@care/domain/medications/effective-schedules';
 import { formatDosage } from '@care/domain/medications/labels';
-import { formatDate, formatRelativeDate } from '@care/domain/time/format';
+import { formatDate, formatMonthAndDay } from '@care/domain/time/format';
 import { getLocalDate } from '@care/domain/time/time-zones';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -101,9 +101,7 @@ export function MedicationEditor(props: LoadedMedication): ReactElement {
     <EditorScreen
       title="Edit medication"
       form={form}
-      saveLabel={
-        isDosageChanged ? `Save · starts ${formatRelativeDate(effectiveDate, today)}` : 'Save'
-      }
+      saveLabel={isDosageChanged ? `Save, starting ${formatMonthAndDay(effectiveDate)}` : 'Save'}
       onSave={saveMedication}
       isFinished={step === 'finished'}
     >

@@ -70,6 +70,14 @@ export function MedicationFields({
       <MedicationNameField control={control} name="name" />
       <NumberField control={control} name="dose" label="Dose" hint="The amount given each time" />
       <UnitField control={control} />
+      <TextField
+        control={control}
+        name="strength"
+        label="Strength"
+        hint="As printed on the label"
+        autoCapitalize="none"
+        isOptional
+      />
       <TimingFields control={control} />
       {children}
       <TextField
@@ -80,14 +88,6 @@ export function MedicationFields({
         isOptional
         multiline
         isCompact
-      />
-      <TextField
-        control={control}
-        name="strength"
-        label="Strength"
-        hint="As printed on the label"
-        autoCapitalize="none"
-        isOptional
       />
       <NumberField
         control={control}

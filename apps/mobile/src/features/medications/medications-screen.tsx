@@ -5,7 +5,7 @@ import type { MedicationRecords } from '@care/domain/medications/medication-reco
 import { getMedicationStatus } from '@care/domain/medications/medication-status';
 import { canAccess } from '@care/domain/memberships/rights';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { InventoryNotices } from './inventory-notices.tsx';
 import { MedicationStatusBadge } from './medication-status-badge.tsx';
@@ -13,15 +13,14 @@ import { useRecentRecords } from './use-recent-records.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useToday } from '../../session/use-now.ts';
 import { ListCard } from '../../ui/card.tsx';
-import { Chip } from '../../ui/chip.tsx';
 import { FloatingButton } from '../../ui/floating-button.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { List } from '../../ui/list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
+import { Section } from '../../ui/section.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
-import { spacing } from '../../ui/theme.ts';
 import { InteractionBadge } from '../interactions/interaction-badge.tsx';
 import { SyncNotices } from '../sync-status/sync-notices.tsx';
 
@@ -82,43 +81,36 @@ function NoMedicationsState(): ReactElement {
 
 function MedicationList({ records }: Props): ReactElement {
   const today = useToday(useSelectedChild().timeZone);
-  const [isStoppedSelected, setIsStoppedSelected] = useState(false);
   const stoppedMedications = records.medications.filter(
     (medication) => getMedicationStatus(medication, records.stops, today) === 'stopped',
   );
   const activeMedications = records.medications.filter(
     (medication) => !stoppedMedications.includes(medication),
   );
-  const showsStopped = isStoppedSelected && stoppedMedications.length > 0;
 
+  // Only the stopped medications grow in number, so only they are virtualized.
   return (
     <List
-      data={showsStopped ? stoppedMedications : activeMedications}
+      data={stoppedMedications}
       keyExtractor={(medication) => medication.id}
       renderItem={({ item }) => <MedicationCard medication={item} records={records} />}
       ListHeaderComponent={
         <Column gap="medium">
           <SyncNotices />
           <InventoryNotices records={records} />
-          {stoppedMedications.length > 0 && (
-            <Row isWrapping>
-              <Chip
-                label={`Active (${activeMedications.length})`}
-                isSelected={!showsStopped}
-                onPress={() => setIsStoppedSelected(false)}
-              />
-              <Chip
-                label={`Stopped (${stoppedMedications.length})`}
-                isSelected={showsStopped}
-                onPress={() => setIsStoppedSelected(true)}
-              />
-            </Row>
+          {activeMedications.length === 0 ? (
+            <NoMedicationsState />
+          ) : (
+            <Section title="Active">
+              {activeMedications.map((medication) => (
+                <MedicationCard key={medication.id} medication={medication} records={records} />
+              ))}
+            </Section>
           )}
+          <RelatedLinks records={records} />
+          {stoppedMedications.length > 0 && <Section title="Stopped" />}
         </Column>
       }
-      ListEmptyComponent={<NoMedicationsState />}
-      ListFooterComponent={<RelatedLinks records={records} />}
-      ListFooterComponentStyle={{ paddingTop: spacing.large }}
     />
   );
 }

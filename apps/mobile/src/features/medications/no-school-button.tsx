@@ -1,5 +1,5 @@
-import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
 import { listDoses } from '@care/domain/medications/doses';
+import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
 import { canAccess } from '@care/domain/memberships/rights';
 import type { ReactElement } from 'react';

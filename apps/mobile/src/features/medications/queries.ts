@@ -2,6 +2,7 @@ import type { Child } from '@care/domain/children/child';
 import { getAdministeredAtRange } from '@care/domain/medications/dose-log-range';
 import type { Medication } from '@care/domain/medications/medication';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
+import { MAXIMUM_INTERVAL_DAY_COUNT } from '@care/domain/medications/medication-schedule';
 import { addDays, type DateRange } from '@care/domain/time/dates';
 import { sql } from 'kysely';
 
@@ -21,8 +22,7 @@ export type LocalDoseLog = LocalRecord<'doseLogs'>;
 
 export type LocalMedicationRecords = MedicationRecords<LocalDoseLog>;
 
-/** Covers the longest `minimumIntervalMinutes`. */
-export const RECENT_DAY_COUNT = 7;
+export const RECENT_DAY_COUNT = MAXIMUM_INTERVAL_DAY_COUNT;
 
 type ChildScope = Pick<Child, 'id' | 'timeZone'>;
 

@@ -148,7 +148,7 @@ describe('an as-needed medication', () => {
     await renderApp(device);
 
     expect(await screen.findByText(/ends: Tomorrow, 2:00 a\.m\./)).toBeVisible();
-    expect(screen.getAllByText('Given by Dana at 8:00 p.m.')[0]).toBeVisible();
+    expect(screen.getByText('Given by Dana at 8:00 p.m.')).toBeVisible();
     expect(screen.queryByText(/safe/i)).not.toBeOnTheScreen();
   });
 });

@@ -4,8 +4,10 @@ import { filterByMedication } from '@care/domain/medications/medication-records'
 import { MAXIMUM_INTERVAL_DAY_COUNT } from '@care/domain/medications/medication-schedule';
 import type { MedicationStop } from '@care/domain/medications/medication-stop';
 import type { SchoolBreak } from '@care/domain/medications/school-break';
+import { LOCAL_LOOKAHEAD_MS } from '@care/domain/reminders/local-reminders';
 import type { PushedRecord } from '@care/domain/sync/collections';
 import { addDays } from '@care/domain/time/dates';
+import { addMilliseconds } from '@care/domain/time/durations';
 import { getLocalDate } from '@care/domain/time/time-zones';
 
 import { isNewerRecord } from './is-newer-record.ts';
@@ -17,9 +19,6 @@ import {
 import { loadMedicationRecords } from './queries.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import type { AnyPushHook, PushScope } from '../../sync/push-hook.ts';
-
-/** Devices schedule local reminders this far ahead. */
-const LOCAL_REMINDER_DAY_COUNT = 2;
 
 function enqueueChangeNotification(
   { transaction, access }: PushScope,
@@ -84,9 +83,12 @@ async function notifyStops(scope: PushScope, stops: MedicationStop[]): Promise<v
 
 async function notifySchoolBreaks(scope: PushScope, schoolBreaks: SchoolBreak[]): Promise<void> {
   const today = getLocalDate(scope.now, scope.access.timeZone);
+  const lastDate = getLocalDate(
+    addMilliseconds(scope.now, LOCAL_LOOKAHEAD_MS),
+    scope.access.timeZone,
+  );
   const affectsLocalReminders = schoolBreaks.some(
-    ({ startDate, endDate }) =>
-      endDate >= today && startDate <= addDays(today, LOCAL_REMINDER_DAY_COUNT),
+    ({ startDate, endDate }) => endDate >= today && startDate <= lastDate,
   );
   if (affectsLocalReminders) await enqueueChangeNotification(scope, 'schoolBreak', null);
 }

@@ -1,5 +1,5 @@
-import { getAdministeredAtRange } from '@care/domain/medications/dose-log-range';
 import type { DoseLog } from '@care/domain/medications/dose-log';
+import { getAdministeredAtRange } from '@care/domain/medications/dose-log-range';
 import type { Medication } from '@care/domain/medications/medication';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
 import type { CollectionName, CollectionRecords } from '@care/domain/sync/collections';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request as sendHttpRequest } from 'node:http';
 import { join, relative } from 'node:path';
@@ -31,8 +32,9 @@ export function startPartialUpload(url, content = PDF_CONTENT) {
 
   return {
     disconnect: () => request.destroy(),
-    sendRemainder() {
-      request.end(content.subarray(middleIndex));
+    /** Like a device, it returns the status only once the whole body is sent. */
+    async sendRemainder() {
+      await once(request.end(content.subarray(middleIndex)), 'finish');
       return statusCode;
     },
   };

@@ -10,9 +10,9 @@ export interface FakeFile {
 export class FakeFileService implements FileService {
   readonly filesByUri = new Map<string, FakeFile>();
   readonly sharedFiles: (FakeFile & { mimeType: string })[] = [];
-  readonly #network: Pick<Network, 'fetch'>;
+  readonly #network: Network;
 
-  constructor(network: Pick<Network, 'fetch'> = globalThis) {
+  constructor(network: Network) {
     this.#network = network;
   }
 

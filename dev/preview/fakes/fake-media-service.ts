@@ -1,7 +1,7 @@
 import { encodeBase64 } from '@care/mobile/src/features/documents/base64.ts';
 import type { MediaService, PickedFile } from '@care/mobile/src/services/media-service.ts';
 
-import { FakeFileService, type FakeFile } from './fake-file-service.ts';
+import type { FakeFile, FakeFileService } from './fake-file-service.ts';
 
 /** Leaves images as they are. */
 export class FakeMediaService implements MediaService {
@@ -11,7 +11,7 @@ export class FakeMediaService implements MediaService {
   readonly compressedFormats: string[] = [];
   readonly #files: FakeFileService;
 
-  constructor(files = new FakeFileService()) {
+  constructor(files: FakeFileService) {
     this.#files = files;
   }
 

@@ -4,11 +4,21 @@ import { expect, test } from 'vitest';
 
 import { openPreview } from './preview-page.ts';
 
+const MAXIMUM_BLANK_SCREENSHOT_BYTES = 10_000;
+
 async function pickDrawing(preview, buttonName, drawing) {
   const fileChooser = preview.page.waitForEvent('filechooser');
   await preview.pressButton(buttonName);
   const file = { name: 'Dessin de Noël.png', mimeType: 'image/png', buffer: drawPng(drawing, 6) };
   await (await fileChooser).setFiles(file);
+}
+
+/** The browser's PDF viewer exposes no text, so this waits for its picture to stop being blank. */
+async function waitForPdfPage({ page }) {
+  const viewer = page.getByLabel('PDF', { exact: true });
+  await expect
+    .poll(async () => (await viewer.screenshot()).length, { timeout: 60_000 })
+    .toBeGreaterThan(MAXIMUM_BLANK_SCREENSHOT_BYTES);
 }
 
 async function openVault(preview) {
@@ -26,11 +36,10 @@ test("the demo family's documents open", async () => {
   await preview.captureScreen('vault', 'Disability Tax Credit');
 
   await preview.pressButton(/^IEP/);
-  await expect.poll(() => preview.page.frames().length, { timeout: 30_000 }).toBeGreaterThan(1);
+  await waitForPdfPage(preview);
+  await preview.captureScreen('document-pdf', 'Share');
   await preview.pressButton('Edit details');
   await preview.captureScreen('document-editor', 'Review date');
-  await preview.pressButton('Close');
-  await preview.captureScreen('document-pdf', 'Share');
 });
 
 test('a new user adds an avatar and a photo, which uploads on a retry', async () => {

@@ -13,7 +13,7 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'ImageManipulator',
 ];
 
-export function deleteIfPresent(entry: File | Directory): void {
+function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 

@@ -14,7 +14,6 @@ import {
 } from 'expo-image-picker';
 import { Image as ImageCompressor } from 'react-native-compressor';
 
-import { deleteIfPresent } from './file-service.ts';
 import type { FileSource, MediaService, PickedFile } from '../services/media-service.ts';
 
 /** About 230 dpi for a Letter page. */

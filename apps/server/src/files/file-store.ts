@@ -40,13 +40,17 @@ export class FileStore {
     const path = await this.#createParentDirectory(storageKey);
     const encrypter = new Encrypter();
     encrypter.addRecipient(await identityToRecipient(this.#options.encryptionKey));
+    const file = await open(path, 'w', PRIVATE_FILE_MODE);
 
     try {
       const ciphertext = await encrypter.encrypt(ReadableStream.from(content));
-      await writeFile(path, ciphertext, { mode: PRIVATE_FILE_MODE, flush: true });
+      await writeFile(file, ciphertext);
+      await file.sync();
     } catch (error) {
       await this.deleteFile(storageKey);
       throw error;
+    } finally {
+      await file.close();
     }
   }
 

@@ -110,6 +110,18 @@ test('the vault shows the progress of an upload', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a stopped upload stays as a retryable item', async () => {
+  const { device } = await openEditor();
+  const { promise: stopPress, resolve: onStopPressed } = Promise.withResolvers();
+  interceptUploads(device, (sendRequest) => stopPress.then(sendRequest));
+  await chooseFileAndSave();
+
+  await pressButton('Stop');
+  onStopPressed();
+
+  expect(await screen.findByText("This upload didn't finish.")).toBeOnTheScreen();
+});
+
 test('an upload that a restart interrupted succeeds on a retry', async () => {
   const { device } = await openEditor();
   const restoreNetwork = interceptUploads(device, () => new Promise(() => {}));

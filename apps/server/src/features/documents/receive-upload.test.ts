@@ -107,16 +107,16 @@ test('a volume that refuses writes gives SERVICE_UNAVAILABLE', async () => {
   expect(response.errorCode).toBe('SERVICE_UNAVAILABLE');
 });
 
-test('a volume that fills up midway answers while the client is still sending', async () => {
-  const { fileStore, createUploadUrl, sendContent } = await createDocumentContext();
-  const content = buildFileContent('pdf', 20 * MEGABYTE);
+test('a volume that fills up midway lets the client finish sending and read the error', async () => {
+  const { url, fileStore, createUploadUrl } = await createDocumentContext();
+  const content = buildFileContent('pdf', 24 * MEGABYTE);
   fileStore.writeFile = async (_storageKey, chunks) => {
-    for await (const chunk of chunks) throw new Error(`ENOSPC at length=${chunk.length}`);
+    const ciphertext = ReadableStream.from(chunks).pipeThrough(new TransformStream());
+    for await (const chunk of ciphertext) throw new Error(`ENOSPC at length=${chunk.length}`);
   };
+  const uploadUrl = await createUploadUrl({ sizeBytes: content.length });
 
-  const response = await sendContent(await createUploadUrl({ sizeBytes: content.length }), content);
-
-  expect(response.errorCode).toBe('SERVICE_UNAVAILABLE');
+  expect(await startPartialUpload(url + uploadUrl, content).sendRemainder()).toBe(503);
 });
 
 test.each(['temporary', 'child'])(
@@ -149,12 +149,14 @@ test.for([
     await (await startUpload()).sendRemainder();
     const idleMemory = await server.measureMemory();
 
-    await Promise.all(Array.from({ length: uploadCount }, startUpload));
+    const uploads = await Promise.all(Array.from({ length: uploadCount }, startUpload));
     const expectedBytes = content.length * (1 + 0.45 * uploadCount);
     await vi.waitUntil(async () => (await getStoredBytes(context)) > expectedBytes, WAIT_OPTIONS);
     const heldBytes = (await server.measureMemory()).liveBytes - idleMemory.liveBytes;
+    await Promise.all(uploads.map((upload) => upload.sendRemainder()));
 
-    await annotate(`heldBytes=${heldBytes}`);
+    const { peakResidentBytes } = await server.measureMemory();
+    await annotate(`heldBytes=${heldBytes} peakResidentBytes=${peakResidentBytes}`);
     expect(heldBytes).toBeLessThan(uploadCount * MEGABYTE);
   },
 );

@@ -81,6 +81,12 @@ async function writeBody(
   return requireMimeType(header);
 }
 
+/** A device reads the response only after it has sent the whole body. */
+function discardRemainingBody(body: IncomingMessage): void {
+  // Unlike resume(), a listener also takes effect if a cancelled iterator releases `body` later.
+  body.on('data', () => {});
+}
+
 async function storeUpload(
   fileStore: FileStore,
   { uploadId, body, runTransaction, requireUploadAccess, saveRecord }: UploadRequest,
@@ -120,8 +126,7 @@ export async function receiveUpload(context: ServerContext, request: UploadReque
   try {
     await storeUpload(fileStore, request, { upload, temporaryKey });
   } catch (error) {
-    // A device reads the response only after it has sent the rest of the body.
-    body.resume();
+    discardRemainingBody(body);
     // deleteAbandonedUploadsJob repeats any of these that fails.
     await Promise.allSettled([
       fileStore.deleteFile(temporaryKey),

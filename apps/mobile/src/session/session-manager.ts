@@ -1,3 +1,4 @@
+import { endpoints } from '@care/domain/api/endpoints';
 import type { Eligibility } from '@care/domain/auth/eligibility';
 import type { SessionTokens } from '@care/domain/auth/endpoints';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -26,6 +27,7 @@ export class SessionManager {
   readonly services: Services;
   readonly #listeners: SessionListener[];
   #restoration = Promise.resolve();
+  #sessionThatRequestedDeletion: Session | null = null;
 
   constructor(services: Services, listeners: SessionListener[]) {
     this.services = services;
@@ -87,6 +89,14 @@ export class SessionManager {
     await reportQueuedSignOut(this.services);
   }
 
+  /** Deletes the account on the server, and then signs out. */
+  async deleteAccount(): Promise<void> {
+    // The session can expire before the response arrives, or after a lost one.
+    this.#sessionThatRequestedDeletion = this.session;
+    await this.session?.api.sendRequest(endpoints.deleteAccount, {});
+    await this.signOut();
+  }
+
   async #loadStoredSession(): Promise<void> {
     const { secureStorage, databaseStorage } = this.services;
     this.state.setState({ eligibility: await loadCredential(secureStorage, 'eligibility') });
@@ -115,9 +125,14 @@ export class SessionManager {
           await saveCredential(services.secureStorage, 'tokens', refreshedTokens);
       },
       onSessionExpired: () => {
-        // The database stays, so pending writes sync when the same user signs in again.
-        if (this.session?.api === api)
-          void this.#endSession(this.session, () => database.destroy());
+        const { session } = this;
+        if (session?.api !== api) return;
+        if (session === this.#sessionThatRequestedDeletion) {
+          void this.signOut();
+        } else {
+          // The database stays, so pending writes sync when the same user signs in again.
+          void this.#endSession(session, () => database.destroy());
+        }
       },
     });
     const session = await startSession({

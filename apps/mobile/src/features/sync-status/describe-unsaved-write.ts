@@ -1,3 +1,4 @@
+import { formatMeasurement, measurementKindLabels } from '@care/domain/measurements/labels';
 import { categoryLabels } from '@care/domain/notes/labels';
 import { formatDate, formatInstant, formatTime } from '@care/domain/time/format';
 
@@ -26,9 +27,9 @@ export function describeUnsavedWrite(
       ];
     case 'measurements':
       return [
-        'Measurement',
+        measurementKindLabels[record.kind],
         formatDate(record.measuredDate),
-        `${[record.value, record.diastolicValue].filter(Boolean).join('/')} ${record.unit}`,
+        formatMeasurement(record),
       ];
     case 'medications':
       return ['Medication', record.name, record.instructions];

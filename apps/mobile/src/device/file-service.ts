@@ -5,12 +5,13 @@ import { shareAsync } from 'expo-sharing';
 import type { FileService } from '../services/file-service.ts';
 
 const TRANSFER_DIRECTORY_NAME = 'Transfers';
-/** In the cache directory. Expo's pickers and its image manipulator write to the last three. */
+/** In the cache directory. Expo's modules of these names write to all but the first. */
 const TEMPORARY_DIRECTORY_NAMES = [
   TRANSFER_DIRECTORY_NAME,
   'DocumentPicker',
   'ImagePicker',
   'ImageManipulator',
+  'Print',
 ];
 
 function deleteIfPresent(entry: File | Directory): void {

@@ -35,3 +35,10 @@ export function listTriggerTimes(device) {
   const notifications = [...device.services.notifications.scheduledNotifications.values()];
   return notifications.map(({ triggerAt }) => `${triggerAt.toISOString().slice(0, 16)}Z`).sort();
 }
+
+/** Sets the server's and the device's clock to `instant`, then syncs. */
+export async function runSyncAt(device, instant) {
+  await device.server.evaluate('clock.setTime', instant);
+  device.services.deviceClock.setTime(instant);
+  await device.runSync();
+}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createReminderContext } from '../reminder-context.ts';
+import { createReminderContext, runSyncAt } from '../reminder-context.ts';
 import { renderApp } from '../render-app.tsx';
 import { createDevice } from '../test-device.ts';
 
@@ -12,9 +12,7 @@ const expectedContent = {
 };
 
 async function openAppAt(device, instant) {
-  await device.server.evaluate('clock.setTime', instant);
-  device.services.deviceClock.setTime(instant);
-  await device.runSync();
+  await runSyncAt(device, instant);
   await renderApp(device);
 }
 

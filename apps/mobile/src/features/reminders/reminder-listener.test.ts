@@ -2,7 +2,11 @@ import { buildDoseLog } from '@care/domain/test/build-medication';
 import { listDates } from '@care/domain/time/dates';
 import { HOUR_MS } from '@care/domain/time/durations';
 
-import { createReminderContext, listTriggerTimes } from '../../../test/reminder-context.ts';
+import {
+  createReminderContext,
+  listTriggerTimes,
+  runSyncAt,
+} from '../../../test/reminder-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
 
 const SCHEDULED_AT = '2027-02-01T13:00Z';
@@ -11,12 +15,6 @@ const FOLLOW_UP_AT = '2027-02-01T13:30Z';
 async function createOwnerDevice(scheduleOverrides) {
   const context = await createReminderContext(scheduleOverrides);
   return { ...context, device: await createDevice(context.server, context.owner) };
-}
-
-async function runSyncAt(device, instant) {
-  await device.server.evaluate('clock.setTime', instant);
-  device.services.deviceClock.setTime(instant);
-  await device.runSync();
 }
 
 test('eight doses a day with the app closed for 21 days arrive once: locally for two days, then by push', async () => {

@@ -4,6 +4,7 @@ import { filterByMedication, type MedicationRecords } from './medication-records
 import type { MedicationSchedule } from './medication-schedule.ts';
 import { getMedicationStatus } from './medication-status.ts';
 import type { Medication } from './medication.ts';
+import type { Authored } from '../sync/record.ts';
 import { addDays } from '../time/dates.ts';
 
 export interface MedicationChange {
@@ -79,4 +80,24 @@ export function formatMedicationChange(change: MedicationChange): string {
 
   const title = `${kind === 'restart' ? 'Restarted' : 'Started'} ${medication.name}`;
   return schedule ? `${title}, ${formatAmount(schedule)}` : title;
+}
+
+/** Returns null for the stop that follows `endDate`, because no record says who set that field. */
+export function findChangeAuthor(
+  { kind, date, medication, schedule }: MedicationChange,
+  stops: MedicationRecords['stops'],
+): Authored | null {
+  const medicationStops = filterByMedication(stops, medication.id);
+  switch (kind) {
+    case 'start':
+      return medication;
+    case 'doseChange':
+      return schedule;
+    case 'stop':
+      return medicationStops.find(({ startDate }) => startDate === date) ?? null;
+    case 'restart': {
+      const stop = medicationStops.find(({ endDate }) => endDate === addDays(date, -1));
+      return stop ? { authorId: stop.updatedBy } : null;
+    }
+  }
 }

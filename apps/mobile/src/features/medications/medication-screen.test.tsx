@@ -82,7 +82,7 @@ test('moving the start date earlier schedules doses from the new date', async ()
   expect(await screen.findByRole('button', { name: 'Taken: Biphentin, 8:00 a.m.' })).toBeVisible();
 });
 
-test('a stop and a restart both stay among the changes', async () => {
+test('a stop and a restart both stay among the changes, with their author', async () => {
   await openMedication();
 
   await pressButton('Stop medication');
@@ -94,6 +94,7 @@ test('a stop and a restart both stay among the changes', async () => {
 
   expect(await screen.findByText('Restarted Biphentin, 10 mg')).toBeVisible();
   expect(screen.getByText('Stopped Biphentin')).toBeVisible();
+  expect(screen.getAllByText('Added by Dana')).toHaveLength(3);
 });
 
 test('a dose lowers a supply of 30 to 29, and undoing it twice restores 30', async () => {

@@ -60,9 +60,6 @@ export function CheckResultView({ result, pendingNotice }: Props): ReactElement 
           message="Our list doesn't hold every interaction. A pharmacist can do a full check."
         />
       )}
-      {[...interactionsByOtherName].map(([otherName, interaction]) => (
-        <InteractionCard key={otherName} name={name} interaction={interaction} />
-      ))}
       {hasInteractions && (
         <Notice
           icon="stethoscope"
@@ -70,6 +67,9 @@ export function CheckResultView({ result, pendingNotice }: Props): ReactElement 
           message="Some medications are prescribed together on purpose. Ask before you stop or change one."
         />
       )}
+      {[...interactionsByOtherName].map(([otherName, interaction]) => (
+        <InteractionCard key={otherName} name={name} interaction={interaction} />
+      ))}
       {status === 'checked' && otherUnrecognizedNames.length > 0 && (
         <Notice
           tone="caution"

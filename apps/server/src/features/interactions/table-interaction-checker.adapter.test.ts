@@ -95,7 +95,7 @@ describe('flags', () => {
 describe('suggestions', () => {
   test.each([
     ['con', 'Concerta'],
-    ['APO-fluox', 'APO-Fluoxetine'],
+    ['APO-flu', 'APO-Fluoxetine'],
     ['tylenol c', 'Tylenol Cold'],
   ])('"%s" is first completed to "%s"', (text, expectedCompletion) => {
     expect(checker.suggestNames(text).completions[0]).toBe(expectedCompletion);

@@ -1,0 +1,54 @@
+import { applyPlanJob } from './apply-plan.ts';
+import type { StoreSubscription, SubscriptionKey } from './billing-provider.ts';
+import { findExistingUserId, findSubscriberId, saveSubscription } from './queries.ts';
+import type { ServerContext } from '../../context.ts';
+import type { Database } from '../../database/database.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+
+async function findPreviousSubscriberId(
+  database: Database,
+  key: SubscriptionKey,
+  { replacedSubscriptionId }: StoreSubscription,
+): Promise<string | null> {
+  const subscriberId = await findSubscriberId(database, key);
+  if (subscriberId || !replacedSubscriptionId) return subscriberId;
+  return findSubscriberId(database, { ...key, subscriptionId: replacedSubscriptionId });
+}
+
+/**
+ * Saves the store's current state of a subscription, and queues `applyPlan` for the users that it
+ * affects. The subscription belongs to its purchaser; without one, to its previous subscriber;
+ * without either, to `claimantId`. Returns null if the store or no account has it.
+ */
+export async function refreshSubscription(
+  { database, clock, billingProvider }: ServerContext,
+  key: SubscriptionKey,
+  claimantId: string | null = null,
+): Promise<{ userId: string; isActive: boolean } | null> {
+  const verifiedAt = clock.getTime();
+  const subscription = await billingProvider.getSubscription(key);
+  if (!subscription) return null;
+
+  const { purchaserId, entitlement, replacedSubscriptionId } = subscription;
+  const previousUserId = await findPreviousSubscriberId(database, key, subscription);
+  const userId = (await findExistingUserId(database, purchaserId)) ?? previousUserId ?? claimantId;
+  if (!userId) return null;
+
+  await database.transaction().execute(async (transaction) => {
+    await saveSubscription(transaction, {
+      ...key,
+      userId,
+      productId: entitlement?.productId ?? null,
+      expiresAt: entitlement?.expiresAt ?? null,
+      isAutoRenewing: entitlement?.isAutoRenewing ?? null,
+      replacedSubscriptionId,
+      verifiedAt: verifiedAt.toISOString(),
+    });
+    for (const affectedUserId of new Set([userId, previousUserId ?? userId])) {
+      await enqueueJob(transaction, applyPlanJob, { userId: affectedUserId });
+    }
+  });
+  await subscription.acknowledgePurchase?.();
+
+  return { userId, isActive: entitlement !== null && new Date(entitlement.expiresAt) > verifiedAt };
+}

@@ -11,6 +11,7 @@ export interface AccountTables {
     aiConsentAt: string | null;
     plan: Generated<Plan>;
     planExpiresAt: string | null;
+    grantedPlan: Generated<Plan>;
     createdAt: string;
     deletedAt: string | null;
   };

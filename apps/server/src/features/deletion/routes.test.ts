@@ -6,6 +6,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { createDocumentContext } from '../../../test/document-context.ts';
 import { getManifest } from '../../../test/memberships.ts';
+import { registerPushToken } from '../../../test/push-tokens.ts';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createSession } from '../auth/sessions.ts';
 
@@ -85,6 +86,21 @@ test("a member's deletion tells the circle's devices to sync", async () => {
 
   expect(publishUserChange).toHaveBeenCalledWith(owner.userId);
 });
+
+test.each(['deleteAccount', 'deleteChild'])(
+  '%s sends a member a push notification',
+  async (name) => {
+    const { owner, child, createMember, runQueuedJobs, pushSender } = await createTestContext();
+    await registerPushToken(await createMember({ meds: 'log' }), 'member-token');
+
+    await owner.sendRequest(endpoints[name], { params: { childId: child.id } });
+    await runQueuedJobs();
+
+    expect(pushSender.sentMessages).toMatchObject([
+      { pushToken: 'member-token', title: 'Access removed' },
+    ]);
+  },
+);
 
 describe('deleting a child', () => {
   test("ends a member's access before the erasure", async () => {

@@ -2,11 +2,13 @@ import { endpoints } from '@care/domain/api/endpoints';
 import type { FastifyInstance } from 'fastify';
 
 import { eraseAccountJob, eraseChildJob } from './jobs.ts';
-import { markAccountDeleted, markChildDeleted } from './queries.ts';
+import { notifyMembersOfDeletion } from './notify-members.ts';
+import { listOwnedChildIds, markAccountDeleted, markChildDeleted } from './queries.ts';
 import type { ServerContext } from '../../context.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireOwner } from '../../http/require-access.ts';
 import { enqueueJob } from '../../jobs/job.ts';
+import { applyPlanJob } from '../plans/apply-plan.ts';
 
 export function registerDeletionRoutes(
   server: FastifyInstance,
@@ -18,6 +20,7 @@ export function registerDeletionRoutes(
 
   registerEndpoint(server, endpoints.deleteAccount, async ({ userId, runTransaction }) => {
     const affectedUserIds = await runTransaction(async (transaction) => {
+      await notifyMembersOfDeletion(transaction, await listOwnedChildIds(transaction, userId));
       await enqueueJob(transaction, eraseAccountJob, { userId });
       return markAccountDeleted(transaction);
     });
@@ -29,7 +32,10 @@ export function registerDeletionRoutes(
     const affectedUserIds = await runTransaction(async (transaction) => {
       await requireOwner(transaction, params.childId);
 
+      await notifyMembersOfDeletion(transaction, [params.childId]);
       await enqueueJob(transaction, eraseChildJob, params);
+      // An archived sibling may now be within the plan's child limit.
+      await enqueueJob(transaction, applyPlanJob, { userId });
       return markChildDeleted(transaction, params.childId);
     });
 

@@ -90,11 +90,23 @@ export async function loadAccountDetails(
     .where('userId', '=', identity.userId)
     .orderBy('month')
     .execute();
+  const passkeys = await transaction
+    .selectFrom('passkeys')
+    .select(['deviceName', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', identity.userId)
+    .execute();
+  const subscriptions = await transaction
+    .selectFrom('subscriptions')
+    .select(['store', 'productId', 'expiresAt', 'isAutoRenewing'])
+    .where('userId', '=', identity.userId)
+    .execute();
 
   return {
     ...(await getAccount(transaction, identity.userId, now)),
     ...registration,
     devices: await listDevices(transaction, identity, now),
+    passkeys,
+    subscriptions,
     aiUsage,
   };
 }

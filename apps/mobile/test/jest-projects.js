@@ -15,7 +15,7 @@ exports.createProjects = (options) =>
     setupFiles: ['./test/native-mocks.js'],
     transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '/node_modules/(?!@?react-native|@?expo|standard-navigation|sonner-native|@shopify/flash-list|kysely|temporal-|d3-|internmap|fast-check|pure-rand)',
+      '/node_modules/(?!@?react-native|@?expo|@sentry|standard-navigation|sonner-native|@shopify/flash-list|kysely|temporal-|d3-|internmap|fast-check|pure-rand)',
       '/node_modules/@react-native/babel-preset/',
     ],
     ...options,

@@ -16,13 +16,16 @@ function createTypeParsers(): pg.CustomTypesConfig {
 // same error, and the pool replaces the connection.
 function ignoreConnectionError(): void {}
 
-export function createPool(databaseUrl: string): pg.Pool {
+export function createPool(databaseUrl: string, overrides: pg.PoolConfig = {}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types: createTypeParsers(),
     connectionTimeoutMillis: 5 * SECOND_MS,
     statement_timeout: 60 * SECOND_MS,
+    // Detects a database host that has disappeared. The system's default delay is 2 hours.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND_MS,
+    ...overrides,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

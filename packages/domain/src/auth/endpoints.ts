@@ -24,7 +24,8 @@ export const authEndpoints = {
     method: 'POST',
     path: '/v1/eligibility',
     access: 'anonymous',
-    body: eligibilitySchema,
+    // Only a store reviewer sends `email`, which exempts the request from the region check.
+    body: eligibilitySchema.shape({ email: createTextField(254).nullable() }),
   },
   requestSignInCode: {
     method: 'POST',

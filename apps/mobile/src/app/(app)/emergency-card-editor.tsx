@@ -1,0 +1,1 @@
+export { EmergencyCardEditorScreen as default } from '../../features/emergency/emergency-card-editor-screen.tsx';

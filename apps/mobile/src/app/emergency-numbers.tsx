@@ -1,0 +1,1 @@
+export { EmergencyNumbersScreen as default } from '../features/emergency/emergency-numbers-screen.tsx';

@@ -1,21 +1,15 @@
 import { EMERGENCY_NUMBERS, type EmergencyService } from '@care/domain/emergency/emergency-numbers';
 import type { ReactElement } from 'react';
 
-import { useServices } from '../../services/services.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
-import { showToast } from '../../ui/toast.tsx';
-import { useAction } from '../../ui/use-action.ts';
+import { useDialAction } from '../emergency/use-dial-action.ts';
 
 function ServiceButtons({ service }: { service: EmergencyService }): ReactElement {
-  const { linkOpener } = useServices();
   const { name, displayNumber, callUrl, textUrl } = EMERGENCY_NUMBERS[service];
-  const openAction = useAction(
-    (url: string) => linkOpener.openUrl(url),
-    () => showToast(`That didn't start. Dial ${displayNumber} on any phone.`),
-  );
+  const dialAction = useDialAction(displayNumber);
 
   return (
     <Column gap="tiny">
@@ -26,14 +20,14 @@ function ServiceButtons({ service }: { service: EmergencyService }): ReactElemen
           icon="phone"
           label={`Call ${displayNumber}`}
           isFlexible
-          onPress={() => openAction.run(callUrl)}
+          onPress={() => dialAction.run(callUrl)}
         />
         {textUrl && (
           <Button
             icon="message-text-outline"
             label={`Text ${displayNumber}`}
             isFlexible
-            onPress={() => openAction.run(textUrl)}
+            onPress={() => dialAction.run(textUrl)}
           />
         )}
       </Row>

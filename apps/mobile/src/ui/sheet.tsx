@@ -10,6 +10,8 @@ import { BACKDROP_COLOR, spacing, useAppTheme } from './theme.ts';
 interface Props {
   title: string;
   onDismiss: () => void;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -17,7 +19,7 @@ interface Props {
  * A bottom sheet, open while it is mounted. It is a native modal, so it also covers an editor.
  * iOS presents one modal from a view at a time: nest a second Sheet inside the first.
  */
-export function Sheet({ title, onDismiss, children }: Props): ReactElement {
+export function Sheet({ title, onDismiss, footer, children }: Props): ReactElement {
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
 
@@ -41,6 +43,7 @@ export function Sheet({ title, onDismiss, children }: Props): ReactElement {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -57,4 +60,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.medium,
   },
   content: { gap: spacing.medium, padding: spacing.medium, paddingTop: 0 },
+  footer: { gap: spacing.small, padding: spacing.medium, paddingTop: spacing.small },
 });

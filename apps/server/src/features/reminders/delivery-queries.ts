@@ -54,8 +54,8 @@ export async function claimReminders(database: Database, now: Date): Promise<Cla
       ))
       returning *
     )
-    select claimed.id, child_id, children.name as child_name, kind, scheduled_time, expires_at,
-      ${dueDoseCount} as due_dose_count, ${recipientDevices} as devices
+    select claimed.id, child_id, children.name as child_name, kind, scheduled_date, scheduled_time,
+      expires_at, ${dueDoseCount} as due_dose_count, ${recipientDevices} as devices
     from claimed join children on children.id = child_id
   `.execute(database);
   return rows;

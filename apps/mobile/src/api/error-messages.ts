@@ -16,6 +16,7 @@ export const errorMessages: Record<RequestErrorCode, string> = {
   INVALID_RECEIPT: "We couldn't confirm this purchase with the store.",
   INVALID_PASSKEY: "That passkey didn't work. Use an e-mail code instead.",
   UNAUTHENTICATED: 'Please sign in again.',
+  SESSION_ENDED: 'Please sign in again.',
   INVALID_SIGN_IN_CODE: "That code didn't work. Check it, or send a new one.",
   FORBIDDEN: "You don't have access",
   CHILD_ARCHIVED: "This child's record is read-only on the current plan.",

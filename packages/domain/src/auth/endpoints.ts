@@ -3,7 +3,12 @@ import { object } from 'yup';
 import { eligibilitySchema } from './eligibility.ts';
 import { emailField } from './email.ts';
 import { declareResponse, type Endpoint } from '../api/endpoint.ts';
-import { booleanField, createRequiredTextField, createTextField } from '../validation/fields.ts';
+import {
+  booleanField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+} from '../validation/fields.ts';
 
 export interface SessionTokens {
   userId: string;
@@ -49,7 +54,7 @@ export const authEndpoints = {
     method: 'POST',
     path: '/v1/auth/refresh',
     access: 'anonymous',
-    body: object({ refreshToken: createRequiredTextField(1000) }),
+    body: object({ refreshToken: createRequiredTextField(1000), syncEpoch: idField.nullable() }),
     response: declareResponse<SessionTokens>(),
   },
   signOut: { method: 'DELETE', path: '/v1/auth/tokens', access: 'user' },

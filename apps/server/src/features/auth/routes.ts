@@ -77,9 +77,7 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
     return createSession(context, userId, body.deviceName);
   });
 
-  registerEndpoint(server, endpoints.refreshTokens, ({ body }) =>
-    refreshSession(context, body.refreshToken),
-  );
+  registerEndpoint(server, endpoints.refreshTokens, ({ body }) => refreshSession(context, body));
 
   registerEndpoint(server, endpoints.signOut, async ({ deviceId, runTransaction }) => {
     await runTransaction((transaction) =>

@@ -55,7 +55,7 @@ export async function createSession(
  */
 export async function refreshSession(
   { database, serverSecret, accessTokenKey, clock }: ServerContext,
-  refreshToken: string,
+  { refreshToken, syncEpoch }: { refreshToken: string; syncEpoch: string | null },
 ): Promise<SessionTokens> {
   const now = clock.getTime();
   const presentedHash = hashRefreshToken(serverSecret, refreshToken);
@@ -74,7 +74,13 @@ export async function refreshSession(
     .where('expiresAt', '>', now.toISOString())
     .returning(['userId', 'id as deviceId'])
     .executeTakeFirst();
-  if (!identity) throw new ApiError('UNAUTHENTICATED', 'refreshToken is unknown or expired');
+  if (!identity) {
+    // SESSION_ENDED makes the device erase its synced records. After a restore, which also
+    // invalidates tokens, those can be the only copy.
+    const syncState = await database.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
+    const errorCode = syncEpoch === syncState.syncEpoch ? 'SESSION_ENDED' : 'UNAUTHENTICATED';
+    throw new ApiError(errorCode, 'refreshToken is unknown or expired');
+  }
 
   const accessToken = await signAccessToken(accessTokenKey, identity, now);
   return { userId: identity.userId, accessToken, refreshToken: nextRefreshToken };

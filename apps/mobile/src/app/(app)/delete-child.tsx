@@ -1,0 +1,1 @@
+export { DeleteChildScreen as default } from '../../features/deletion/delete-child-screen.tsx';

@@ -1,0 +1,1 @@
+export { DisplayNameEditorScreen as default } from '../../features/account/display-name-editor-screen.tsx';

@@ -1,0 +1,72 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton, typeText } from '../../../test/interactions.ts';
+import { renderApp } from '../../../test/render-app.tsx';
+import { createTestContext } from '../../../test/test-context.ts';
+import { createDevice } from '../../../test/test-device.ts';
+
+test('account deletion first offers the export, names the members and warns of the subscription', async () => {
+  const { server, owner, createMember } = await createTestContext({ owner: { plan: 'core' } });
+  await createMember({ notes: 'view' }, { displayName: 'Sam' });
+  await createMember({ notes: 'view' }, { email: 'rose@example.com', status: 'pending' });
+
+  await renderApp(await createDevice(server, owner), '/delete-account');
+
+  expect(await screen.findByText('Sam, rose@example.com (invited)')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Export your data' })).toBeVisible();
+  expect(screen.getByText(/does not cancel a subscription/)).toBeVisible();
+});
+
+test('an account deletion that fails offline keeps the user signed in', async () => {
+  const { server, owner } = await createTestContext();
+  const device = await createDevice(server, owner);
+  await renderApp(device, '/delete-account');
+  await screen.findByText(/Nobody else/);
+  device.setOnline(false);
+
+  await pressButton('Continue to delete');
+  await typeText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText(/We couldn't connect/)).toBeVisible();
+  expect(device.session).not.toBeNull();
+});
+
+test("the device's database is deleted even if the deletion's response is lost", async () => {
+  const { server, owner } = await createTestContext();
+  const device = await createDevice(server, owner);
+  const { network, databaseStorage } = device.services;
+  const { syncEngine } = device.session;
+  network.interceptRequest = async (request, sendRequest) => {
+    const response = await sendRequest();
+    if (request === 'DELETE /v1/account') throw new TypeError('Network request failed');
+    return response;
+  };
+  await expect(device.sessionManager.deleteAccount()).rejects.toThrow('UNREACHABLE');
+
+  await syncEngine.requestSync();
+
+  await waitFor(() => expect(databaseStorage.databasesByUserId.size).toBe(0));
+});
+
+test('deleting the only child returns to Child setup', async () => {
+  const { server, owner } = await createTestContext();
+  await renderApp(await createDevice(server, owner), '/more');
+  await pressButton(/Child profile/);
+  await pressButton(/^Delete/);
+
+  await pressButton('Continue to delete');
+  await typeText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete for good');
+
+  await waitFor(() => expect(screen).toHavePathname('/get-started'));
+});
+
+test("a member cannot open a child's deletion", async () => {
+  const { server, child, createMember } = await createTestContext();
+  const device = await createDevice(server, await createMember({ profile: 'view' }));
+
+  await renderApp(device, `/delete-child?childId=${child.id}`);
+
+  expect(await screen.findByText("You don't have access")).toBeVisible();
+});

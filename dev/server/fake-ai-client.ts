@@ -1,6 +1,19 @@
 import type { AiClient, AiRequest, AiResult } from '@care/server/features/assistant/ai-client';
+import { briefPrompt, narrativePrompt } from '@care/server/features/briefs/prompts';
 
+import { createDemoBriefOutput, createDemoNarrativeOutput } from './demo/brief-output.ts';
 import { createDemoChatOutput } from './demo/chat-output.ts';
+
+function createDemoOutput(request: AiRequest): object {
+  switch (request.systemPrompt) {
+    case briefPrompt.systemPrompt:
+      return createDemoBriefOutput(request);
+    case narrativePrompt.systemPrompt:
+      return createDemoNarrativeOutput(request);
+    default:
+      return createDemoChatOutput(request);
+  }
+}
 
 export class FakeAiClient implements AiClient {
   readonly requests: AiRequest[] = [];
@@ -14,7 +27,7 @@ export class FakeAiClient implements AiClient {
   generateOutput(request: AiRequest): Promise<AiResult> {
     this.requests.push(request);
     return Promise.resolve(
-      this.#queuedResults.shift() ?? { status: 'completed', output: createDemoChatOutput(request) },
+      this.#queuedResults.shift() ?? { status: 'completed', output: createDemoOutput(request) },
     );
   }
 }

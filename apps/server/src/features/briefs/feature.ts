@@ -1,3 +1,4 @@
+import { registerBriefRoutes } from './routes.ts';
 import type { Feature } from '../../context.ts';
 
-export const briefsFeature: Feature = {};
+export const briefsFeature: Feature = { registerRoutes: registerBriefRoutes };

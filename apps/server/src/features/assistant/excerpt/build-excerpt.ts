@@ -4,7 +4,11 @@ import { getDayOfWeek, type DateRange } from '@care/domain/time/dates';
 import { formatAge, getWeekdayName } from '@care/domain/time/format';
 import { getLocalDate, getLocalDateTime } from '@care/domain/time/time-zones';
 
-import { loadEventSection } from './event-section.ts';
+import {
+  createAppointmentSection,
+  loadEventSection,
+  type ExcerptAppointment,
+} from './event-section.ts';
 import type { ExcerptScope } from './excerpt-scope.ts';
 import { findDateRanges } from './find-date-ranges.ts';
 import { listMedicationSections, loadMedicationHistory } from './medication-sections.ts';
@@ -25,6 +29,8 @@ export interface ExcerptRequest {
   question?: string;
   /** Without it, the excerpt covers the whole record. */
   range?: DateRange;
+  /** The visit that a brief is for. */
+  appointment?: ExcerptAppointment;
 }
 
 /** Leaves out the name, the school and the date of birth. */
@@ -50,7 +56,7 @@ function listProfileSections({ child, now, today }: ExcerptScope): ExcerptSectio
 /** Builds what the AI provider receives of one child's record: only the areas that the user may view. */
 export async function buildExcerpt(
   transaction: Transaction,
-  { child, now, question, range }: ExcerptRequest,
+  { child, now, question, range, appointment }: ExcerptRequest,
 ): Promise<Excerpt> {
   const today = getLocalDate(now, child.timeZone);
   const scope: ExcerptScope = {
@@ -68,6 +74,7 @@ export async function buildExcerpt(
     : null;
 
   const sections = listProfileSections(scope);
+  if (appointment) sections.push(createAppointmentSection(appointment));
   if (medicationHistory) sections.push(...listMedicationSections(medicationHistory, scope));
   if (hasRight(child.rights, 'calendar', 'view'))
     sections.push(await loadEventSection(transaction, scope));

@@ -8,6 +8,17 @@ import type { Transaction } from '../../../database/transaction.ts';
 /** More than the section can hold, so that reaching it marks the section as cut. */
 const EVENT_LIMIT = 60;
 
+export interface ExcerptAppointment {
+  title: string;
+  date: string;
+  /** Families write their questions here. */
+  notes: string | null;
+}
+
+export function createAppointmentSection(appointment: ExcerptAppointment): ExcerptSection {
+  return { name: 'appointment', maximumLength: 12_000, entries: [{ value: appointment }] };
+}
+
 /** Leaves out each event's location and notes. */
 export async function loadEventSection(
   transaction: Transaction,

@@ -1,6 +1,7 @@
 // Every figure comes from the domain function that the charts use, so the model computes none.
 import { getBehaviourStatistics } from '@care/domain/insights/behaviour-statistics';
 import { findPatterns } from '@care/domain/insights/find-patterns';
+import { roundPercentage } from '@care/domain/insights/labels';
 import { getMonthlyStatistics, getNoteStatistics } from '@care/domain/insights/note-statistics';
 import {
   getAdherence,
@@ -29,8 +30,8 @@ function getRecentRange(today: string, dayCount: number): DateRange {
   return { startDate: addDays(today, 1 - dayCount), endDate: today };
 }
 
-function roundPercentage({ percentage }: Adherence): number | null {
-  return percentage === null ? null : Math.round(percentage);
+function getRoundedPercentage({ percentage }: Adherence): number | null {
+  return percentage === null ? null : roundPercentage(percentage);
 }
 
 function getNoteFigures(notes: FigureNote[], period: DateRange): object {
@@ -55,7 +56,7 @@ function getDoseFigures({ doses, asNeededDoses }: MedicationHistory, period: Dat
     adherence: listAdherenceByMedication(periodDoses).map((adherence) => ({
       ...adherence,
       medication: adherence.medication.name,
-      percentage: roundPercentage(adherence),
+      percentage: getRoundedPercentage(adherence),
     })),
     asNeededUses: [...asNeededDosesByMedication].map(([medication, uses]) => ({
       medication,
@@ -91,7 +92,7 @@ function listMonthlyFigures(
         nightCount: statistics?.nightCount,
         meanMoodScore: statistics?.meanMoodScore,
         moodDayCount: statistics?.moodDayCount,
-        adherencePercentage: roundPercentage(getAdherence(dosesByMonth.get(month) ?? [])),
+        adherencePercentage: getRoundedPercentage(getAdherence(dosesByMonth.get(month) ?? [])),
       };
     });
 }

@@ -13,7 +13,11 @@ import { parseFakeReceipt } from './fake-receipt.ts';
 /** Grants what a fake receipt names. Any other receipt, and a notification, is a subscription id. */
 export class FakeBillingProvider implements BillingProvider {
   readonly subscriptions = new Map<string, StoreSubscription>();
-  isReachable = true;
+  #isReachable = true;
+
+  setReachable(isReachable: boolean): void {
+    this.#isReachable = isReachable;
+  }
 
   verifyReceipt({ store, receipt }: StoreReceipt): Promise<SubscriptionKey> {
     const fakeReceipt = parseFakeReceipt(receipt);
@@ -34,7 +38,7 @@ export class FakeBillingProvider implements BillingProvider {
   }
 
   getSubscription({ store, subscriptionId }: SubscriptionKey): Promise<StoreSubscription | null> {
-    if (!this.isReachable) return Promise.reject(createStoreError(store, 'NoResponse'));
+    if (!this.#isReachable) return Promise.reject(createStoreError(store, 'NoResponse'));
     return Promise.resolve(this.subscriptions.get(subscriptionId) ?? null);
   }
 }

@@ -1,4 +1,5 @@
 import { requireSuccess } from '@care/dev-server/api-user';
+import { formatFakeReceipt } from '@care/dev-server/fake-receipt';
 import { uploadAvatar, uploadDocument } from '@care/dev-server/uploads';
 import { endpoints } from '@care/domain/api/endpoints';
 import { buildEvent } from '@care/domain/test/build-event';
@@ -12,6 +13,8 @@ import {
 } from '@care/domain/test/build-medication';
 import { buildNote } from '@care/domain/test/build-note';
 import { buildRecord } from '@care/domain/test/build-record';
+
+import { registerPasskey } from './passkeys.ts';
 
 /** Writes to every collection that a member can, and uploads a document with a thumbnail. */
 export async function populateCollections(user, childId) {
@@ -71,5 +74,15 @@ export async function populateAccount({ runQueuedJobs }, owner, childId) {
   );
   await owner.seedRecords('medications', childId, interactingMedications);
   await sendRequest(endpoints.checkChildInteractions);
+  await registerPasskey(owner);
+  await sendRequest(endpoints.startPasskeyRegistration);
+  await sendRequest(endpoints.verifyPurchase, {
+    store: 'appStore',
+    receipt: formatFakeReceipt({
+      userId: owner.userId,
+      productId: 'core_yearly',
+      expiresAt: '2099-01-01T00:00:00.000Z',
+    }),
+  });
   await runQueuedJobs();
 }

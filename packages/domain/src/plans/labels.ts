@@ -10,9 +10,9 @@ export const storeLabels: Record<Store, string> = {
   googlePlay: 'Google Play',
 };
 
-export const billingPeriodLabels: Record<BillingPeriod, { name: string; priceSuffix: string }> = {
-  monthly: { name: 'Monthly', priceSuffix: 'a month' },
-  yearly: { name: 'Yearly', priceSuffix: 'a year' },
+export const billingPeriodLabels: Record<BillingPeriod, string> = {
+  monthly: 'a month',
+  yearly: 'a year',
 };
 
 export function formatChildLimit(plan: Plan): string {

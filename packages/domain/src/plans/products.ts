@@ -4,7 +4,9 @@ export const STORES = ['appStore', 'googlePlay'] as const;
 
 export type Store = (typeof STORES)[number];
 
-export type PaidPlan = Exclude<Plan, 'free'>;
+export const PAID_PLANS = ['core', 'pro'] as const satisfies Plan[];
+
+export type PaidPlan = (typeof PAID_PLANS)[number];
 
 export const BILLING_PERIODS = ['monthly', 'yearly'] as const;
 

@@ -58,8 +58,17 @@ interface DeveloperNotification {
   voidedPurchaseNotification?: { purchaseToken: string };
 }
 
-function getStatusCode(error: unknown): number | undefined {
-  return (error as { response?: { status: number } }).response?.status;
+interface RequestError {
+  response?: { status: number; data?: { error?: { code?: number } } };
+}
+
+function createRequestFailure({ response }: RequestError): Error {
+  return createStoreError('googlePlay', response?.status ?? 'NoResponse');
+}
+
+/** Reads the API's error body, because the OAuth endpoint also answers 400, for a revoked key. */
+function isUnknownTokenError({ response }: RequestError): boolean {
+  return UNKNOWN_TOKEN_STATUS_CODES.includes(response?.data?.error?.code ?? 0);
 }
 
 function parseNotification(payload: string): DeveloperNotification | null {
@@ -165,9 +174,8 @@ export class GooglePlayBillingProvider implements BillingProvider {
     try {
       return (await this.#purchases.subscriptionsv2.get({ packageName, token })).data;
     } catch (error) {
-      const statusCode = getStatusCode(error);
-      if (statusCode && UNKNOWN_TOKEN_STATUS_CODES.includes(statusCode)) return null;
-      throw createStoreError('googlePlay', statusCode ?? 'NoResponse');
+      if (isUnknownTokenError(error as RequestError)) return null;
+      throw createRequestFailure(error as RequestError);
     }
   }
 
@@ -181,7 +189,7 @@ export class GooglePlayBillingProvider implements BillingProvider {
         token,
       });
     } catch (error) {
-      throw createStoreError('googlePlay', getStatusCode(error) ?? 'NoResponse');
+      throw createRequestFailure(error as RequestError);
     }
   }
 

@@ -1,9 +1,10 @@
 import { selectEntitlement, type Entitlement } from '@care/domain/plans/entitlement';
 import { idField } from '@care/domain/validation/fields';
-import type { NotNull } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 
 import type { SubscriptionKey } from './billing-provider.ts';
 import type { Database, Tables } from '../../database/database.ts';
+import type { Transaction } from '../../database/transaction.ts';
 
 export async function findEntitlement(
   database: Database,
@@ -58,6 +59,15 @@ export async function findSubscriberId(
     .where('users.deletedAt', 'is', null)
     .executeTakeFirst();
   return subscription?.userId ?? null;
+}
+
+/** An advisory lock, because two accounts can claim a subscription that has no row yet. */
+export async function lockSubscription(
+  transaction: Transaction,
+  { store, subscriptionId }: SubscriptionKey,
+): Promise<void> {
+  const lockName = `subscription:${store}:${subscriptionId}`;
+  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
 }
 
 /** Keeps a stored row with a later `verifiedAt`, so a slow response cannot undo a newer one. */

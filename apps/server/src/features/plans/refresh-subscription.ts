@@ -1,6 +1,11 @@
 import { applyPlanJob } from './apply-plan.ts';
 import type { StoreSubscription, SubscriptionKey } from './billing-provider.ts';
-import { findExistingUserId, findSubscriberId, saveSubscription } from './queries.ts';
+import {
+  findExistingUserId,
+  findSubscriberId,
+  lockSubscription,
+  saveSubscription,
+} from './queries.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
 import { enqueueJob } from '../../jobs/job.ts';
@@ -30,11 +35,13 @@ export async function refreshSubscription(
   if (!subscription) return null;
 
   const { purchaserId, entitlement, replacedSubscriptionId } = subscription;
-  const previousUserId = await findPreviousSubscriberId(database, key, subscription);
-  const userId = (await findExistingUserId(database, purchaserId)) ?? previousUserId ?? claimantId;
-  if (!userId) return null;
+  const subscriberId = await database.transaction().execute(async (transaction) => {
+    await lockSubscription(transaction, key);
+    const previousUserId = await findPreviousSubscriberId(transaction, key, subscription);
+    const userId =
+      (await findExistingUserId(transaction, purchaserId)) ?? previousUserId ?? claimantId;
+    if (!userId) return null;
 
-  await database.transaction().execute(async (transaction) => {
     await saveSubscription(transaction, {
       ...key,
       userId,
@@ -47,8 +54,11 @@ export async function refreshSubscription(
     for (const affectedUserId of new Set([userId, previousUserId ?? userId])) {
       await enqueueJob(transaction, applyPlanJob, { userId: affectedUserId });
     }
+    return userId;
   });
-  await subscription.acknowledgePurchase?.();
+  if (!subscriberId) return null;
 
-  return { userId, isActive: entitlement !== null && new Date(entitlement.expiresAt) > verifiedAt };
+  await subscription.acknowledgePurchase?.();
+  const isActive = entitlement !== null && new Date(entitlement.expiresAt) > verifiedAt;
+  return { userId: subscriberId, isActive };
 }

@@ -5,12 +5,13 @@ import { object } from 'yup';
 
 import { useSignInAction } from './use-sign-in-action.tsx';
 import { sendRequest } from '../../api/send-request.ts';
-import { useServices } from '../../services/services.ts';
+import { useSessionManager } from '../../session/session-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { signInWithPasskey } from '../passkeys/passkey-flows.ts';
 
 const emailSchema = object({ email: emailField });
 
@@ -20,7 +21,8 @@ interface Props {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: Props): ReactElement {
-  const services = useServices();
+  const sessionManager = useSessionManager();
+  const { services } = sessionManager;
   const { control, handleSubmit } = useSchemaForm(emailSchema, { email: initialEmail });
 
   const sendAction = useSignInAction(
@@ -29,7 +31,10 @@ export function EmailStep({ initialEmail, onCodeSent }: Props): ReactElement {
       onCodeSent(normalizeEmail(body.email));
     }),
   );
-  if (sendAction.blockingScreen) return sendAction.blockingScreen;
+  const passkeyAction = useSignInAction(() => signInWithPasskey(sessionManager));
+
+  const blockingScreen = sendAction.blockingScreen ?? passkeyAction.blockingScreen;
+  if (blockingScreen) return blockingScreen;
 
   return (
     <Screen navigation="none">
@@ -56,6 +61,14 @@ export function EmailStep({ initialEmail, onCodeSent }: Props): ReactElement {
           isLoading={sendAction.isRunning}
           onPress={sendAction.run}
         />
+        <Button
+          variant="text"
+          icon="key-outline"
+          label="Sign in with a passkey"
+          isLoading={passkeyAction.isRunning}
+          onPress={passkeyAction.run}
+        />
+        {passkeyAction.errorNotice}
       </ScrollContent>
     </Screen>
   );

@@ -152,10 +152,13 @@ test('restoring reads the purchases after the store has synced', async () => {
   expect(await createService('ios').restorePurchases()).toMatchObject([{ receipt: 'token' }]);
 });
 
-test("the subscription settings open for this app's package", async () => {
+test('the subscription settings open for the current product', async () => {
+  iap.getAvailablePurchases.mockResolvedValue([purchase]);
+
   await createService('android').openSubscriptionSettings();
 
   expect(iap.deepLinkToSubscriptions).toHaveBeenCalledWith({
     packageNameAndroid: 'ca.example.app',
+    skuAndroid: 'core_monthly',
   });
 });

@@ -156,7 +156,11 @@ export function createPurchaseService(): PurchaseService {
 
     async openSubscriptionSettings() {
       await initConnection();
-      await deepLinkToSubscriptions({ packageNameAndroid: Constants.expoConfig?.android?.package });
+      const [purchase] = await getAvailablePurchases();
+      await deepLinkToSubscriptions({
+        packageNameAndroid: Constants.expoConfig?.android?.package,
+        skuAndroid: purchase?.productId,
+      });
     },
   };
 }

@@ -34,7 +34,7 @@ export function AiConsentSheet({ onAllow, onDismiss }: Props): ReactElement {
         <ListRow
           icon="arrow-top-right"
           title="Sent each time you ask"
-          description="Your messages, and this child's age, diagnoses, notes, measurements, medications, doses and upcoming events."
+          description="Your messages, and this child's age, diagnoses, notes, measurements, medications, doses and upcoming events. A brief adds its appointment's notes."
         />
         <ListRow
           icon="lock-outline"

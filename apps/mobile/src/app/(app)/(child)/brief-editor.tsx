@@ -1,0 +1,1 @@
+export { BriefEditorScreen as default } from '../../../features/briefs/brief-editor-screen.tsx';

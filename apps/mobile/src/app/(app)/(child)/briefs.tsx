@@ -1,0 +1,1 @@
+export { BriefsScreen as default } from '../../../features/briefs/briefs-screen.tsx';

@@ -52,6 +52,14 @@ test('a dose taken by one user and later skipped by another is taken, with both 
   ]);
 });
 
+test('a dose skipped at 10 mg shows the 5 mg that the schedule changed to on that day', () => {
+  const doseLogs = [buildDoseLog(medication, { status: 'skipped', dose: 10 })];
+
+  expect(listDoses(buildRecords({ schedule: { dose: 5 }, doseLogs }), firstDayQuery)).toMatchObject(
+    [{ status: 'skipped', dose: 5 }],
+  );
+});
+
 test('an undone log does not count', () => {
   const doseLogs = [buildDoseLog(medication, { deletedAt: '2027-02-01T14:00:00Z' })];
 

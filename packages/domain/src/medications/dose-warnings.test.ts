@@ -77,6 +77,40 @@ describe('a scheduled dose', () => {
       { kind: 'nearerDoseDue', scheduledAt: new Date('2027-02-01T08:00-05:00') },
     ]);
   });
+
+  test("warns when the evening's dose is chosen just after the morning's was taken", () => {
+    const doseLog = buildDoseLog(medication);
+
+    expect(
+      listWarnings({ schedule, doseLogs: [doseLog], scheduledTime: '20:00', instant }),
+    ).toEqual([{ kind: 'nearbyDoseTaken', doseLog }]);
+  });
+
+  test('warns at 12:00 when the 08:00 dose was given at 11:30', () => {
+    const doseLog = buildDoseLog(medication, { administeredAt: '2027-02-01T16:30:00.000Z' });
+
+    expect(
+      listWarnings({
+        schedule: { times: ['08:00', '12:00'] },
+        doseLogs: [doseLog],
+        scheduledTime: '12:00',
+        instant: '2027-02-01T12:00-05:00',
+      }),
+    ).toEqual([{ kind: 'nearbyDoseTaken', doseLog }]);
+  });
+
+  test.each([
+    ['17:59', ['scheduledLater']],
+    ['18:00', []],
+  ])('of 20:00, recorded at %s, has the warnings %j', (time, expectedKinds) => {
+    const warnings = listWarnings({
+      schedule: { times: ['20:00'] },
+      scheduledTime: '20:00',
+      instant: `2027-02-01T${time}-05:00`,
+    });
+
+    expect(warnings.map(({ kind }) => kind)).toEqual(expectedKinds);
+  });
 });
 
 describe('an as-needed dose', () => {

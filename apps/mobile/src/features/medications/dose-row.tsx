@@ -1,38 +1,22 @@
-import { listAdministrations, listTakenLogs } from '@care/domain/medications/dose-log';
-import { listOffScheduleLogs } from '@care/domain/medications/dose-warnings';
+import { listTakenLogs } from '@care/domain/medications/dose-log';
 import type { Dose } from '@care/domain/medications/doses';
-import { doseStatusLabels } from '@care/domain/medications/labels';
+import { listRelatedLogWarnings } from '@care/domain/medications/scheduled-dose-warnings';
 import { canAccess } from '@care/domain/memberships/rights';
 import { formatRelativeDate, formatTime, getTimeZoneLabel } from '@care/domain/time/format';
 import type { ReactElement } from 'react';
 
 import { DoseButtons } from './dose-buttons.tsx';
 import { DoseLogLine } from './dose-log-line.tsx';
+import { DoseStatusBadge } from './dose-status-badge.tsx';
 import { DoseTitle } from './dose-title.tsx';
 import { DoseWarningNotices } from './dose-warning-notices.tsx';
 import type { LocalDoseLog, LocalMedicationRecords } from './queries.ts';
 import { useServices } from '../../services/services.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
-import { useNow, useToday } from '../../session/use-now.ts';
-import { Badge } from '../../ui/badge.tsx';
+import { useToday } from '../../session/use-now.ts';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-
-function DoseStatusBadge({ dose }: { dose: Dose }): ReactElement {
-  const now = useNow();
-  if (listAdministrations(dose.doseLogs).length > 1)
-    return <Badge tone="serious" label="Recorded twice" />;
-  if (dose.status === 'due' && dose.scheduledAt > now) return <Badge label="Later" />;
-
-  const tones = {
-    due: 'caution',
-    taken: 'positive',
-    skipped: 'neutral',
-    missed: 'neutral',
-  } as const;
-  return <Badge tone={tones[dose.status]} label={doseStatusLabels[dose.status]} />;
-}
 
 /** Adds the date unless it is `referenceDate`, and the child's time zone if the device is in another. */
 function useTimingText({ scheduledDate, scheduledTime }: Dose, referenceDate?: string): string {
@@ -73,7 +57,7 @@ export function DoseRow({
     ({ recordedBy }) => recordedBy === userId,
   );
   const isRecordable = !isTaken || (isCurrent && !isGivenByUser);
-  const offScheduleLogs = isTaken ? [] : listOffScheduleLogs(records, dose, child.timeZone);
+  const warnings = isTaken ? [] : listRelatedLogWarnings(records, dose, child.timeZone);
 
   return (
     <Column isPadded>
@@ -95,9 +79,7 @@ export function DoseRow({
           referenceDate={dose.scheduledDate}
         />
       ))}
-      <DoseWarningNotices
-        warnings={offScheduleLogs.map((doseLog) => ({ kind: 'takenOffSchedule', doseLog }))}
-      />
+      <DoseWarningNotices warnings={warnings} />
       {isRecordable && canAccess(child, 'meds', 'log') && (
         <DoseButtons dose={dose} timingText={timingText} />
       )}

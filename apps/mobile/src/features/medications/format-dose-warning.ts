@@ -21,6 +21,16 @@ export function formatDoseWarning(
         title: `${formatAmount(warning.doseLog)} was already given on this day`,
         message: formatDoseLog(warning.doseLog, child, today),
       };
+    case 'nearbyDoseTaken':
+      return {
+        title: `Another dose of ${formatAmount(warning.doseLog)} was given close to this one`,
+        message: formatDoseLog(warning.doseLog, child, today),
+      };
+    case 'scheduledLater':
+      return {
+        title: 'Is this the right dose?',
+        message: `It's scheduled for later: ${formatInstant(warning.scheduledAt, child.timeZone, now)}`,
+      };
     case 'nearerDoseDue':
       return {
         title: 'Is this the right dose?',

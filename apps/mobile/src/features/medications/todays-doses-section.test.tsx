@@ -48,6 +48,38 @@ test('a missed dose is recorded with the time at which it was given', async () =
   expect(await screen.findByText('Given by Dana at 7:50 a.m.')).toBeVisible();
 });
 
+test('the noon dose shows, before any tap, that the morning dose was given at 11:30', async () => {
+  const { device } = await createMedicationContext({
+    now: '2027-02-01T12:00:00-05:00',
+    schedule: { times: ['08:00', '12:00'] },
+    buildLogs: (medication) => [
+      buildDoseLog(medication, { administeredAt: '2027-02-01T16:30:00.000Z' }),
+    ],
+  });
+
+  await renderApp(device);
+
+  expect(
+    await screen.findByText('Another dose of 10 mg was given close to this one'),
+  ).toBeVisible();
+});
+
+test('a dose does not read "Due" until the first sync in an hour has ended', async () => {
+  const { device, server } = await createMedicationContext({ now: '2027-02-01T07:05:00-05:00' });
+  await server.evaluate('clock.setTime', MONDAY_MORNING);
+  device.services.deviceClock.setTime(MONDAY_MORNING);
+  const requestDelay = Promise.withResolvers();
+  device.services.network.interceptRequest = (_, sendRequest) =>
+    requestDelay.promise.then(sendRequest);
+
+  void device.session.syncEngine.requestSync();
+  await renderApp(device);
+  expect(await screen.findByText('Checking if it was given…')).toBeVisible();
+
+  requestDelay.resolve();
+  expect(await screen.findByText('Due')).toBeVisible();
+});
+
 test("a device in Vancouver shows the dose in the child's time zone, labelled", async () => {
   const { device } = await createMedicationContext({
     now: MONDAY_MORNING,

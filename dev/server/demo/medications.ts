@@ -78,6 +78,7 @@ async function seedMedication(
     effectiveDate: addDays(today, -daysAgo),
     strength: `${dose} mg`,
     dose,
+    doseOverrides: null,
     unit: 'mg',
     unitsPerDose: 1,
     daysOfWeek: [],

@@ -23,6 +23,7 @@ export function buildSchedule(medication, overrides = {}) {
     effectiveDate: medication.startDate,
     strength: null,
     dose: 10,
+    doseOverrides: null,
     unit: 'mg',
     unitsPerDose: null,
     times: overrides.frequency === 'asNeeded' ? [] : ['08:00'],

@@ -1,3 +1,4 @@
+import { getDoseAmount } from './dose-amount.ts';
 import { getDoseLogInstant, listAdministrations, type DoseLog } from './dose-log.ts';
 import { listDoses, type DoseQuery } from './doses.ts';
 import { getCurrentSchedule } from './effective-schedules.ts';
@@ -64,9 +65,10 @@ function findLowInventory(
     { child, now, startDate: today, endDate: addDays(today, NOTICE_DAY_COUNT) },
   ).filter(({ status }) => status === 'due');
   let projectedCount = remainingCount;
-  for (const { scheduledDate } of dueDoses) {
+  for (const { scheduledDate, scheduledTime } of dueDoses) {
     const doseSchedule = getCurrentSchedule(medication, records.schedules, scheduledDate);
-    projectedCount = subtractUnits(projectedCount, getUnitsPerDose(doseSchedule));
+    const amount = doseSchedule && getDoseAmount(doseSchedule, scheduledTime);
+    projectedCount = subtractUnits(projectedCount, getUnitsPerDose(amount));
     if (projectedCount < 0) return { medication, remainingCount, depletionDate: scheduledDate };
   }
   return null;

@@ -1,3 +1,4 @@
+import { getDoseAmount, hasDoseOverrides } from './dose-amount.ts';
 import { getDoseLogInstant, type DoseLog } from './dose-log.ts';
 import type { DoseStatus } from './dose-status.ts';
 import type { Dosage, Frequency } from './medication-schedule.ts';
@@ -43,6 +44,12 @@ export function formatAsNeededLimits(dosage: Dosage): string | null {
   return limits.length > 0 ? limits.join(', ') : null;
 }
 
+/** Returns "8:00 a.m." or, if the amount differs between times, "8:00 a.m. (10 mg)". */
+function formatScheduledTime(dosage: Dosage, time: string): string {
+  if (!hasDoseOverrides(dosage)) return formatTime(time);
+  return `${formatTime(time)} (${formatAmount(getDoseAmount(dosage, time))})`;
+}
+
 /** Returns, for example, "School days at 8:00 a.m." or "As needed, at least 6 hours apart". */
 export function formatSchedule(dosage: Dosage): string {
   const { frequency, daysOfWeek, times } = dosage;
@@ -54,11 +61,13 @@ export function formatSchedule(dosage: Dosage): string {
     frequency === 'selectedDays'
       ? joinWithAnd([...daysOfWeek].sort().map((day) => getWeekdayName(day).slice(0, 3)))
       : frequencyLabels[frequency];
-  return `${days} at ${joinWithAnd([...times].sort().map(formatTime))}`;
+  const timeTexts = [...times].sort().map((time) => formatScheduledTime(dosage, time));
+  return `${days} at ${joinWithAnd(timeTexts)}`;
 }
 
 /** Returns, for example, "10 mg · Every day at 8:00 a.m." */
 export function formatDosage(dosage: Dosage): string {
+  if (hasDoseOverrides(dosage)) return formatSchedule(dosage);
   return `${formatAmount(dosage)} · ${formatSchedule(dosage)}`;
 }
 

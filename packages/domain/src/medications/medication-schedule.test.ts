@@ -20,6 +20,8 @@ test.each([
   ['a dose of 0', { dose: 0 }],
   ['a negative dose', { dose: -1 }],
   ['a dose of "1 2"', { dose: '1 2' }],
+  ['an override of 0', { doseOverrides: [{ time: '08:00', dose: 0 }] }],
+  ['a null override', { doseOverrides: [null] }],
   ['no time', { times: [] }],
   ['times that are not a list', { times: 8 }],
   ['absent times', { times: undefined }],

@@ -1,4 +1,4 @@
-import type { InferType } from 'yup';
+import { object, type InferType } from 'yup';
 
 import { recordSchema, type Authored, type ServerFields } from '../sync/record.ts';
 import {
@@ -14,6 +14,7 @@ import {
 } from '../validation/fields.ts';
 
 export const MAXIMUM_TIME_COUNT = 12;
+export const MAXIMUM_UNITS_PER_DOSE = 1000;
 /** The longest `minimumIntervalMinutes`, in days. */
 export const MAXIMUM_INTERVAL_DAY_COUNT = 7;
 
@@ -21,14 +22,23 @@ function hasDistinctItems(items: unknown[]): boolean {
   return new Set(items).size === items.length;
 }
 
+const doseField = createNumberField(0, 100_000).moreThan(0, 'Enter an amount above 0');
+
 export const medicationScheduleFields = {
   medicationId: idField,
   effectiveDate: dateField,
   strength: createTextField(100).nullable(),
-  dose: createNumberField(0, 100_000).moreThan(0, 'Enter an amount above 0'),
+  dose: doseField,
+  /** The `times` whose amount differs from `dose`. Read amounts through `getDoseAmount`. */
+  doseOverrides: createArrayField(
+    object({ time: timeField, dose: doseField }),
+    MAXIMUM_TIME_COUNT,
+  ).nullable(),
   unit: createRequiredTextField(30, 'Choose a unit'),
-  /** The number of tablets, capsules or millilitres that one dose takes from the inventory. */
-  unitsPerDose: createNumberField(0, 1000).moreThan(0, 'Enter an amount above 0').nullable(),
+  /** The number of tablets, capsules or millilitres that `dose` takes from the inventory. */
+  unitsPerDose: createNumberField(0, MAXIMUM_UNITS_PER_DOSE)
+    .moreThan(0, 'Enter an amount above 0')
+    .nullable(),
   times: createArrayField(timeField, MAXIMUM_TIME_COUNT)
     .test('distinct', 'Remove the repeated time', hasDistinctItems)
     .when('frequency', { is: 'asNeeded', otherwise: (field) => field.min(1, 'Add a time') }),

@@ -1,3 +1,4 @@
+import { getDoseAmount } from './dose-amount.ts';
 import { listEffectiveSchedules } from './effective-schedules.ts';
 import { filterByMedication } from './medication-records.ts';
 import type { MedicationSchedule } from './medication-schedule.ts';
@@ -84,7 +85,7 @@ export function listScheduledDoses({
       medicationId: medication.id,
       scheduledDate: date,
       scheduledTime: time,
-      dose: schedule.dose,
+      dose: getDoseAmount(schedule, time).dose,
       unit: schedule.unit,
     }));
   });

@@ -59,6 +59,14 @@ function getInitialValues(
   return createFormValues(medication, schedule, isCorrection ? schedule.effectiveDate : today);
 }
 
+/** A planned schedule ends the change, and may restore the amount that the user is replacing. */
+function formatSaveLabel({ medication, records }: LoadedMedication, effectiveDate: string): string {
+  const [nextSchedule] = listPlannedSchedules(medication, records.schedules, effectiveDate);
+  const label = `Save, starting ${formatMonthAndDay(effectiveDate)}`;
+  if (!nextSchedule) return label;
+  return `${label}, until the change planned for ${formatMonthAndDay(nextSchedule.effectiveDate)}`;
+}
+
 /** Edits an existing medication. A changed dosage is saved as a new schedule. */
 export function MedicationEditor(props: LoadedMedication): ReactElement {
   const { medication, records } = props;
@@ -101,7 +109,7 @@ export function MedicationEditor(props: LoadedMedication): ReactElement {
     <EditorScreen
       title="Edit medication"
       form={form}
-      saveLabel={isDosageChanged ? `Save, starting ${formatMonthAndDay(effectiveDate)}` : 'Save'}
+      saveLabel={isDosageChanged ? formatSaveLabel(props, effectiveDate) : 'Save'}
       onSave={saveMedication}
       isFinished={step === 'finished'}
     >

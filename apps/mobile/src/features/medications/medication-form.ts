@@ -1,3 +1,4 @@
+import { hasDoseOverrides } from '@care/domain/medications/dose-amount';
 import { getEarliestEffectiveDate } from '@care/domain/medications/effective-date';
 import { listEffectiveSchedules } from '@care/domain/medications/effective-schedules';
 import { medicationFields, type Medication } from '@care/domain/medications/medication';
@@ -7,10 +8,10 @@ import {
   type Dosage,
   type MedicationSchedule,
 } from '@care/domain/medications/medication-schedule';
-import { createNumberField } from '@care/domain/validation/fields';
+import { createNumberField, timeField } from '@care/domain/validation/fields';
 import { copyDeclaredKeys } from '@care/domain/validation/validate-input';
 import isDeepEqual from 'fast-deep-equal';
-import { object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 
 import type { RecordInput } from '../../sync/write-records.ts';
 
@@ -22,6 +23,10 @@ const { medicationId, minimumIntervalMinutes, ...scheduleFields } = medicationSc
 export const medicationFormSchema = object({
   ...detailFields,
   ...scheduleFields,
+  /** Empty, or one entry for each of `times`. A null `dose` means the schedule's `dose`. */
+  doseOverrides: array(object({ time: timeField, dose: scheduleFields.dose.nullable() }))
+    .defined()
+    .when('frequency', { is: 'asNeeded', then: () => array() }),
   minimumIntervalHours: createNumberField(0.05, 168).nullable(),
 });
 
@@ -38,6 +43,17 @@ const EMPTY_DOSAGE = {
   daysOfWeek: [],
 };
 
+/** Returns the form's `doseOverrides` for `times`, with the amounts that `overrides` has for them. */
+export function createOverrideValues(
+  times: string[],
+  overrides: MedicationFormValues['doseOverrides'] | null,
+): MedicationFormValues['doseOverrides'] {
+  return times.map((time) => ({
+    time,
+    dose: overrides?.find((override) => override.time === time)?.dose ?? null,
+  }));
+}
+
 export function createFormValues(
   medication: Medication | null,
   schedule: MedicationSchedule | null,
@@ -47,6 +63,10 @@ export function createFormValues(
   return copyDeclaredKeys(medicationFormSchema, {
     ...(medication ?? { name: '', startDate: effectiveDate, reminders: true }),
     ...(schedule ?? EMPTY_DOSAGE),
+    doseOverrides:
+      schedule && hasDoseOverrides(schedule)
+        ? createOverrideValues(schedule.times, schedule.doseOverrides)
+        : [],
     minimumIntervalHours: intervalMinutes ? intervalMinutes / MINUTES_PER_HOUR : null,
     effectiveDate,
   }) as MedicationFormValues;
@@ -79,9 +99,15 @@ export function getChangedDetails(
 export function getDosage(values: MedicationFormValues): Dosage {
   const { dose, unitsPerDose, frequency, minimumIntervalHours: intervalHours } = values;
   const isAsNeeded = frequency === 'asNeeded';
+  const doseOverrides = values.doseOverrides.flatMap((override) =>
+    override.dose === null || override.dose === dose
+      ? []
+      : { time: override.time, dose: override.dose },
+  );
   return {
     strength: values.strength?.trim() || null,
     dose,
+    doseOverrides: isAsNeeded || doseOverrides.length === 0 ? null : doseOverrides,
     unit: values.unit.trim(),
     unitsPerDose,
     frequency,

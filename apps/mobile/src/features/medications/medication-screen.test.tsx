@@ -72,6 +72,56 @@ test('a dose change entered ahead can be removed before it starts', async () => 
   await waitFor(() => expect(screen.queryAllByText(/15 mg/)).toHaveLength(0));
 });
 
+test('Save says that a change lasts only until a planned one', async () => {
+  await openMedication({ buildLogs: (medication) => [buildDoseLog(medication)] });
+  await pressButton('Edit medication');
+  await pickDateOrTime('Time 1', '09:00');
+  await pressButton(/^Save/);
+
+  await pressButton('Edit medication');
+  await typeText('Dose', '5');
+
+  expect(await screen.findByText(/^Save.*until the change planned for Feb 2$/)).toBeVisible();
+});
+
+describe('an amount that varies by time', () => {
+  const schedule = { times: ['08:00', '12:00'], doseOverrides: [{ time: '08:00', dose: 5 }] };
+
+  test('is entered for one time, and the other keeps the dose', async () => {
+    await openMedication({ schedule: { times: schedule.times } });
+
+    await pressButton('Edit medication');
+    await pressControl('switch', 'The amount varies by time');
+    await typeText('Dose at 12:00 p.m.', '2,5');
+    await pressButton(/^Save/);
+
+    expect(
+      await screen.findByText('Every day at 8:00 a.m. (10 mg) and 12:00 p.m. (2.5 mg)'),
+    ).toBeVisible();
+  });
+
+  test('follows its time when that moves past another', async () => {
+    await openMedication({ schedule });
+
+    await pressButton('Edit medication');
+    await pickDateOrTime('Time 1', '16:00');
+    await pressButton(/^Save/);
+
+    expect(
+      await screen.findByText('Every day at 12:00 p.m. (10 mg) and 4:00 p.m. (5 mg)'),
+    ).toBeVisible();
+  });
+
+  test("is copied to its dose's log", async () => {
+    const { device, child } = await openMedication({ schedule });
+
+    await pressButton('Taken: Biphentin, 8:00 a.m.');
+    await screen.findByText(/^Given by Dana/);
+
+    expect(await device.listRecords('doseLogs', child.id)).toMatchObject([{ dose: 5 }]);
+  });
+});
+
 test('moving the start date earlier schedules doses from the new date', async () => {
   await openMedication({ medication: { startDate: '2027-02-08' } });
 

@@ -1,4 +1,5 @@
 import { getContributorName } from '@care/domain/children/child';
+import { hasDoseOverrides } from '@care/domain/medications/dose-amount';
 import { getDoseKey } from '@care/domain/medications/dose-log';
 import { listAllDoses, listDoses } from '@care/domain/medications/doses';
 import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
@@ -9,6 +10,7 @@ import {
   formatMedicationChange,
   listMedicationChanges,
 } from '@care/domain/medications/medication-changes';
+import type { Dosage } from '@care/domain/medications/medication-schedule';
 import { getMedicationStatus } from '@care/domain/medications/medication-status';
 import { canAccess } from '@care/domain/memberships/rights';
 import { formatDate } from '@care/domain/time/format';
@@ -31,6 +33,11 @@ import { Text } from '../../ui/text.tsx';
 import { MedicationFlags } from '../interactions/medication-flags.tsx';
 import { SyncNotices } from '../sync-status/sync-notices.tsx';
 
+function formatHeadline(dosage: Dosage | null): string {
+  if (!dosage) return 'No schedule yet';
+  return hasDoseOverrides(dosage) ? 'Amount varies by time' : formatAmount(dosage);
+}
+
 function DosageCard({ medication, records }: LoadedMedication): ReactElement {
   const today = useToday(useSelectedChild().timeZone);
   const schedule = getCurrentSchedule(medication, records.schedules, today);
@@ -42,7 +49,7 @@ function DosageCard({ medication, records }: LoadedMedication): ReactElement {
 
   return (
     <Card>
-      <Text variant="headline">{schedule ? formatAmount(schedule) : 'No schedule yet'}</Text>
+      <Text variant="headline">{formatHeadline(schedule)}</Text>
       {schedule && <Text variant="title">{formatSchedule(schedule)}</Text>}
       <MedicationStatusBadge medication={medication} records={records} />
       {medication.instructions ? <Text>{medication.instructions}</Text> : null}

@@ -45,7 +45,7 @@ function DuplicateNameNotice({
       tone="caution"
       icon="alert-outline"
       title={`${duplicate.name} is already on the list`}
-      message="To change its dose, edit that one. Add it again only for a different amount at another time of day."
+      message="Adding it again would list its doses twice. To change the amount or add a time, edit that one."
     />
   );
 }

@@ -1,21 +1,16 @@
 import { frequencyLabels } from '@care/domain/medications/labels';
-import { MAXIMUM_TIME_COUNT } from '@care/domain/medications/medication-schedule';
-import { getTimeZoneLabel, getWeekdayName } from '@care/domain/time/format';
-import { useState, type ReactElement } from 'react';
+import { getWeekdayName } from '@care/domain/time/format';
+import type { ReactElement } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import type { MedicationFormValues } from './medication-form.ts';
-import { useServices } from '../../services/services.ts';
-import { useSelectedChild } from '../../session/account-context.ts';
-import { Button } from '../../ui/button.tsx';
+import { TimesField } from './times-field.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { DateTimeInput } from '../../ui/date-time-input.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { FieldFrame } from '../../ui/form/field-frame.tsx';
 import { NumberField } from '../../ui/form/number-field.tsx';
 import { ToggleField } from '../../ui/form/toggle-field.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
+import { Row } from '../../ui/layout.tsx';
 
 const DAYS_OF_WEEK = [1, 2, 3, 4, 5, 6, 7];
 const frequencyChoices = Object.entries(frequencyLabels).map(([value, label]) => ({
@@ -53,65 +48,6 @@ function DaysOfWeekField({ control }: Props): ReactElement {
           />
         ))}
       </Row>
-    </FieldFrame>
-  );
-}
-
-function TimesField({ control }: Props): ReactElement {
-  const { timeZone } = useSelectedChild();
-  const { DateTimePicker, getDeviceTimeZone } = useServices();
-  const { field, fieldState } = useController({ control, name: 'times' });
-  const [isAddingTime, setIsAddingTime] = useState(false);
-  const times = field.value;
-
-  function setTimes(newTimes: string[]): void {
-    field.onChange([...new Set(newTimes)].sort());
-  }
-
-  return (
-    <FieldFrame
-      label={getDeviceTimeZone() === timeZone ? 'Times' : `Times (${getTimeZoneLabel(timeZone)})`}
-      errorMessage={fieldState.error?.message}
-    >
-      <Column>
-        {times.map((time, index) => (
-          <DateTimeInput
-            key={time}
-            label={`Time ${index + 1}`}
-            mode="time"
-            value={time}
-            onChange={(newTime) =>
-              setTimes(times.map((other) => (other === time ? newTime : other)))
-            }
-            onClear={
-              times.length > 1 ? () => setTimes(times.filter((other) => other !== time)) : undefined
-            }
-          />
-        ))}
-        {times.length < MAXIMUM_TIME_COUNT && (
-          <Button
-            variant="text"
-            icon="plus"
-            label="Add a time"
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsAddingTime(true);
-            }}
-          />
-        )}
-      </Column>
-      {isAddingTime && (
-        <DateTimePicker
-          title="Add a time"
-          mode="time"
-          value="12:00"
-          onDismiss={() => setIsAddingTime(false)}
-          onConfirm={(time) => {
-            setIsAddingTime(false);
-            setTimes([...times, time]);
-          }}
-        />
-      )}
     </FieldFrame>
   );
 }

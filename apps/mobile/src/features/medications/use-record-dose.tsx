@@ -1,3 +1,4 @@
+import { getDoseAmount } from '@care/domain/medications/dose-amount';
 import type { DoseLog } from '@care/domain/medications/dose-log';
 import { listDoseWarnings, type DoseWarning } from '@care/domain/medications/dose-warnings';
 import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
@@ -107,9 +108,7 @@ export function useRecordDose(): DoseRecorder {
       ...recording,
       id,
       comment,
-      dose: schedule.dose,
-      unit: schedule.unit,
-      unitsPerDose: schedule.unitsPerDose,
+      ...getDoseAmount(schedule, recording.scheduledTime),
       administeredAt: isTaken ? administeredAt.toISOString() : null,
       recordedAt: now.toISOString(),
       sameDoseAsLogId: null,

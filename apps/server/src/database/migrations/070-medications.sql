@@ -16,6 +16,7 @@ create table medication_schedules (
   effective_date date not null,
   strength text,
   dose numeric not null,
+  dose_overrides jsonb,
   unit text not null,
   units_per_dose numeric,
   times jsonb not null,

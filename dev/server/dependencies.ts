@@ -33,6 +33,7 @@ export function createDevDependencies({
     databaseUrl,
     publicUrl: 'https://care.example.com',
     supportEmail: 'support@example.com',
+    reviewerEmail: null,
     serverSecret: 'development-secret-that-protects-nothing',
     trustedProxies: LOOPBACK_PREFIXES,
     appIdentity: {

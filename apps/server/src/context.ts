@@ -29,6 +29,8 @@ export interface ServerDependencies {
   publicUrl: string;
   /** The operator's address, which the public pages show for privacy and deletion requests. */
   supportEmail: string;
+  /** The normalized address of the one account that is exempt from the region check. */
+  reviewerEmail: string | null;
   /** The key of every token, signature and keyed hash. */
   serverSecret: string;
   /** Addresses or CIDR prefixes whose X-Forwarded-For header is trusted. */

@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { RunnerOptions } from 'graphile-worker';
+import pg from 'pg';
 
 import type { ServerContext, ServerDependencies } from './context.ts';
 import { createDatabase } from './database/database.ts';
@@ -8,6 +9,7 @@ import { createPool } from './database/pool.ts';
 import { features } from './features.ts';
 import { deriveAccessTokenKey } from './http/access-tokens.ts';
 import { registerErrorHandlers, sendErrorResponse } from './http/error-handler.ts';
+import { deleteDeadJobsJob } from './jobs/delete-dead-jobs.ts';
 import { createRunnerOptions } from './jobs/runner-options.ts';
 import { ChangePublisher } from './sync/change-publisher.ts';
 import { registerChangeSocket } from './sync/change-socket.ts';
@@ -31,6 +33,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     trustProxy: dependencies.trustedProxies,
     bodyLimit: DEFAULT_MAXIMUM_BODY_BYTES,
     frameworkErrors: sendErrorResponse,
+    // Its 503 has no errorCode. A request that arrives during shutdown is served instead.
+    return503OnClosing: false,
   });
 
   const pool = createPool(dependencies.databaseUrl);
@@ -45,6 +49,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   };
   httpServer.decorate('httpContext', context).decorateRequest('identity');
   httpServer.addHook('onClose', () => pool.end());
+  httpServer.addHook('preClose', (done) => {
+    // A connection whose request is in progress would otherwise idle for 72 s after its response.
+    httpServer.server.keepAliveTimeout = 1;
+    done();
+  });
 
   await httpServer.register(helmet);
   // Without this header, iOS and Android write responses to an unencrypted HTTP cache.
@@ -61,6 +70,13 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   );
   for (const feature of features) feature.registerRoutes?.(httpServer, context);
 
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  return { httpServer, context, jobRunnerOptions: createRunnerOptions(jobs, context) };
+  // graphile-worker needs pg's default type parsers.
+  const jobQueuePool = createPool(dependencies.databaseUrl, { types: pg.types });
+  httpServer.addHook('onClose', () => jobQueuePool.end());
+  const jobs = [deleteDeadJobsJob, ...features.flatMap((feature) => feature.jobs ?? [])];
+  return {
+    httpServer,
+    context,
+    jobRunnerOptions: createRunnerOptions(jobs, context, jobQueuePool),
+  };
 }

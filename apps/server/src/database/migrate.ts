@@ -5,8 +5,9 @@ import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 
-import { createDatabase } from './database.ts';
+import { createDatabase, type Database } from './database.ts';
 import { createPool } from './pool.ts';
+import { StartUpError } from '../configuration/start-up-error.ts';
 
 const MIGRATIONS_DIRECTORY = join(import.meta.dirname, 'migrations');
 
@@ -23,13 +24,26 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  await migrateJobQueue({ connectionString: databaseUrl });
+async function applyMigrations(database: Database): Promise<void> {
+  const migrator = new Migrator({ db: database, provider: { getMigrations } });
+  const { error, results = [] } = await migrator.migrateToLatest();
+  if (!error) return;
 
-  await using database = createDatabase(createPool(databaseUrl));
-  const { error } = await new Migrator({
-    db: database,
-    provider: { getMigrations },
-  }).migrateToLatest();
-  if (error) throw new Error('Database migration failed', { cause: error });
+  const failure = results.find(({ status }) => status === 'Error');
+  const subject = failure ? `Migration ${failure.migrationName}` : 'Migration';
+  // Not passed as `cause`, because its `detail` can quote a row.
+  throw new StartUpError(`${subject} failed: ${(error as Error).message}`);
+}
+
+/** Applies the pending migrations. Processes that start together run one after another. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  await using database = createDatabase(createPool(databaseUrl, { statement_timeout: false }));
+
+  // Kysely locks its own migrations, but graphile-worker does not. This transaction only holds the
+  // lock: each migrator uses another connection.
+  await database.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtext('migrateDatabase'))`.execute(transaction);
+    await migrateJobQueue({ connectionString: databaseUrl });
+    await applyMigrations(database);
+  });
 }

@@ -1,5 +1,13 @@
+import { redactError } from '@care/domain/monitoring/redact-error';
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, parseCronItems, type RunnerOptions, type TaskList } from 'graphile-worker';
+import {
+  Logger,
+  parseCronItems,
+  type Job as QueuedJob,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import type pg from 'pg';
 
 import type { Job } from './job.ts';
 
@@ -8,11 +16,19 @@ const JOB_CONCURRENCY = 8;
 const CRON_PRIORITY = -1;
 
 /** Builds graphile-worker's options for `jobs`. */
-export function createRunnerOptions<
-  Context extends { databaseUrl: string; logger: FastifyBaseLogger },
->(jobs: Job<Context, unknown>[], context: Context): RunnerOptions {
+export function createRunnerOptions<Context extends { logger: FastifyBaseLogger }>(
+  jobs: Job<Context, unknown>[],
+  context: Context,
+  pool: pg.Pool,
+): RunnerOptions {
   const taskList: TaskList = {};
-  for (const job of jobs) taskList[job.name] = (payload) => job.run(context, payload);
+  for (const job of jobs) {
+    taskList[job.name] = (payload) =>
+      job.run(context, payload).catch((error: unknown) => {
+        // graphile-worker stores the error's message with the job.
+        throw redactError(error);
+      });
+  }
 
   const cronItems = jobs.flatMap(({ name, cronSchedule }) =>
     // The next scheduled run takes the place of a retry.
@@ -28,14 +44,16 @@ export function createRunnerOptions<
   );
 
   return {
-    connectionString: context.databaseUrl,
+    pgPool: pool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     taskList,
     parsedCronItems: parseCronItems(cronItems),
     // graphile-worker's own messages quote error text, which can hold record text.
     logger: new Logger(() => (level, _message, metadata) => {
-      if (level === 'error') context.logger.error({ err: metadata?.error }, 'Job runner error');
+      if (level !== 'error') return;
+      const jobName = (metadata?.job as QueuedJob | undefined)?.task_identifier;
+      context.logger.error({ err: metadata?.error, jobName }, 'Job runner error');
     }),
   };
 }

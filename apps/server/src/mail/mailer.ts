@@ -1,6 +1,8 @@
 import { SECOND_MS } from '@care/domain/time/durations';
 import { createTransport } from 'nodemailer';
 
+import { isLoopbackUrl } from '../http/is-loopback-url.ts';
+
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
 
 export interface MailMessage {
@@ -11,15 +13,17 @@ export interface MailMessage {
 
 export type SendMail = (message: MailMessage) => Promise<void>;
 
-export function createSmtpSender({
-  smtpUrl,
-  fromAddress,
-}: {
+interface SmtpOptions {
   smtpUrl: string;
   fromAddress: string;
-}): SendMail {
+  /** Accepts a server without STARTTLS. A loopback server never needs it. */
+  allowsPlaintext?: boolean;
+}
+
+export function createSmtpSender({ smtpUrl, fromAddress, allowsPlaintext }: SmtpOptions): SendMail {
   const transport = createTransport({
     url: smtpUrl,
+    requireTLS: !allowsPlaintext && !isLoopbackUrl(smtpUrl),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

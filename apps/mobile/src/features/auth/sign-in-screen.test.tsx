@@ -62,6 +62,23 @@ test('a VPN blocks sign-in until it is off and Retry is pressed', async () => {
   expect(await screen.findByLabelText('E-mail address')).toBeVisible();
 });
 
+test('a store reviewer outside Canada passes Welcome with the configured address', async () => {
+  const { server } = await createTestContext();
+  const device = await createDevice(server);
+  device.services.network.fetch = async (_url, { body }) =>
+    JSON.parse(body).email === 'reviewer@example.com'
+      ? new Response(null, { status: 204 })
+      : Response.json({ errorCode: 'REGION_BLOCKED', reason: 'country' }, { status: 403 });
+  await renderApp(device);
+  await submitEligibility();
+
+  await pressButton('App store reviewer');
+  await typeText('E-mail address from the review notes', 'reviewer@example.com');
+  await pressButton('Continue');
+
+  expect(await screen.findByLabelText('E-mail address')).toBeVisible();
+});
+
 test.each([
   ['vpn', 'Turn off your VPN to continue'],
   ['country', "Syncing isn't available outside Canada"],

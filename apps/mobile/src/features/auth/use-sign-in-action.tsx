@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { VpnBlockedScreen } from './vpn-blocked-screen.tsx';
 import { errorMessages, getErrorMessage } from '../../api/error-messages.ts';
@@ -26,7 +26,13 @@ function describeSignInError(error: unknown): string {
   return isUnreachable ? "Can't sign in right now, retry" : getErrorMessage(error);
 }
 
-function NotAvailableScreen({ onBack }: { onBack: () => void }): ReactElement {
+function NotAvailableScreen({
+  onBack,
+  children,
+}: {
+  onBack: () => void;
+  children: ReactNode;
+}): ReactElement {
   return (
     <Screen navigation="none">
       <ScrollContent>
@@ -36,14 +42,21 @@ function NotAvailableScreen({ onBack }: { onBack: () => void }): ReactElement {
           message="For now, Child Care Companion is for adults aged 18 or over who live in Ontario and are in Canada."
         >
           <Button label="Go back" onPress={onBack} />
+          {children}
         </EmptyState>
       </ScrollContent>
     </Screen>
   );
 }
 
-/** Wraps a request made before sign-in, with the handling of its eligibility and region errors. */
-export function useSignInAction(perform: () => Promise<void>): SignInAction {
+/**
+ * Wraps a request made before sign-in, with the handling of its eligibility and region errors.
+ * With `onSelectReviewer`, a region error also offers the store reviewers' sign-in.
+ */
+export function useSignInAction(
+  perform: () => Promise<void>,
+  onSelectReviewer?: () => void,
+): SignInAction {
   const [blockingError, setBlockingError] = useState<RequestError | null>(null);
 
   const action = useSubmitAction(async () => {
@@ -57,14 +70,33 @@ export function useSignInAction(perform: () => Promise<void>): SignInAction {
     }
   }, describeSignInError);
 
+  const reviewerButton = onSelectReviewer && blockingError?.errorCode === 'REGION_BLOCKED' && (
+    <Button
+      variant="text"
+      label="App store reviewer"
+      onPress={() => {
+        setBlockingError(null);
+        onSelectReviewer();
+      }}
+    />
+  );
+
   if (blockingError?.reason === 'vpn') {
     return {
       ...action,
-      blockingScreen: <VpnBlockedScreen helpRoute="/emergency-numbers" onRetry={action.run} />,
+      blockingScreen: (
+        <VpnBlockedScreen helpRoute="/emergency-numbers" onRetry={action.run}>
+          {reviewerButton}
+        </VpnBlockedScreen>
+      ),
     };
   }
   return {
     ...action,
-    blockingScreen: blockingError && <NotAvailableScreen onBack={() => setBlockingError(null)} />,
+    blockingScreen: blockingError && (
+      <NotAvailableScreen onBack={() => setBlockingError(null)}>
+        {reviewerButton}
+      </NotAvailableScreen>
+    ),
   };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { VPN_MESSAGE } from '../../api/error-messages.ts';
 import { Button } from '../../ui/button.tsx';
@@ -10,9 +10,11 @@ import { useAction } from '../../ui/use-action.ts';
 interface Props {
   helpRoute: '/help' | '/emergency-numbers';
   onRetry: () => Promise<void> | void;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
-export function VpnBlockedScreen({ helpRoute, onRetry }: Props): ReactElement {
+export function VpnBlockedScreen({ helpRoute, onRetry, children }: Props): ReactElement {
   const retryAction = useAction(async () => onRetry());
 
   return (
@@ -35,6 +37,7 @@ export function VpnBlockedScreen({ helpRoute, onRetry }: Props): ReactElement {
             label="Get help"
             onPress={() => router.push(helpRoute)}
           />
+          {children}
         </EmptyState>
       </ScrollContent>
     </Screen>

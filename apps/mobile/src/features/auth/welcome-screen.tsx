@@ -1,9 +1,14 @@
 import { endpoints } from '@care/domain/api/endpoints';
 import { ELIGIBLE_REGION } from '@care/domain/auth/eligibility';
 import { DISCLAIMER } from '@care/domain/legal/disclaimer';
-import { booleanField, createRequiredTextField, dateField } from '@care/domain/validation/fields';
+import {
+  booleanField,
+  createRequiredTextField,
+  createTextField,
+  dateField,
+} from '@care/domain/validation/fields';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { object } from 'yup';
 
 import { useSignInAction } from './use-sign-in-action.tsx';
@@ -13,6 +18,7 @@ import { AppLogo } from '../../ui/app-logo.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
 import { ToggleField } from '../../ui/form/toggle-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -28,23 +34,27 @@ const welcomeSchema = object({
   birthDate: dateField,
   region: createRequiredTextField(16, 'Choose one'),
   hasAcceptedTerms: booleanField.oneOf([true], 'Accept to continue'),
+  reviewerEmail: createTextField(254),
 });
 
 export function WelcomeScreen(): ReactElement {
   const sessionManager = useSessionManager();
+  const [isReviewer, setIsReviewer] = useState(false);
   const { control, handleSubmit } = useSchemaForm(welcomeSchema, {
     birthDate: '',
     region: '',
     hasAcceptedTerms: false,
+    reviewerEmail: '',
   });
 
   const submitAction = useSignInAction(
-    handleSubmit(async ({ birthDate, region }) => {
+    handleSubmit(async ({ birthDate, region, reviewerEmail }) => {
       await sendRequest(sessionManager.services, endpoints.checkEligibility, {
-        body: { birthDate, region },
+        body: { birthDate, region, email: reviewerEmail || null },
       });
       await sessionManager.saveEligibility({ birthDate, region });
     }),
+    () => setIsReviewer(true),
   );
   if (submitAction.blockingScreen) return submitAction.blockingScreen;
 
@@ -95,6 +105,17 @@ export function WelcomeScreen(): ReactElement {
             />
           </Row>
         </Column>
+        {isReviewer && (
+          <TextField
+            control={control}
+            name="reviewerEmail"
+            label="E-mail address from the review notes"
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoFocus
+          />
+        )}
         {submitAction.errorNotice}
         <Button
           variant="filled"

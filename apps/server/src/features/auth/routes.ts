@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@care/domain/time/durations';
 import type { FastifyInstance } from 'fastify';
 
 import { findOrCreateUser } from './queries.ts';
-import { createSession, refreshSession } from './sessions.ts';
+import { createSession, findSessionEmail, refreshSession } from './sessions.ts';
 import { buildSignInMail, createSignInCode, redeemSignInCode } from './sign-in-codes.ts';
 import type { ServerContext } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -38,46 +38,71 @@ function requireEligibility(eligibility: Eligibility, now: Date): void {
   }
 }
 
+function getBodyEmail({ body }: { body: { email: string | null } }): string | null {
+  return body.email && normalizeEmail(body.email);
+}
+
 export function registerAuthRoutes(server: FastifyInstance, context: ServerContext): void {
   const { database, clock, sendMail } = context;
 
-  registerEndpoint(server, endpoints.checkEligibility, ({ body }) => {
-    requireEligibility(body, clock.getTime());
-    return Promise.resolve();
-  });
+  registerEndpoint(
+    server,
+    endpoints.checkEligibility,
+    ({ body }) => {
+      requireEligibility(body, clock.getTime());
+      return Promise.resolve();
+    },
+    { getClaimedEmail: getBodyEmail },
+  );
 
   // Never reads users, so neither the response nor its timing reveals whether an account exists.
-  registerEndpoint(server, endpoints.requestSignInCode, async ({ body, request }) => {
-    const email = normalizeEmail(body.email);
-    await consumeRateLimit(context, CLIENT_ADDRESS_LIMIT, request.ip);
-    await consumeRateLimit(context, EMAIL_BURST_LIMIT, email);
-    await consumeRateLimit(context, EMAIL_DAILY_LIMIT, email);
+  registerEndpoint(
+    server,
+    endpoints.requestSignInCode,
+    async ({ body, request }) => {
+      const email = normalizeEmail(body.email);
+      await consumeRateLimit(context, CLIENT_ADDRESS_LIMIT, request.ip);
+      await consumeRateLimit(context, EMAIL_BURST_LIMIT, email);
+      await consumeRateLimit(context, EMAIL_DAILY_LIMIT, email);
 
-    const signInCode = await createSignInCode(context, email);
-    try {
-      await sendMail(buildSignInMail(email, signInCode));
-    } catch (error) {
-      throw new ApiError('SERVICE_UNAVAILABLE', 'The SMTP server did not accept the message', {
-        cause: error,
-      });
-    }
-  });
+      const signInCode = await createSignInCode(context, email);
+      try {
+        await sendMail(buildSignInMail(email, signInCode));
+      } catch (error) {
+        throw new ApiError('SERVICE_UNAVAILABLE', 'The SMTP server did not accept the message', {
+          cause: error,
+        });
+      }
+    },
+    { getClaimedEmail: getBodyEmail },
+  );
 
-  registerEndpoint(server, endpoints.signInWithCode, async ({ body, request }) => {
-    requireEligibility(body, clock.getTime());
-    if (!body.hasAcceptedTerms) throw new ApiError('NOT_ELIGIBLE', 'hasAcceptedTerms must be true');
-    await consumeRateLimit(context, CLIENT_ADDRESS_LIMIT, request.ip);
+  registerEndpoint(
+    server,
+    endpoints.signInWithCode,
+    async ({ body, request }) => {
+      requireEligibility(body, clock.getTime());
+      if (!body.hasAcceptedTerms)
+        throw new ApiError('NOT_ELIGIBLE', 'hasAcceptedTerms must be true');
+      await consumeRateLimit(context, CLIENT_ADDRESS_LIMIT, request.ip);
 
-    const email = normalizeEmail(body.email);
-    const isRedeemed = await redeemSignInCode(context, email, body.signInCode.replace(/\D/g, ''));
-    if (!isRedeemed)
-      throw new ApiError('INVALID_SIGN_IN_CODE', 'signInCode is wrong, used or expired');
+      const email = normalizeEmail(body.email);
+      const isRedeemed = await redeemSignInCode(context, email, body.signInCode.replace(/\D/g, ''));
+      if (!isRedeemed)
+        throw new ApiError('INVALID_SIGN_IN_CODE', 'signInCode is wrong, used or expired');
 
-    const userId = await findOrCreateUser(database, { ...body, email }, clock.getTime());
-    return createSession(context, userId, body.deviceName);
-  });
+      const userId = await findOrCreateUser(database, { ...body, email }, clock.getTime());
+      return createSession(context, userId, body.deviceName);
+    },
+    { getClaimedEmail: getBodyEmail },
+  );
 
-  registerEndpoint(server, endpoints.refreshTokens, ({ body }) => refreshSession(context, body));
+  registerEndpoint(
+    server,
+    endpoints.refreshTokens,
+    ({ body }) => refreshSession(context, body),
+    { getClaimedEmail: ({ body }) => findSessionEmail(context, body.refreshToken) },
+  );
 
   registerEndpoint(server, endpoints.signOut, async ({ deviceId, runTransaction }) => {
     await runTransaction((transaction) =>

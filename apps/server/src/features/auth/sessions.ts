@@ -49,6 +49,23 @@ export async function createSession(
   };
 }
 
+/** Returns the address of the user who holds `refreshToken`, without rotating it. */
+export async function findSessionEmail(
+  { database, serverSecret }: ServerContext,
+  refreshToken: string,
+): Promise<string | null> {
+  const presentedHash = hashRefreshToken(serverSecret, refreshToken);
+  const user = await database
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .select('email')
+    .where((expression) =>
+      expression.or({ refreshTokenHash: presentedHash, previousRefreshTokenHash: presentedHash }),
+    )
+    .executeTakeFirst();
+  return user?.email ?? null;
+}
+
 /**
  * Rotates `refreshToken`. Its successor is derived from it, and it stays valid until that successor
  * is used. A retry or a simultaneous refresh therefore receives the same successor.

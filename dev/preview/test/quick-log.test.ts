@@ -1,0 +1,32 @@
+import { test } from 'vitest';
+
+import { openPreview } from './preview-page.ts';
+
+test('each quick-log sheet opens, and a mood is logged and undone', async () => {
+  const preview = await openPreview({ email: 'dana@example.com' });
+  await preview.expectText(/Mood · /);
+
+  await preview.pressButton('Log sleep');
+  await preview.captureScreen('quick-log-sleep', 'A usual night?');
+  await preview.pressControl('radio', 'By bedtime');
+  await preview.captureScreen('quick-log-bedtime', 'Woke up at');
+  await preview.pressButton('Dismiss');
+
+  await preview.pressButton('Log food');
+  await preview.captureScreen('quick-log-meal', 'Which meal?');
+  await preview.pressButton('Dismiss');
+
+  await preview.pressButton('Log behaviour');
+  await preview.pressControl('radio', 'Meltdown');
+  await preview.pressControl('radio', 'Noise');
+  await preview.captureScreen('quick-log-behaviour', 'What happened?');
+  await preview.pressButton('Dismiss');
+
+  await preview.page.setViewportSize({ width: 320, height: 640 });
+  await preview.pressButton('Log mood');
+  await preview.captureScreen('quick-log-mood', "Maya's mood");
+  await preview.pressButton('Good');
+  await preview.captureScreen('quick-log-saved', 'Saved for Maya');
+  await preview.pressButton('Undo');
+  await preview.expectText('Note removed');
+});

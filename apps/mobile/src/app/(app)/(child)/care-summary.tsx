@@ -1,0 +1,1 @@
+export { CareSummaryScreen as default } from '../../../features/care-summary/care-summary-screen.tsx';

@@ -7,12 +7,12 @@ import { formatDate } from '../time/format.ts';
 const styles = html`<style>
   @media print {
     html {
-      font-size: 16pt;
+      font-size: 18pt;
       line-height: 1.2;
     }
   }
   h2 {
-    margin: 0.7rem 0 0;
+    margin: 0.55rem 0 0;
   }
   p {
     margin: 0.1rem 0;
@@ -22,8 +22,8 @@ const styles = html`<style>
   }
   img {
     float: right;
-    width: 8rem;
-    height: 8rem;
+    width: 7rem;
+    height: 7rem;
     margin: 0.7rem 0 0.5rem 1rem;
     border-radius: 0.5rem;
     object-fit: cover;

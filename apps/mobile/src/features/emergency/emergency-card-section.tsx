@@ -6,10 +6,12 @@ import type { ReactElement } from 'react';
 
 import { EmergencyCardView } from './emergency-card-view.tsx';
 import { useServices } from '../../services/services.ts';
+import { useSyncStatus } from '../../session/session-context.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
 import { useToday } from '../../session/use-now.ts';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { useAvatarUri } from '../avatars/use-avatar-uri.ts';
@@ -55,6 +57,7 @@ function CardActions({ child, content }: { child: Child; content: CardContent })
 
 export function EmergencyCardSection({ child }: { child: Child }): ReactElement {
   const today = useToday(child.timeZone);
+  const hasSynced = useSyncStatus('lastSyncedAt') !== null;
   const medicationsQuery = useLocalQuery({
     key: ['emergencyCardMedications', child.id],
     tables: MEDICATION_TABLE_NAMES,
@@ -67,8 +70,14 @@ export function EmergencyCardSection({ child }: { child: Child }): ReactElement 
         const content = getCardContent(child, medicationRecords, today);
         return (
           <>
+            {!hasSynced && (
+              <Notice
+                tone="caution"
+                message="This phone hasn't finished syncing, so medications may be missing."
+              />
+            )}
             <EmergencyCardView child={child} content={content} />
-            <CardActions child={child} content={content} />
+            {hasSynced && <CardActions child={child} content={content} />}
           </>
         );
       }}

@@ -49,6 +49,7 @@ export const erasedContent: {
   medicationSchedules: {
     strength: null,
     dose: 1,
+    doseOverrides: null,
     unit: ERASED_TEXT,
     unitsPerDose: null,
     times: [],

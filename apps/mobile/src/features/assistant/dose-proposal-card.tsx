@@ -1,4 +1,5 @@
 import type { DoseProposal } from '@care/domain/assistant/chat-message';
+import { getDoseAmount } from '@care/domain/medications/dose-amount';
 import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
 import { formatAmount } from '@care/domain/medications/labels';
 import { canAccess } from '@care/domain/memberships/rights';
@@ -44,7 +45,8 @@ export function DoseProposalCard({ proposal }: { proposal: DoseProposal }): Reac
   });
   if (!canAccess(child, 'meds', 'log')) return null;
 
-  const amount = state.savedRecord ?? scheduleQuery.data;
+  const schedule = scheduleQuery.data;
+  const amount = state.savedRecord ?? (schedule && getDoseAmount(schedule, proposal.scheduledTime));
   return (
     <ProposalCard
       icon="pill"

@@ -1,6 +1,7 @@
 import { formatMeasurement, measurementKindLabels } from '@care/domain/measurements/labels';
+import { formatDosage } from '@care/domain/medications/labels';
 import { categoryLabels } from '@care/domain/notes/labels';
-import { formatDate, formatInstant, formatTime } from '@care/domain/time/format';
+import { formatDate, formatInstant } from '@care/domain/time/format';
 
 import type { UnsavedWrite } from './use-unsaved-writes.ts';
 import { errorMessages } from '../../api/error-messages.ts';
@@ -36,8 +37,8 @@ export function describeUnsavedWrite(
     case 'medicationSchedules':
       return [
         'Medication schedule',
-        `${record.dose} ${record.unit} from ${formatDate(record.effectiveDate)}`,
-        record.times.map(formatTime).join(', '),
+        formatDosage(record),
+        `From ${formatDate(record.effectiveDate)}`,
       ];
     case 'medicationStops':
       return [

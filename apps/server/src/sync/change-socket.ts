@@ -6,14 +6,13 @@ import websocketPlugin from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { listenForChanges } from './change-listener.ts';
-import { authenticateRequest, requireAllowedRegion } from '../http/request-guards.ts';
+import { authenticateRequest } from '../http/request-guards.ts';
 
 const ALL_USERS = Symbol('all users');
 /** Below the 60 s after which proxies commonly close an idle connection. */
 const PING_INTERVAL_MS = 30 * SECOND_MS;
 
 async function authenticateUpgrade(request: FastifyRequest): Promise<void> {
-  requireAllowedRegion(request);
   const accessToken = request.headers['sec-websocket-protocol']?.match(/^bearer, ?(.+)$/)?.[1];
   await authenticateRequest(request, accessToken);
 }

@@ -2,11 +2,8 @@ import { buildDoseLog } from '@care/domain/test/build-medication';
 import { describe, expect, test, vi } from 'vitest';
 
 import { listPushTokens, registerPushToken } from '../../../test/push-tokens.ts';
-import {
-  createReminderContext,
-  getTorontoInstant,
-  seedDueReminders,
-} from '../../../test/reminder-context.ts';
+import { createReminderContext, getTorontoInstant } from '../../../test/reminder-context.ts';
+import { seedDueReminders } from '../../../test/seed-due-reminders.ts';
 import { createTestContext, startServerForTest } from '../../../test/test-context.ts';
 
 const SCHEDULED_AT = getTorontoInstant('08:00');

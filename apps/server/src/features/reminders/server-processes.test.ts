@@ -4,7 +4,8 @@ import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { listPushTokens } from '../../../test/push-tokens.ts';
-import { getTorontoInstant, seedDueReminders } from '../../../test/reminder-context.ts';
+import { getTorontoInstant } from '../../../test/reminder-context.ts';
+import { seedDueReminders } from '../../../test/seed-due-reminders.ts';
 import { createTestContext } from '../../../test/test-context.ts';
 
 const REMINDER_COUNT = 2000;

@@ -5,9 +5,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useSession } from '../../session/session-context.ts';
 import { useNow } from '../../session/use-now.ts';
-import { Button } from '../../ui/button.tsx';
+import { IconButton } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
-import { Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 
 interface Props {
@@ -39,15 +38,14 @@ export function PasskeyRow({ passkey, onRemoved }: Props): ReactElement {
         icon="key-outline"
         title={title}
         description={`Added: ${formatDeviceTime(passkey.createdAt)}\n${lastUseText}`}
-      >
-        <Row>
-          <Button
-            label="Remove"
-            accessibilityLabel={`Remove: ${title}`}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            label={`Remove: ${title}`}
             onPress={() => setIsConfirming(true)}
           />
-        </Row>
-      </ListRow>
+        }
+      />
       {isConfirming && (
         <ConfirmSheet
           title="Remove this passkey?"

@@ -17,7 +17,7 @@ import { Text } from '../../ui/text.tsx';
 import { useSubmitAction } from '../../ui/use-submit-action.tsx';
 
 const INTRODUCTION =
-  "A passkey signs you in with your face, fingerprint or phone's passcode. Anyone who can unlock this phone can use it. E-mail codes keep working.";
+  "A passkey signs you in with your face, fingerprint or phone's passcode. Anyone who can unlock this phone can use it. Sign-in codes keep working.";
 
 function describeAddError(error: unknown): string {
   return hasErrorCode(error, 'INVALID_PASSKEY')

@@ -50,7 +50,9 @@ export function MeasurementEditor({ kind, measurement, defaultUnit }: Props): Re
   );
   const deleteAction = useAction(async (storedMeasurement: Measurement) => {
     const deletedAt = clock.getTime().toISOString();
-    await writeRecords(child.id, { measurements: [{ ...storedMeasurement, deletedAt }] });
+    await writeRecords(child.id, {
+      measurements: [{ ...storedMeasurement, deletedAt, baseRecord: storedMeasurement }],
+    });
     showToast('Measurement deleted', {
       label: 'Undo',
       onPress: () => restoreAction.run(storedMeasurement),
@@ -62,7 +64,9 @@ export function MeasurementEditor({ kind, measurement, defaultUnit }: Props): Re
     <EditorScreen
       title={`${child.name}'s ${kindLabel.toLowerCase()}`}
       form={form}
-      onSave={(values) => writeRecords(child.id, { measurements: [{ ...values, id }] })}
+      onSave={(values) =>
+        writeRecords(child.id, { measurements: [{ ...values, id, baseRecord: measurement }] })
+      }
       isFinished={isDeleted}
       headerActions={
         measurement && (

@@ -1,14 +1,12 @@
 import type { Child } from '@care/domain/children/child';
 import { COLLECTION_NAMES } from '@care/domain/sync/collections';
-import { getPullEndpoint, type PullResponse } from '@care/domain/sync/endpoints';
+import { getPullEndpoint, PULL_PAGE_SIZE, type PullResponse } from '@care/domain/sync/endpoints';
 import { sql } from 'kysely';
 
 import { setServerRecord } from './outbox.ts';
 import { storeRecords } from './stored-records.ts';
 import type { CollectionKey, SyncContext } from './sync-context.ts';
 import type { Database } from '../database/database.ts';
-
-export const PULL_PAGE_SIZE = 1000;
 
 interface StaleCollection extends CollectionKey {
   cursor: number;

@@ -15,6 +15,8 @@ import { createIntegerField } from '../validation/fields.ts';
 
 export const MAXIMUM_PUSH_RECORD_COUNT = 500;
 export const MAXIMUM_PULL_RECORD_COUNT = 2000;
+/** The `limit` with which the app pulls. */
+export const PULL_PAGE_SIZE = 1000;
 
 /** The WebSocket of change messages. Its subprotocols are "bearer" and the access token. */
 export const CHANGES_PATH = '/v1/changes';

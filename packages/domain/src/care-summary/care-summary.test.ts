@@ -76,7 +76,9 @@ describe('due doses', () => {
       doseLogs: [buildLog({ scheduledTime: '07:00' })],
     });
 
-    expect(entry.warning).toBe('10 mg was already given on this day. Given by Dana at 7:00 a.m.');
+    expect(entry.warning).toBe(
+      'Another dose of 10 mg is already recorded. Given by Dana at 7:00 a.m.',
+    );
   });
 
   test('have the amount of a change entered ahead', () => {

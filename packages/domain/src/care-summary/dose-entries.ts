@@ -12,13 +12,13 @@ import {
   listAsNeededLogs,
   type DoseLog,
 } from '../medications/dose-log.ts';
-import { listOffScheduleLogs } from '../medications/dose-warnings.ts';
 import { listAllDoses, listDoses, type Dose } from '../medications/doses.ts';
 import { listDuplicateDoses } from '../medications/duplicate-doses.ts';
 import { getCurrentSchedule } from '../medications/effective-schedules.ts';
 import { formatAmount, formatAsNeededLimits, formatDoseLog } from '../medications/labels.ts';
 import { filterByMedication, type MedicationRecords } from '../medications/medication-records.ts';
 import { getMedicationStatus } from '../medications/medication-status.ts';
+import { listRelatedLogWarnings } from '../medications/scheduled-dose-warnings.ts';
 import { formatCount } from '../text/format-count.ts';
 import { addDays } from '../time/dates.ts';
 import { addMilliseconds, DAY_MS } from '../time/durations.ts';
@@ -75,11 +75,11 @@ export function listDueDoseEntries(
         dose.scheduledAt <= now && 'Not recorded yet',
         dose.medication.instructions,
       );
-      const otherLog = listOffScheduleLogs(records, dose, child.timeZone).at(-1);
-      const warning =
-        otherLog &&
-        `${formatAmount(otherLog)} was already given on this day. ${formatDoseLog(otherLog, child, dose.scheduledDate)}`;
-      return createDoseEntry(dose, details, warning);
+      const warnings = listRelatedLogWarnings(records, dose, child.timeZone).map(
+        ({ doseLog }) =>
+          `Another dose of ${formatAmount(doseLog)} is already recorded. ${formatDoseLog(doseLog, child, dose.scheduledDate)}`,
+      );
+      return createDoseEntry(dose, details, warnings.join(' ') || undefined);
     });
 }
 

@@ -14,7 +14,7 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'Print',
 ];
 
-function deleteIfPresent(entry: File | Directory): void {
+export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 

@@ -14,7 +14,7 @@ import { startEntryPoint } from '../test/entry-point-process.ts';
 import { createProductionEnvironment } from '../test/production-environment.ts';
 
 const EMAIL = 'marker-parent@example.com';
-const LISTENING_PATTERN = /Server listening at (http:[^"]+)/;
+const SERVER_URL_PATTERN = /"serverUrl":"(.+?)"/;
 const POLL_OPTIONS = { timeout: 50_000 };
 
 /** Starts a loopback Messages API, which awaits `onRequest` before it answers. */
@@ -43,8 +43,12 @@ async function startProductionServer({ onAiRequest } = {}) {
   });
 
   const serverProcess = startEntryPoint('main.ts', environment);
-  await expect.poll(serverProcess.getOutput, POLL_OPTIONS).toMatch(LISTENING_PATTERN);
-  return { ...serverProcess, mailInbox, url: LISTENING_PATTERN.exec(serverProcess.getOutput())[1] };
+  await expect.poll(serverProcess.getOutput, POLL_OPTIONS).toMatch(SERVER_URL_PATTERN);
+  return {
+    ...serverProcess,
+    mailInbox,
+    url: SERVER_URL_PATTERN.exec(serverProcess.getOutput())[1],
+  };
 }
 
 async function signInUser({ url, mailInbox }) {

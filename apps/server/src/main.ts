@@ -23,28 +23,28 @@ async function startServer(): Promise<void> {
 
   const { httpServer, jobRunnerOptions } = await createServer(dependencies);
   const logger = httpServer.log;
-  await httpServer.listen({ host: HOST, port: Number(PORT) }).catch((error: Error) => {
-    throw new StartUpError(`Cannot listen on HOST=${HOST} PORT=${PORT}: ${error.message}`);
-  });
-  // Not awaited first, because a signal can arrive as soon as the server listens.
-  const jobRunnerStart = startJobRunner(jobRunnerOptions);
+  const serverUrl = await httpServer
+    .listen({ host: HOST, port: Number(PORT) })
+    .catch((error: Error) => {
+      throw new StartUpError(`Cannot listen on HOST=${HOST} PORT=${PORT}: ${error.message}`);
+    });
+  const jobRunner = await startJobRunner(jobRunnerOptions);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.fatal({ err }, 'Uncaught error');
     logger.info({ signal }, 'Shutting down');
     try {
       // Jobs end first, because closing the server closes the connections that they use.
-      await (await jobRunnerStart).stop();
+      await jobRunner.stop();
       await httpServer.close();
     } finally {
       await errorReporter.flushEvents();
     }
   });
+  logger.info({ serverUrl }, 'Started');
 
   // If the runner fails, the process exits, so that it never serves requests without reminders.
-  await (
-    await jobRunnerStart
-  ).promise;
+  await jobRunner.promise;
 }
 
 await startServer().catch(exitOnStartUpError);

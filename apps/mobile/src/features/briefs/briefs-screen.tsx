@@ -1,5 +1,5 @@
-import { formatAppointment, getBriefRange } from '@care/domain/briefs/brief';
-import { formatDateRange, formatInstant } from '@care/domain/time/format';
+import { getBriefRange } from '@care/domain/briefs/brief';
+import { formatDate, formatDateRange, formatInstant } from '@care/domain/time/format';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -29,10 +29,11 @@ function BriefRow({ brief }: { brief: LocalBrief }): ReactElement {
     <ListCard>
       <ListRow
         icon="clipboard-text-outline"
-        title={formatAppointment(brief)}
-        description={`Covers ${formatDateRange(getBriefRange(brief))}`}
+        title={brief.eventTitle}
+        description={`Visit on ${formatDate(brief.eventDate)}`}
         onPress={() => router.push(`/brief?briefId=${brief.id}`)}
       >
+        <Text variant="secondary">Covers {formatDateRange(getBriefRange(brief))}</Text>
         <Text variant="secondary">Drafted: {formatInstant(brief.createdAt, timeZone, now)}</Text>
       </ListRow>
     </ListCard>

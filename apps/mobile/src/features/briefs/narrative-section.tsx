@@ -45,7 +45,8 @@ export function NarrativeSection({ range }: { range: DateRange }): ReactElement 
           </>
         ) : (
           <Text variant="secondary">
-            AI can put this period's charts and notes into words. It uses one assistant request.
+            AI can put this period&apos;s charts and notes into words. It uses one assistant
+            request.
           </Text>
         )}
         {generateAction.errorNotice}

@@ -11,9 +11,10 @@ import { errorMessages } from '../../api/error-messages.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
 import { Button } from '../../ui/button.tsx';
+import { ChipBar } from '../../ui/chip-bar.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { FieldFrame } from '../../ui/form/field-frame.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -95,14 +96,14 @@ export function NewBriefForm({ appointments }: { appointments: CalendarEvent[] }
 
   return (
     <Column gap="medium">
-      <Text>AI drafts one page from {child.name}'s record. You edit it, then share it.</Text>
+      <Text>AI drafts one page from {child.name}&apos;s record. You edit it, then share it.</Text>
       <AppointmentPicker
         appointments={appointments}
         selectedAppointment={appointment}
         onSelect={(id) => changeSelection({ eventId: id })}
       />
       <FieldFrame label="Look back over">
-        <Row isWrapping>
+        <ChipBar>
           {LOOKBACK_CHOICES.map((dayCount) => (
             <Chip
               key={dayCount}
@@ -111,7 +112,7 @@ export function NewBriefForm({ appointments }: { appointments: CalendarEvent[] }
               onPress={() => changeSelection({ lookbackDays: dayCount })}
             />
           ))}
-        </Row>
+        </ChipBar>
       </FieldFrame>
       {generateAction.errorNotice}
       <Column>

@@ -1,6 +1,6 @@
+import { buildBehaviourNote } from '@care/domain/test/build-dated-notes';
 import { buildEvent } from '@care/domain/test/build-event';
 import { buildDoseLog, buildMedication, buildSchedule } from '@care/domain/test/build-medication';
-import { buildBehaviourNote } from '@care/domain/test/build-dated-notes';
 import { describe, expect, test } from 'vitest';
 
 import { createBriefContext } from '../../../test/briefs.ts';

@@ -3,6 +3,7 @@ import type { Child } from '@care/domain/children/child';
 import type { SyncManifest } from '@care/domain/children/endpoints';
 import type { Invitation } from '@care/domain/memberships/invitation';
 import { canViewCollection, COLLECTION_NAMES } from '@care/domain/sync/collections';
+import { sql } from 'kysely';
 
 import { listOutboxEntries, listOutboxKeys, moveToUnsavedWrites } from './outbox.ts';
 import type { CollectionKey, SyncContext } from './sync-context.ts';
@@ -61,6 +62,12 @@ async function deleteLostCollections(
       .where('collection', '=', collection)
       .execute();
     await transaction
+      .deleteFrom('unsavedWrites')
+      .where('childId', '=', childId)
+      .where(sql<boolean>`collection = ${collection}`)
+      .where('reason', '=', 'OVERWRITTEN')
+      .execute();
+    await transaction
       .deleteFrom('drafts')
       .where('childId', '=', childId)
       .where('key', 'like', `${collection}:%`)
@@ -104,8 +111,9 @@ export async function applyManifest(
 
   await context.database.transaction().execute(async (transaction) => {
     const previousChildren = await listChildren(transaction);
-    const hasLostCollections = await deleteLostCollections(transaction, previousChildren, children);
+    // In this order, the user's writes to a child that a restored backup lacks move to "Not saved".
     const hasNewEpoch = await applySyncEpoch(context, transaction, syncEpoch);
+    const hasLostCollections = await deleteLostCollections(transaction, previousChildren, children);
     if (hasLostCollections || hasNewEpoch) changedTables.push(...RECORD_TABLE_NAMES);
 
     await replaceChildren(transaction, previousChildren, children, leftChildIds);

@@ -13,6 +13,7 @@ export interface OutboxEntry extends OutboxKey {
   /** The pending row, as it was when the entry was read. */
   record: BaseRecord;
   serverRecord: BaseRecord | null;
+  baseRecord: BaseRecord | null;
   lastServerTime: string;
 }
 
@@ -45,9 +46,10 @@ export async function listOutboxEntries(
     sequence: number;
     record: string;
     serverRecord: string | null;
+    baseRecord: string | null;
     lastServerTime: string;
   }>`
-    select sequence, record, serverRecord, lastServerTime
+    select sequence, record, serverRecord, baseRecord, lastServerTime
     from outbox cross join ${sql.table(collection)} as pending
       on pending.childId = outbox.childId and pending.id = outbox.recordId
     where outbox.childId = ${childId} and collection = ${collection} and sequence <= ${lastSequence}
@@ -60,18 +62,41 @@ export async function listOutboxEntries(
     collection,
     record: JSON.parse(row.record) as BaseRecord,
     serverRecord: JSON.parse(row.serverRecord ?? 'null') as BaseRecord | null,
+    baseRecord: JSON.parse(row.baseRecord ?? 'null') as BaseRecord | null,
   }));
 }
 
+/** Lists the collections in which a pending row edits a record that the server has. */
+export function listEditedKeys(database: Database): Promise<OutboxKey[]> {
+  return database
+    .selectFrom('outbox')
+    .select(['childId', 'collection'])
+    .distinct()
+    .where('baseRecord', 'is not', null)
+    .execute();
+}
+
+/** A `serverRecord` that this device pushed is also the base of any later edit. */
 export async function setServerRecord(
   database: Database,
   { childId, collection }: CollectionKey,
   serverRecord: BaseRecord,
 ): Promise<void> {
+  const recordJson = JSON.stringify(serverRecord);
   await sql`
-    update outbox set serverRecord = ${JSON.stringify(serverRecord)}
+    update outbox set
+      serverRecord = ${recordJson},
+      baseRecord = iif(sentUpdatedAt = ${serverRecord.updatedAt}, ${recordJson}, baseRecord)
     where childId = ${childId} and collection = ${collection} and recordId = ${serverRecord.id}
   `.execute(database);
+}
+
+export async function updateOutboxEntry(
+  database: Database,
+  { sequence }: OutboxEntry,
+  changes: { baseRecord: string } | { sentUpdatedAt: string },
+): Promise<void> {
+  await database.updateTable('outbox').set(changes).where('sequence', '=', sequence).execute();
 }
 
 export async function deleteOutboxEntry(
@@ -81,16 +106,24 @@ export async function deleteOutboxEntry(
   await database.deleteFrom('outbox').where('sequence', '=', sequence).execute();
 }
 
-/** Keeps the user's write in the "Not saved" list, until the user discards it. */
+/** Keeps `record` in the "Not saved" list, until the user discards it. */
+export async function addUnsavedWrite(
+  database: Database,
+  { childId, collection }: OutboxKey,
+  record: BaseRecord,
+  reason: UnsavedReason,
+): Promise<void> {
+  await database
+    .insertInto('unsavedWrites')
+    .values({ childId, collection, record: JSON.stringify(record), reason })
+    .execute();
+}
+
 export async function moveToUnsavedWrites(
   database: Database,
   entry: OutboxEntry,
   reason: UnsavedReason,
 ): Promise<void> {
-  const { childId, collection, record } = entry;
-  await database
-    .insertInto('unsavedWrites')
-    .values({ childId, collection, record: JSON.stringify(record), reason })
-    .execute();
+  await addUnsavedWrite(database, entry, entry.record, reason);
   await deleteOutboxEntry(database, entry);
 }

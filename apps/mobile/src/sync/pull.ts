@@ -19,7 +19,8 @@ export interface PullProgress {
   totalCount: number;
 }
 
-async function listStaleCollections(
+/** Lists each collection whose cursor is behind the version in `children`. */
+export async function listStaleCollections(
   database: Database,
   children: Child[],
 ): Promise<StaleCollection[]> {
@@ -60,13 +61,11 @@ async function applyPage(
     .execute();
 }
 
-/** Pulls each collection whose cursor is behind the version in `children`. */
-export async function pullChanges(
+export async function pullCollections(
   { database, api, invalidateTables }: SyncContext,
-  children: Child[],
+  staleCollections: StaleCollection[],
   onProgress: (progress: PullProgress) => void,
 ): Promise<void> {
-  const staleCollections = await listStaleCollections(database, children);
   const totalCount = staleCollections.reduce(
     (sum, { cursor, version }) => sum + version - cursor,
     0,

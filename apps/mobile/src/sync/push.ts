@@ -1,8 +1,7 @@
-import { WRITABLE_COLLECTION_NAMES, writableCollections } from '@care/domain/sync/collections';
+import { hasClockSkew } from '@care/domain/sync/clock-skew';
+import { WRITABLE_COLLECTION_NAMES } from '@care/domain/sync/collections';
 import { getPushEndpoint, type PushResult } from '@care/domain/sync/endpoints';
-import type { BaseRecord } from '@care/domain/sync/record';
-import { copyDeclaredKeys } from '@care/domain/validation/validate-input';
-import isDeepEqual from 'fast-deep-equal';
+import { hasSameContent } from '@care/domain/sync/merge-edits';
 
 import {
   deleteOutboxEntry,
@@ -10,9 +9,11 @@ import {
   listOutboxKeys,
   moveToUnsavedWrites,
   setServerRecord,
+  updateOutboxEntry,
   type OutboxEntry,
   type OutboxKey,
 } from './outbox.ts';
+import { resolveEdits } from './resolve-edits.ts';
 import { deleteStoredRecord, findStoredRecord, storeRecords } from './stored-records.ts';
 import type { SyncContext } from './sync-context.ts';
 import { hasErrorCode } from '../api/request-error.ts';
@@ -20,22 +21,13 @@ import type { Database } from '../database/database.ts';
 
 const BATCH_SIZE = 100;
 
-function hasSameContent({ collection, record }: OutboxEntry, serverRecord: BaseRecord): boolean {
-  if (record.deletedAt !== null && serverRecord.deletedAt !== null) return true;
-  const { schema } = writableCollections[collection];
-  return isDeepEqual(
-    copyDeclaredKeys(schema, record),
-    copyDeclaredKeys(schema, { ...serverRecord, updatedAt: record.updatedAt }),
-  );
-}
-
 /**
  * Returns the earliest time at which the edit can have been made. The current time would let it
  * overwrite a later edit from another device.
  */
-function getEarliestUpdatedAt({ serverRecord, lastServerTime }: OutboxEntry): string {
-  const serverUpdatedMs = serverRecord ? Date.parse(serverRecord.updatedAt) : 0;
-  return new Date(Math.max(serverUpdatedMs, Date.parse(lastServerTime)) + 1).toISOString();
+function getEarliestUpdatedAt({ baseRecord, lastServerTime }: OutboxEntry): string {
+  const baseUpdatedMs = baseRecord ? Date.parse(baseRecord.updatedAt) : 0;
+  return new Date(Math.max(baseUpdatedMs, Date.parse(lastServerTime)) + 1).toISOString();
 }
 
 async function applyRejection(
@@ -67,8 +59,10 @@ async function applyResult(
   } else if (wasEditedSinceSent) {
     await setServerRecord(transaction, entry, result.record);
   } else {
-    const isOverwritten = result.status === 'superseded' && !hasSameContent(entry, result.record);
-    if (isOverwritten) await moveToUnsavedWrites(transaction, entry, 'SUPERSEDED');
+    const isLost =
+      result.status === 'superseded' &&
+      !hasSameContent(entry.collection, entry.record, result.record);
+    if (isLost) await moveToUnsavedWrites(transaction, entry, 'SUPERSEDED');
     else await deleteOutboxEntry(transaction, entry);
     await storeRecords(transaction, entry, [result.record]);
   }
@@ -94,13 +88,37 @@ async function sendEntries(
   }
 }
 
+/** Brings another device's earlier edit into the pending row, which is about to replace it. */
+async function rebaseEntry(transaction: Database, entry: OutboxEntry, now: Date): Promise<void> {
+  const { baseRecord, serverRecord, record } = entry;
+  if (!baseRecord || !serverRecord || serverRecord.updatedAt === baseRecord.updatedAt) return;
+  if (record.updatedAt <= serverRecord.updatedAt || hasClockSkew(record.updatedAt, now)) return;
+
+  const edits = { baseRecord, earlierRecord: serverRecord, laterRecord: record };
+  await storeRecords(transaction, entry, [await resolveEdits(transaction, entry, edits)]);
+  await updateOutboxEntry(transaction, entry, { baseRecord: JSON.stringify(serverRecord) });
+}
+
+function prepareBatch(
+  { database, clock }: SyncContext,
+  key: OutboxKey & { lastSequence: number },
+): Promise<OutboxEntry[]> {
+  return database.transaction().execute(async (transaction) => {
+    for (const entry of await listOutboxEntries(transaction, key, BATCH_SIZE)) {
+      await rebaseEntry(transaction, entry, clock.getTime());
+      await updateOutboxEntry(transaction, entry, { sentUpdatedAt: entry.record.updatedAt });
+    }
+    return listOutboxEntries(transaction, key, BATCH_SIZE);
+  });
+}
+
 async function pushCollection(
   context: SyncContext,
   key: OutboxKey & { lastSequence: number },
 ): Promise<void> {
   const { database, invalidateTables } = context;
 
-  let entries = await listOutboxEntries(database, key, BATCH_SIZE);
+  let entries = await prepareBatch(context, key);
   while (entries.length > 0) {
     const results = await sendEntries(context, key, entries);
     await database.transaction().execute(async (transaction) => {
@@ -111,7 +129,7 @@ async function pushCollection(
       }
     });
     void invalidateTables([key.collection, 'outbox', 'unsavedWrites']);
-    entries = await listOutboxEntries(database, key, BATCH_SIZE);
+    entries = await prepareBatch(context, key);
   }
 }
 

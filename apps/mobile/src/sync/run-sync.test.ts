@@ -63,6 +63,33 @@ test('an edit made during the push of its earlier version reaches the server', a
   expect(await listServerNotes()).toMatchObject([{ text: 'second edit' }]);
 });
 
+test("an edit after a lost response does not conflict with the device's own version", async () => {
+  const { device, editNote } = await createSyncedDevice();
+  interceptNextPush(device, async () => {
+    await editNote('second edit');
+    throw new TypeError('Connection reset');
+  });
+
+  await editNote('first edit');
+  await device.runSync();
+  await device.runSync();
+
+  expect(await listUnsavedWrites(device.session.database)).toEqual([]);
+});
+
+test('the notes of a child that a restored backup lacks move to "Not saved"', async () => {
+  const { server, device } = await createSyncedDevice();
+  await device.session.syncEngine.stop();
+  await server.evaluate('executeSql', 'delete from children');
+  await server.evaluate('executeSql', 'update sync_state set sync_epoch = gen_random_uuid()');
+
+  await runSync(device.session, () => {});
+
+  expect(await listUnsavedWrites(device.session.database)).toMatchObject([
+    { record: { text: 'original' } },
+  ]);
+});
+
 describe.each([
   ['a day fast', DAY_MS, true],
   ['a day slow', -DAY_MS, true],

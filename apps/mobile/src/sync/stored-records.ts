@@ -1,4 +1,5 @@
 // Row access for the sync code. Unlike listRecords, it includes deleted records.
+import { COLLECTION_NAMES } from '@care/domain/sync/collections';
 import type { BaseRecord } from '@care/domain/sync/record';
 import { sql } from 'kysely';
 
@@ -40,4 +41,16 @@ export async function deleteStoredRecord(
     .where('childId', '=', childId)
     .where('id', '=', id)
     .execute();
+}
+
+/** Deletes every record that is not pending, so that the next sync pulls from the start. */
+export async function deleteSyncedRecords(transaction: Database): Promise<void> {
+  for (const collection of COLLECTION_NAMES) {
+    await sql`
+      delete from ${sql.table(collection)} where (childId, id) not in (
+        select childId, recordId from outbox where collection = ${collection}
+      )
+    `.execute(transaction);
+  }
+  await transaction.deleteFrom('syncCursors').execute();
 }

@@ -1,11 +1,12 @@
-import { COLLECTION_NAMES, WRITABLE_COLLECTION_NAMES } from '@care/domain/sync/collections';
+import { WRITABLE_COLLECTION_NAMES } from '@care/domain/sync/collections';
 import { sql } from 'kysely';
 
+import { deleteSyncedRecords } from './stored-records.ts';
 import type { SyncContext } from './sync-context.ts';
 import type { Database } from '../database/database.ts';
 import { getSetting, setSetting, type Setting } from '../database/settings.ts';
 
-const syncEpochSetting: Setting<string | null> = { key: 'syncEpoch', defaultValue: null };
+export const syncEpochSetting: Setting<string | null> = { key: 'syncEpoch', defaultValue: null };
 
 /**
  * A new `syncEpoch` means that the server was restored from a backup. The device then queues the
@@ -18,7 +19,7 @@ export async function applySyncEpoch(
 ): Promise<boolean> {
   if ((await getSetting(transaction, syncEpochSetting)) === syncEpoch) return false;
 
-  await transaction.updateTable('outbox').set({ serverRecord: null }).execute();
+  await transaction.updateTable('outbox').set({ serverRecord: null, baseRecord: null }).execute();
   for (const collection of WRITABLE_COLLECTION_NAMES) {
     await sql`
       insert or ignore into outbox (childId, collection, recordId, lastServerTime)
@@ -26,14 +27,7 @@ export async function applySyncEpoch(
       from ${sql.table(collection)} where record ->> 'updatedBy' = ${userId}
     `.execute(transaction);
   }
-  for (const collection of COLLECTION_NAMES) {
-    await sql`
-      delete from ${sql.table(collection)} where (childId, id) not in (
-        select childId, recordId from outbox where collection = ${collection}
-      )
-    `.execute(transaction);
-  }
-  await transaction.deleteFrom('syncCursors').execute();
+  await deleteSyncedRecords(transaction);
   await setSetting(transaction, syncEpochSetting, syncEpoch);
   return true;
 }

@@ -5,9 +5,12 @@ import {
   type WritableCollection,
   type WritableCollectionName,
 } from '@care/domain/sync/collections';
+import { hasSameContent } from '@care/domain/sync/merge-edits';
+import type { BaseRecord } from '@care/domain/sync/record';
 import { validateInput } from '@care/domain/validation/validate-input';
 
-import type { OutboxKey } from './outbox.ts';
+import { addUnsavedWrite, type OutboxKey } from './outbox.ts';
+import { resolveEdits } from './resolve-edits.ts';
 import { findStoredRecord, storeRecords } from './stored-records.ts';
 import type { SyncContext } from './sync-context.ts';
 import type { Database } from '../database/database.ts';
@@ -16,15 +19,49 @@ import type { Database } from '../database/database.ts';
 export type RecordInput<Name extends WritableCollectionName> = Omit<
   PushedRecord<Name>,
   'updatedAt' | 'deletedAt'
-> & { deletedAt?: string | null };
+> & {
+  deletedAt?: string | null;
+  /** The version that an editor opened. With it, a change that has synced since is not lost. */
+  baseRecord?: BaseRecord | null;
+};
 
 export type RecordInputs = { [Name in WritableCollectionName]?: RecordInput<Name>[] };
+
+interface QueuedWrite {
+  record: BaseRecord;
+  /** The row that `record` replaces. */
+  storedRecord: BaseRecord | null;
+  lastServerTime: string;
+}
+
+async function queueRecord(
+  transaction: Database,
+  { childId, collection }: OutboxKey,
+  { record, storedRecord, lastServerTime }: QueuedWrite,
+): Promise<void> {
+  await storeRecords(transaction, { childId, collection }, [record]);
+
+  // Without an entry, the stored row is the server's copy. An existing entry already holds it.
+  const serverRecord = storedRecord && JSON.stringify(storedRecord);
+  await transaction
+    .insertInto('outbox')
+    .values({
+      childId,
+      collection,
+      recordId: record.id,
+      serverRecord,
+      baseRecord: serverRecord,
+      lastServerTime,
+    })
+    .onConflict((conflict) => conflict.doUpdateSet({ lastServerTime }))
+    .execute();
+}
 
 async function writeRecord(
   { userId, clock }: SyncContext,
   transaction: Database,
   key: OutboxKey,
-  input: { id: string },
+  { baseRecord, ...input }: { id: string; baseRecord?: BaseRecord | null },
 ): Promise<void> {
   const { schema, authorField }: WritableCollection = writableCollections[key.collection];
   const storedRecord = await findStoredRecord(transaction, key, input.id);
@@ -45,20 +82,19 @@ async function writeRecord(
     childId: key.childId,
     updatedBy: userId,
   };
-  await storeRecords(transaction, key, [record]);
-
-  // Without an entry, the stored row is the server's copy. An existing entry already holds it.
-  const { lastServerTime } = clock;
-  await transaction
-    .insertInto('outbox')
-    .values({
-      ...key,
-      recordId: input.id,
-      serverRecord: storedRecord && JSON.stringify(storedRecord),
-      lastServerTime,
-    })
-    .onConflict((conflict) => conflict.doUpdateSet({ lastServerTime }))
-    .execute();
+  const resolvedRecord =
+    baseRecord && storedRecord
+      ? await resolveEdits(transaction, key, {
+          baseRecord,
+          earlierRecord: storedRecord,
+          laterRecord: record,
+        })
+      : record;
+  await queueRecord(transaction, key, {
+    record: resolvedRecord,
+    storedRecord,
+    lastServerTime: clock.lastServerTime,
+  });
 }
 
 /** Writes the rows and their outbox entries in one transaction. It never waits for the network. */
@@ -77,4 +113,24 @@ export async function writeRecords(
     }
   });
   await context.invalidateTables([...collectionNames, 'outbox']);
+}
+
+/** Moves a "Not saved" write back to the outbox. It keeps its `updatedAt`, so a later edit wins. */
+export async function requeueUnsavedWrite(
+  { database, clock, invalidateTables }: SyncContext,
+  write: OutboxKey & { id: number; record: BaseRecord },
+): Promise<void> {
+  const { collection, record } = write;
+
+  await database.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('unsavedWrites').where('id', '=', write.id).execute();
+    const storedRecord = await findStoredRecord(transaction, write, record.id);
+    if (!storedRecord || storedRecord.updatedAt < record.updatedAt) {
+      const { lastServerTime } = clock;
+      await queueRecord(transaction, write, { record, storedRecord, lastServerTime });
+    } else if (!hasSameContent(collection, record, storedRecord)) {
+      await addUnsavedWrite(transaction, write, record, 'SUPERSEDED');
+    }
+  });
+  await invalidateTables([collection, 'outbox', 'unsavedWrites']);
 }

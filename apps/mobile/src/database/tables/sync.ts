@@ -2,7 +2,8 @@ import type { ErrorCode } from '@care/domain/api/errors';
 import type { CollectionName, WritableCollectionName } from '@care/domain/sync/collections';
 import type { Generated } from 'kysely';
 
-export type UnsavedReason = ErrorCode | 'SUPERSEDED' | 'ACCESS_REMOVED';
+/** OVERWRITTEN marks another device's write, which a write of this device replaced. */
+export type UnsavedReason = ErrorCode | 'SUPERSEDED' | 'OVERWRITTEN' | 'ACCESS_REMOVED';
 
 export interface SyncTables {
   settings: { key: string; value: string };
@@ -17,6 +18,10 @@ export interface SyncTables {
     recordId: string;
     /** The server's last copy of the record. Null if it has none. */
     serverRecord: string | null;
+    /** The server's copy that the pending row started from. Null for a new record. */
+    baseRecord: string | null;
+    /** The `updatedAt` of the version that was last pushed. */
+    sentUpdatedAt: string | null;
     /** The last server time that the device had seen before the edit. */
     lastServerTime: string;
   };
@@ -41,7 +46,7 @@ export const syncTableStatements = [
   `create table outbox (
     sequence integer primary key autoincrement,
     childId text not null, collection text not null, recordId text not null,
-    serverRecord text, lastServerTime text not null,
+    serverRecord text, baseRecord text, sentUpdatedAt text, lastServerTime text not null,
     unique (childId, collection, recordId)
   )`,
   `create table unsavedWrites (

@@ -2,6 +2,7 @@ import { ONTARIO_TIME_ZONE } from '@care/domain/time/time-zones';
 import { useState, type ReactElement } from 'react';
 
 import { describeUnsavedWrite, unsavedReasonMessages } from './describe-unsaved-write.ts';
+import { canRetryWrite, discardWrite, retryWrite } from './unsaved-write-actions.ts';
 import { useUnsavedWrites, type UnsavedWrite } from './use-unsaved-writes.ts';
 import { useAccountState } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
@@ -15,6 +16,7 @@ import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useAction } from '../../ui/use-action.ts';
 
 function UnsavedWriteCard({
   write,
@@ -23,6 +25,8 @@ function UnsavedWriteCard({
   write: UnsavedWrite;
   onDiscard: () => void;
 }): ReactElement {
+  const session = useSession();
+  const retryAction = useAction(() => retryWrite(session, write));
   const child = useAccountState().children.find(({ id }) => id === write.childId);
   const [title, ...details] = describeUnsavedWrite(
     write,
@@ -37,21 +41,18 @@ function UnsavedWriteCard({
       </Text>
       <Text selectable>{details.filter(Boolean).join('\n')}</Text>
       <Badge tone="caution" label={unsavedReasonMessages[write.reason]} />
+      {child && canRetryWrite(child, write) && (
+        <Button label="Try again" onPress={retryAction.run} />
+      )}
       <Button variant="text" label="Discard" onPress={onDiscard} />
     </Card>
   );
 }
 
 export function UnsavedWritesScreen(): ReactElement {
-  const { database, invalidateTables } = useSession();
+  const session = useSession();
   const writesQuery = useUnsavedWrites();
-  const [writeIdToDiscard, setWriteIdToDiscard] = useState<number | null>(null);
-
-  async function discardWrite(): Promise<void> {
-    await database.deleteFrom('unsavedWrites').where('id', '=', writeIdToDiscard).execute();
-    await invalidateTables(['unsavedWrites']);
-    setWriteIdToDiscard(null);
-  }
+  const [writeToDiscard, setWriteToDiscard] = useState<UnsavedWrite | null>(null);
 
   return (
     <Screen title="Not saved">
@@ -61,7 +62,7 @@ export function UnsavedWritesScreen(): ReactElement {
             data={writes}
             keyExtractor={({ id }) => String(id)}
             renderItem={({ item }) => (
-              <UnsavedWriteCard write={item} onDiscard={() => setWriteIdToDiscard(item.id)} />
+              <UnsavedWriteCard write={item} onDiscard={() => setWriteToDiscard(item)} />
             )}
             ListHeaderComponent={
               writes.length > 0 ? (
@@ -75,14 +76,17 @@ export function UnsavedWritesScreen(): ReactElement {
           />
         )}
       </QueryContent>
-      {writeIdToDiscard !== null && (
+      {writeToDiscard && (
         <ConfirmSheet
           title="Discard this change?"
           message="This is its only copy."
           confirmLabel="Discard change"
           isDestructive
-          onConfirm={discardWrite}
-          onDismiss={() => setWriteIdToDiscard(null)}
+          onConfirm={async () => {
+            await discardWrite(session, writeToDiscard);
+            setWriteToDiscard(null);
+          }}
+          onDismiss={() => setWriteToDiscard(null)}
         />
       )}
     </Screen>

@@ -1,0 +1,29 @@
+import type { Child } from '@care/domain/children/child';
+import { canAccess } from '@care/domain/memberships/rights';
+import { writableCollections } from '@care/domain/sync/collections';
+
+import type { UnsavedWrite } from './use-unsaved-writes.ts';
+import type { UnsavedReason } from '../../database/tables/sync.ts';
+import type { Session } from '../../session/session.ts';
+import { requeueUnsavedWrite } from '../../sync/write-records.ts';
+
+const ACCESS_REASONS: UnsavedReason[] = ['ACCESS_REMOVED', 'FORBIDDEN', 'CHILD_ARCHIVED'];
+
+/** Whether `write` was refused for lack of a right that the user now has. */
+export function canRetryWrite(child: Child, { collection, reason }: UnsavedWrite): boolean {
+  const { area, writeLevel } = writableCollections[collection];
+  return ACCESS_REASONS.includes(reason) && canAccess(child, area, writeLevel);
+}
+
+export async function retryWrite(session: Session, write: UnsavedWrite): Promise<void> {
+  await requeueUnsavedWrite(session, write);
+  void session.syncEngine.requestSync();
+}
+
+export async function discardWrite(
+  { database, invalidateTables }: Session,
+  { id }: UnsavedWrite,
+): Promise<void> {
+  await database.deleteFrom('unsavedWrites').where('id', '=', id).execute();
+  await invalidateTables(['unsavedWrites']);
+}

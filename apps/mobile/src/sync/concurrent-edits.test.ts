@@ -1,0 +1,58 @@
+import { buildNote } from '@care/domain/test/build-note';
+import { MINUTE_MS } from '@care/domain/time/durations';
+
+import { createTestContext } from '../../test/test-context.ts';
+import { createDevice } from '../../test/test-device.ts';
+import { listUnsavedWrites } from '../features/sync-status/use-unsaved-writes.ts';
+
+/** The server acknowledges the owner's edit. A member, offline since before it, edits later. */
+async function syncConcurrentEdits(ownerChanges, memberChanges) {
+  const { server, owner, child, createMember } = await createTestContext();
+  const note = buildNote({ text: 'original' });
+  await owner.seedRecords('notes', child.id, [note]);
+  const device = await createDevice(server, await createMember({ notes: 'edit' }));
+  device.setOnline(false);
+  await device.runSync();
+
+  const updatedAt = await server.evaluate('clock.getTime');
+  await owner.seedRecords('notes', child.id, [{ ...note, ...ownerChanges, updatedAt }]);
+  device.services.deviceClock.advanceTime(MINUTE_MS);
+  await device.session.writeRecords(child.id, { notes: [{ ...note, ...memberChanges }] });
+  device.setOnline(true);
+  await device.runSync();
+
+  const { body } = await owner.pullRecords('notes', child.id);
+  return { server, device, serverNote: body.records[0] };
+}
+
+test('an offline edit keeps an acknowledged change to another field', async () => {
+  const { serverNote } = await syncConcurrentEdits({ text: 'by Dana' }, { isMilestone: true });
+
+  expect(serverNote).toMatchObject({ text: 'by Dana', isMilestone: true });
+});
+
+test('the later of two changes to one field wins', async () => {
+  const { serverNote } = await syncConcurrentEdits({ text: 'by Dana' }, { text: 'by Sam' });
+
+  expect(serverNote.text).toBe('by Sam');
+});
+
+test.each([
+  ['edit', { text: 'by Sam' }],
+  ['deletion', { deletedAt: '2020-01-02T00:00:00.000Z' }],
+])('an offline %s keeps the change that it overwrites in "Not saved"', async (_kind, changes) => {
+  const { device } = await syncConcurrentEdits({ text: 'by Dana' }, changes);
+
+  expect(await listUnsavedWrites(device.session.database)).toMatchObject([
+    { reason: 'OVERWRITTEN', record: { text: 'by Dana' } },
+  ]);
+});
+
+test("a revoked member loses another user's overwritten change", async () => {
+  const { server, device } = await syncConcurrentEdits({ text: 'by Dana' }, { text: 'by Sam' });
+
+  await server.evaluate('executeSql', "update memberships set status = 'revoked'");
+  await device.runSync();
+
+  expect(await listUnsavedWrites(device.session.database)).toEqual([]);
+});

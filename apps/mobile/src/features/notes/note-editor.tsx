@@ -16,6 +16,7 @@ import { useFormDraft } from '../../session/use-form-draft.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
+import { Notice } from '../../ui/notice.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { useAction } from '../../ui/use-action.ts';
 
@@ -30,15 +31,18 @@ export function NoteEditor({ note, draftKey, draft }: Props): ReactElement {
   const { id: childId, name: childName, timeZone } = useSelectedChild();
   const [noteId, setNoteId] = useState(() => note?.id ?? services.generateId());
   const [isDeleted, setIsDeleted] = useState(false);
-  const form = useSchemaForm(
-    noteFormSchema,
-    convertNoteToFormValues(note ?? createEmptyNote(clock.getTime(), timeZone), timeZone),
-  );
+  const [showsDraftNotice, setShowsDraftNotice] = useState(draft !== null);
+  const form = useSchemaForm(noteFormSchema, {
+    ...convertNoteToFormValues(note ?? createEmptyNote(clock.getTime(), timeZone), timeZone),
+    baseRecord: note,
+  });
   useFormDraft(form, draftKey, draft);
 
   async function saveNote(values: NoteFormValues): Promise<void> {
     await writeRecords(childId, {
-      notes: [{ ...convertFormValuesToNote(values, timeZone), id: noteId }],
+      notes: [
+        { ...convertFormValuesToNote(values, timeZone), id: noteId, baseRecord: values.baseRecord },
+      ],
     });
     await deleteDraft(database, draftKey);
   }
@@ -56,6 +60,7 @@ export function NoteEditor({ note, draftKey, draft }: Props): ReactElement {
         occurredTime: values.occurredTime,
       });
       setNoteId(services.generateId());
+      setShowsDraftNotice(false);
       showToast('Note saved');
     }),
   );
@@ -65,7 +70,7 @@ export function NoteEditor({ note, draftKey, draft }: Props): ReactElement {
   );
   const deleteAction = useAction(async (storedNote: CareNote) => {
     await writeRecords(childId, {
-      notes: [{ ...storedNote, deletedAt: clock.getTime().toISOString() }],
+      notes: [{ ...storedNote, deletedAt: clock.getTime().toISOString(), baseRecord: storedNote }],
     });
     await deleteDraft(database, draftKey);
     showToast('Note deleted', { label: 'Undo', onPress: () => restoreAction.run(storedNote) });
@@ -89,6 +94,12 @@ export function NoteEditor({ note, draftKey, draft }: Props): ReactElement {
         )
       }
     >
+      {showsDraftNotice && (
+        <Notice
+          icon="history"
+          message="This is what you typed earlier and didn't save. Check its date before you save it."
+        />
+      )}
       <NoteFields control={form.control} />
       {!note && (
         <Button

@@ -1,16 +1,21 @@
-import { careNoteFields, EMPTY_NOTE_DETAILS } from '@care/domain/notes/care-note';
+import { careNoteFields, EMPTY_NOTE_DETAILS, type CareNote } from '@care/domain/notes/care-note';
 import { getInstant, getLocalDate, getLocalDateTime } from '@care/domain/time/time-zones';
 import { timeField } from '@care/domain/validation/fields';
 import { copyDeclaredKeys } from '@care/domain/validation/validate-input';
-import { object, type InferType } from 'yup';
+import { mixed, object, type InferType } from 'yup';
 
 import type { RecordInput } from '../../sync/write-records.ts';
 
 /** A note without its identity. */
-export type NoteContent = Omit<RecordInput<'notes'>, 'id' | 'deletedAt'>;
+export type NoteContent = Omit<RecordInput<'notes'>, 'id' | 'deletedAt' | 'baseRecord'>;
 
 /** The user edits `occurredDate` and `occurredTime`; `occurredAt` keeps the initial instant. */
-export const noteFormSchema = object({ ...careNoteFields, occurredTime: timeField });
+export const noteFormSchema = object({
+  ...careNoteFields,
+  occurredTime: timeField,
+  /** The note that the edit started from. As a form value, it is stored with the draft. */
+  baseRecord: mixed<CareNote>().defined().nullable(),
+});
 
 export type NoteFormValues = InferType<typeof noteFormSchema>;
 

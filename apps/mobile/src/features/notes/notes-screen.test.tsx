@@ -12,7 +12,15 @@ async function openNotes(notes = []) {
   await owner.seedRecords('notes', child.id, notes);
   const device = await createDevice(server, owner);
   await renderApp(device, '/notes');
-  return { device, listNotes: () => device.listRecords('notes', child.id) };
+  return {
+    device,
+    listNotes: () => device.listRecords('notes', child.id),
+    async changeNoteElsewhere(changes) {
+      const updatedAt = '2027-02-08T14:00:00.000Z';
+      await owner.seedRecords('notes', child.id, [{ ...notes[0], ...changes, updatedAt }]);
+      await device.runSync();
+    },
+  };
 }
 
 test('the category filter hides other categories', async () => {
@@ -114,4 +122,43 @@ test('an unsaved note survives a restart', async () => {
   await renderApp(device, '/note-editor');
 
   expect(await screen.findByDisplayValue('Half a thought')).toBeVisible();
+});
+
+test('saving keeps a change that synced while the editor was open', async () => {
+  const { listNotes, changeNoteElsewhere } = await openNotes([buildNote({ text: 'Waved' })]);
+  await pressButton(/Waved/);
+  await typeText('What happened?', 'Waved twice');
+  await changeNoteElsewhere({ tags: ['school'] });
+
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await listNotes()).toMatchObject([{ text: 'Waved twice', tags: ['school'] }]),
+  );
+});
+
+test('saving an older draft keeps the text that it overwrites in "Not saved"', async () => {
+  const { device, changeNoteElsewhere } = await openNotes([buildNote({ text: 'Waved' })]);
+  await pressButton(/Waved/);
+  await typeText('What happened?', 'Waved twice');
+  await changeNoteElsewhere({ text: 'Waved and smiled' });
+  await renderApp(device, '/notes');
+  await pressButton(/Waved and smiled/);
+  await screen.findByDisplayValue('Waved twice');
+
+  await pressButton('Save');
+  await pressButton('Review');
+
+  expect(await screen.findByText(/Waved and smiled/)).toBeVisible();
+});
+
+test('the draft of a note that was deleted elsewhere opens as a new note', async () => {
+  const { device, changeNoteElsewhere } = await openNotes([buildNote({ text: 'Waved' })]);
+  await pressButton(/Waved/);
+  await typeText('What happened?', 'Waved twice');
+  await changeNoteElsewhere({ deletedAt: '2027-02-08T14:00:00.000Z' });
+
+  await renderApp(device, '/note-editor');
+
+  expect(await screen.findByDisplayValue('Waved twice')).toBeVisible();
 });

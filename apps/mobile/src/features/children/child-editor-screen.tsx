@@ -14,13 +14,14 @@ import { useSession } from '../../session/session-context.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
+import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
 import { TimeZoneChangeNotice } from '../medications/time-zone-change-notice.tsx';
 
 const NORTHWESTERN_ONTARIO_TIME_ZONE = 'America/Winnipeg';
 
 export function ChildEditorScreen(): ReactElement {
   const { api, services, syncEngine } = useSession();
-  const { id, name, timeZone, birthDate, diagnoses, school, notes } = useSelectedChild();
+  const { id, name, timeZone, birthDate, diagnoses, school, notes, isOwner } = useSelectedChild();
   const form = useSchemaForm(childFormSchema, {
     name,
     timeZone,
@@ -43,6 +44,7 @@ export function ChildEditorScreen(): ReactElement {
     await syncEngine.requestSync();
   }
 
+  if (!isOwner) return <NoAccessScreen />;
   return (
     <EditorScreen title="Edit profile" form={form} onSave={saveProfile}>
       <ChildProfileFields control={form.control} />

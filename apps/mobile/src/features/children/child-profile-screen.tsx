@@ -1,3 +1,4 @@
+import { canAccess } from '@care/domain/memberships/rights';
 import { formatAge, formatDate, getTimeZoneLabel } from '@care/domain/time/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { Button } from '../../ui/button.tsx';
 import { ListCard } from '../../ui/card.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ChangeAvatarButton } from '../avatars/change-avatar-button.tsx';
@@ -22,6 +24,7 @@ export function ChildProfileScreen(): ReactElement {
   const birthText =
     child.birthDate && `${formatDate(child.birthDate)} · ${formatAge(child.birthDate, today)}`;
 
+  if (!canAccess(child, 'profile', 'view')) return <NoAccessScreen />;
   return (
     <Screen title="Child profile">
       <ScrollContent>

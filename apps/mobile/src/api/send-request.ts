@@ -30,10 +30,10 @@ export async function sendRequest<Definition extends Endpoint>(
   { apiUrl, network }: Transport,
   endpoint: Definition,
   input: EndpointInput<Definition>,
-  accessToken?: string,
+  { accessToken, abortSignal }: { accessToken?: string; abortSignal?: AbortSignal } = {},
 ): Promise<EndpointResponse<Definition>> {
   const { body } = input as { body?: unknown };
-  const signal = AbortSignal.timeout(endpoint.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  const timeoutSignal = AbortSignal.timeout(endpoint.timeoutMs ?? DEFAULT_TIMEOUT_MS);
 
   try {
     const response = await network.fetch(apiUrl + buildRequestPath(endpoint, input), {
@@ -43,7 +43,7 @@ export async function sendRequest<Definition extends Endpoint>(
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       },
       body: JSON.stringify(body),
-      signal,
+      signal: abortSignal ? AbortSignal.any([timeoutSignal, abortSignal]) : timeoutSignal,
     });
     const responseBody: unknown =
       response.status === 204 ? undefined : JSON.parse(await response.text());
@@ -52,7 +52,7 @@ export async function sendRequest<Definition extends Endpoint>(
   } catch (error) {
     if (error instanceof RequestError) throw error;
     throw new RequestError(
-      signal.aborted ? 'TIMEOUT' : 'UNREACHABLE',
+      timeoutSignal.aborted ? 'TIMEOUT' : 'UNREACHABLE',
       `${endpoint.method} ${endpoint.path}`,
     );
   }

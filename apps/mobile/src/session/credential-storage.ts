@@ -4,7 +4,8 @@ import type { SessionTokens } from '@care/domain/auth/endpoints';
 import type { SecureStorage } from '../services/secure-storage.ts';
 
 interface Credentials {
-  tokens: SessionTokens;
+  /** `isSigningOut` is set until a sign-out has erased the device's data. */
+  tokens: SessionTokens & { isSigningOut?: true };
   signedOutTokens: SessionTokens;
   eligibility: Eligibility;
 }

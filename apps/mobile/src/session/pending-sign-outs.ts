@@ -8,11 +8,10 @@ import type { Services } from '../services/services.ts';
 import { loadCredential, saveCredential } from './credential-storage.ts';
 
 export async function queueSignOut({ secureStorage }: Services): Promise<void> {
-  await saveCredential(
-    secureStorage,
-    'signedOutTokens',
-    await loadCredential(secureStorage, 'tokens'),
-  );
+  const tokens = await loadCredential(secureStorage, 'tokens');
+  if (!tokens) return;
+  await saveCredential(secureStorage, 'tokens', { ...tokens, isSigningOut: true });
+  await saveCredential(secureStorage, 'signedOutTokens', tokens);
 }
 
 /** Never rejects. A sign-out that cannot be reported stays queued. */
@@ -27,7 +26,7 @@ export async function reportQueuedSignOut(services: Services): Promise<void> {
         saveCredential(secureStorage, 'signedOutTokens', refreshedTokens),
     });
     await api.sendRequest(endpoints.signOut, {}).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'UNAUTHENTICATED')) throw error;
+      if (!hasErrorCode(error, 'UNAUTHENTICATED', 'SESSION_ENDED')) throw error;
     });
     await saveCredential(secureStorage, 'signedOutTokens', null);
   } catch (error) {

@@ -1,9 +1,41 @@
+import { endpoints } from '@care/domain/api/endpoints';
 import { buildNote } from '@care/domain/test/build-note';
 import { DAY_MS, HOUR_MS } from '@care/domain/time/durations';
 import { waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from '../../test/test-context.ts';
 import { createDevice } from '../../test/test-device.ts';
+
+function waitForSessionEnd({ sessionManager }) {
+  return waitFor(
+    () => expect(sessionManager.state.getState()).toMatchObject({ status: 'ready', session: null }),
+    { timeout: 20_000 },
+  );
+}
+
+/** Returns an offline device of the owner that holds one synced note. */
+async function createOfflineDevice() {
+  const context = await createTestContext();
+  const { server, owner, child } = context;
+  await owner.seedRecords('notes', child.id, [buildNote({ text: 'synced' })]);
+  const device = await createDevice(server, owner);
+  device.setOnline(false);
+  await device.runSync();
+
+  return {
+    ...context,
+    device,
+    async signOutRemotely() {
+      await owner.sendRequest(endpoints.signOutDevice, { params: { deviceId: device.deviceId } });
+      device.setOnline(true);
+      await waitForSessionEnd(device);
+    },
+    async listStoredNotes() {
+      const connection = await device.services.databaseStorage.openDatabase(owner.userId);
+      return connection.execute("select record ->> 'text' as text from notes", []);
+    },
+  };
+}
 
 async function expireSessionWithPendingNotes() {
   const context = await createTestContext();
@@ -14,14 +46,7 @@ async function expireSessionWithPendingNotes() {
 
   await server.evaluate('clock.advanceTime', 91 * DAY_MS);
   device.setOnline(true);
-  await waitFor(
-    () =>
-      expect(device.sessionManager.state.getState()).toMatchObject({
-        status: 'ready',
-        session: null,
-      }),
-    { timeout: 20_000 },
-  );
+  await waitForSessionEnd(device);
   return { ...context, device };
 }
 
@@ -115,4 +140,56 @@ test('tokens that survive a reinstall sign nobody in', async () => {
   await device.launchApp();
 
   expect(device.session).toBeNull();
+});
+
+test('a device that was signed out remotely deletes its database', async () => {
+  const { device, signOutRemotely } = await createOfflineDevice();
+
+  await signOutRemotely();
+
+  expect(device.services.databaseStorage.databasesByUserId.size).toBe(0);
+});
+
+test('a device that was signed out remotely keeps only its pending notes', async () => {
+  const { device, child, signOutRemotely, listStoredNotes } = await createOfflineDevice();
+  await device.session.writeRecords(child.id, { notes: [buildNote({ text: 'pending' })] });
+
+  await signOutRemotely();
+
+  expect(await listStoredNotes()).toEqual([{ text: 'pending' }]);
+});
+
+test('a device that a restored backup does not know keeps its synced notes', async () => {
+  const { server, signOutRemotely, listStoredNotes } = await createOfflineDevice();
+  await server.evaluate('executeSql', 'update sync_state set sync_epoch = gen_random_uuid()');
+
+  await signOutRemotely();
+
+  expect(await listStoredNotes()).toEqual([{ text: 'synced' }]);
+});
+
+test('signing out aborts the sync in progress', async () => {
+  const { device } = await createOfflineDevice();
+  const { promise: requestSignal, resolve } = Promise.withResolvers();
+  jest.spyOn(device.services.network, 'fetch').mockImplementationOnce((_url, { signal }) => {
+    resolve(signal);
+    return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  });
+  void device.session.syncEngine.requestSync();
+  const signal = await requestSignal;
+
+  await device.sessionManager.signOut();
+
+  expect(signal.reason.name).toBe('AbortError');
+});
+
+test('an interrupted sign-out is completed at the next launch', async () => {
+  const { device } = await createOfflineDevice();
+  const { databaseStorage } = device.services;
+  jest.spyOn(databaseStorage, 'deleteDatabase').mockRejectedValueOnce(new Error('Killed'));
+  await device.sessionManager.signOut().catch(() => {});
+
+  await device.launchApp();
+
+  expect(databaseStorage.databasesByUserId.size).toBe(0);
 });

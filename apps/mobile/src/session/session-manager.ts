@@ -6,9 +6,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { loadCredential, saveCredential } from './credential-storage.ts';
 import { queueSignOut, reportQueuedSignOut } from './pending-sign-outs.ts';
 import { startSession, type Session, type SessionListener } from './session.ts';
+import { countUnsyncedRows, eraseSyncedData } from './unsynced-data.ts';
 import { ApiClient } from '../api/api-client.ts';
+import type { RequestError } from '../api/request-error.ts';
 import { openDatabase, type Database } from '../database/database.ts';
+import { getSetting } from '../database/settings.ts';
 import type { Services } from '../services/services.ts';
+import { syncEpochSetting } from '../sync/sync-epoch.ts';
 
 export interface AuthState {
   status: 'loading' | 'ready' | 'failed';
@@ -67,25 +71,13 @@ export class SessionManager {
     const { secureStorage, databaseStorage } = this.services;
     const { database } = await openDatabase(await databaseStorage.openDatabase(tokens.userId));
     await saveCredential(secureStorage, 'tokens', tokens);
-    await this.#startSession(tokens, database);
+    this.state.setState({ session: await this.#startSession(tokens, database) });
   }
 
   /** Deletes the user's database, including writes that have not synced. It also works offline. */
   async signOut(): Promise<void> {
-    const { session } = this;
-    if (!session) return;
-
-    await queueSignOut(this.services);
-    await this.#endSession(session, async () => {
-      await this.saveEligibility(null);
-      for (const listener of this.#listeners) {
-        await listener
-          .cleanUp?.(session)
-          .catch((error: unknown) => this.services.errorReporter.reportError(error));
-      }
-      await session.database.destroy();
-      await this.services.databaseStorage.deleteDatabase(session.userId);
-    });
+    if (!this.session) return;
+    await this.#eraseSession(this.session);
     await reportQueuedSignOut(this.services);
   }
 
@@ -111,12 +103,16 @@ export class SessionManager {
       await saveCredential(secureStorage, 'tokens', null);
       await this.saveEligibility(null);
       await database.destroy();
-    } else {
-      await this.#startSession(tokens, database);
+      await databaseStorage.deleteDatabase(tokens.userId);
+      return;
     }
+
+    const session = await this.#startSession(tokens, database);
+    if (tokens.isSigningOut) await this.#eraseSession(session);
+    else this.state.setState({ session });
   }
 
-  async #startSession(tokens: SessionTokens, database: Database): Promise<void> {
+  #startSession(tokens: SessionTokens, database: Database): Promise<Session> {
     const { services } = this;
     const api: ApiClient = new ApiClient(services, tokens, {
       saveTokens: async (refreshedTokens) => {
@@ -124,36 +120,69 @@ export class SessionManager {
         if (this.session?.api === api)
           await saveCredential(services.secureStorage, 'tokens', refreshedTokens);
       },
-      onSessionExpired: () => {
-        const { session } = this;
-        if (session?.api !== api) return;
-        if (session === this.#sessionThatRequestedDeletion) {
-          void this.signOut();
-        } else {
-          // The database stays, so pending writes sync when the same user signs in again.
-          void this.#endSession(session, () => database.destroy());
-        }
+      getSyncEpoch: () => getSetting(database, syncEpochSetting),
+      onRefreshRefused: (refusal) => {
+        if (this.session?.api !== api) return;
+        this.#endRefusedSession(this.session, refusal).catch(this.#reportError);
       },
     });
-    const session = await startSession({
-      userId: tokens.userId,
-      database,
-      api,
-      services,
-      listeners: this.#listeners,
+    const { userId } = tokens;
+    return startSession({ userId, database, api, services, listeners: this.#listeners });
+  }
+
+  #eraseSession(session: Session): Promise<void> {
+    return this.#endSession(session, async () => {
+      await queueSignOut(this.services);
+      await this.saveEligibility(null);
+      await this.#stopAndCleanUp(session);
+      return 'deleteDatabase';
     });
-    this.state.setState({ session });
+  }
+
+  /** Unsynced data stays, and syncs when the same user signs in again. */
+  #endRefusedSession(session: Session, { errorCode }: RequestError): Promise<void> {
+    if (session === this.#sessionThatRequestedDeletion) return this.#eraseSession(session);
+
+    return this.#endSession(session, async () => {
+      if (errorCode !== 'SESSION_ENDED') {
+        // The server was restored from a backup, so it can lack records that had synced.
+        await session.stop();
+        return 'keepDatabase';
+      }
+
+      await this.#stopAndCleanUp(session);
+      const rowCounts = Object.values(await countUnsyncedRows(session.database));
+      if (rowCounts.every((rowCount) => rowCount === 0)) return 'deleteDatabase';
+      await eraseSyncedData(session.database);
+      return 'keepDatabase';
+    });
+  }
+
+  async #stopAndCleanUp(session: Session): Promise<void> {
+    await session.stop();
+    for (const listener of this.#listeners) {
+      await listener.cleanUp?.(session).catch(this.#reportError);
+    }
   }
 
   /** The `loading` status keeps a new sign-in from overlapping the end of `session`. */
-  async #endSession(session: Session, releaseDatabase: () => Promise<void>): Promise<void> {
+  async #endSession(
+    session: Session,
+    stopSession: () => Promise<'keepDatabase' | 'deleteDatabase'>,
+  ): Promise<void> {
+    const { secureStorage, databaseStorage } = this.services;
     this.state.setState({ status: 'loading', session: null });
+    session.api.abortRequests();
     try {
-      await saveCredential(this.services.secureStorage, 'tokens', null);
-      await session.stop();
-      await releaseDatabase();
+      const outcome = await stopSession();
+      await session.database.destroy();
+      if (outcome === 'deleteDatabase') await databaseStorage.deleteDatabase(session.userId);
+      // Last, so that an app that is killed before this line repeats the steps at its next launch.
+      await saveCredential(secureStorage, 'tokens', null);
     } finally {
       this.state.setState({ status: 'ready' });
     }
   }
+
+  readonly #reportError = (error: unknown): void => this.services.errorReporter.reportError(error);
 }

@@ -8,6 +8,7 @@ import {
 import { renderPage } from './page.ts';
 import type { ReportData } from './report-data.ts';
 import { AI_FOOTER_TEXT } from '../assistant/ai-report.ts';
+import { briefSectionLabels, type BriefContent, type BriefSectionName } from '../briefs/brief.ts';
 import { MISSED_DOSE_EXPLANATION } from '../insights/labels.ts';
 import { DISCLAIMER } from '../legal/disclaimer.ts';
 import { formatAge, formatDate, formatDateRange } from '../time/format.ts';
@@ -16,7 +17,7 @@ import { formatAge, formatDate, formatDateRange } from '../time/format.ts';
 export interface ReportBrief {
   /** For example, "Dr. Osei, Mar 3, 2027". */
   appointmentText: string;
-  sections: { questions: string; concerns: string; changes: string; medications: string };
+  sections: BriefContent;
 }
 
 const styles = html`<style>
@@ -68,10 +69,11 @@ const styles = html`<style>
   }
 </style>`;
 
-function renderTextSection(title: string, text: string): Html | null {
+function renderTextSection(brief: ReportBrief, name: BriefSectionName): Html | null {
+  const text = brief.sections[name];
   if (text.trim() === '') return null;
   return html`<section>
-    <h2>${title}</h2>
+    <h2>${briefSectionLabels[name]}</h2>
     <p>${renderMultilineText(text)}</p>
   </section>`;
 }
@@ -104,12 +106,12 @@ export function renderReport(
 ): { title: string; html: string } {
   const heading = `${brief ? 'Appointment brief' : 'Care report'} for ${data.child.name}`;
   const body = [
-    brief && renderTextSection('Our questions', brief.sections.questions),
+    brief && renderTextSection(brief, 'questions'),
     renderFigures(data),
     brief && [
-      renderTextSection('Concerns', brief.sections.concerns),
-      renderTextSection('What has changed', brief.sections.changes),
-      renderTextSection('About the medications', brief.sections.medications),
+      renderTextSection(brief, 'concerns'),
+      renderTextSection(brief, 'changes'),
+      renderTextSection(brief, 'medications'),
     ],
   ];
   const footerParts = [

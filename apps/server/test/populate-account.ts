@@ -47,6 +47,9 @@ export async function populatePrivateRows(user, childId) {
   const sendRequest = async (endpoint, body) =>
     requireSuccess(await user.sendRequest(endpoint, { params: { childId }, body }));
 
+  const event = buildEvent();
+  await user.seedRecords('events', childId, [event]);
+  await sendRequest(endpoints.createBrief, { eventId: event.id });
   await sendRequest(endpoints.setReminderSetting, { isEnabled: true });
   await sendRequest(endpoints.sendChatMessage, { text: 'How was this week?' });
   await sendRequest(endpoints.reportAiOutput, {

@@ -13,7 +13,7 @@ export const accountDeletionSection: LegalSection = {
     'Every device is signed out, and everyone in your care circles loses access, at once.',
     `Your account, the records and files of the children that you added, your assistant chats and your briefs are erased from our servers, usually within minutes and always within ${ERASURE_DEADLINE_DAY_COUNT} days. Backups that still hold them expire within 30 days after that. This cannot be undone.`,
     SHARED_RECORDS_NOTICE,
-    'A circle member’s phone removes its copy when it next connects. Your other phones keep an encrypted copy, which the app no longer opens, until you remove the app. We cannot recall exports, shared PDFs or copies in a calendar app.',
+    'Your other phones, and circle members’ phones, remove their copies when they next connect. A phone with entries that never synced keeps those, and the child’s profile, encrypted until the app is removed. We cannot recall exports, shared PDFs or copies in a calendar app.',
     SUBSCRIPTION_WARNING,
   ],
 };

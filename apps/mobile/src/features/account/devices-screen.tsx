@@ -98,7 +98,7 @@ export function DevicesScreen(): ReactElement {
       {selectedDevice && (
         <ConfirmSheet
           title={`Sign out ${getDeviceName(selectedDevice)}?`}
-          message="It stops syncing now, and shows the sign-in screen when it next connects. Changes that it hasn't synced stay on it until you sign in there again."
+          message="It stops syncing now, and deletes its copy of the record when it next connects. Changes that it hasn't synced stay on it until you sign in there again."
           confirmLabel="Sign out device"
           isDestructive
           onConfirm={() => signOutDevice(selectedDevice.id)}

@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Database } from '../../database/database.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
+import { listEditedBriefKeys } from '../briefs/queries.ts';
 
 const UNSYNCED_TABLES = [
   { tableName: 'outbox', noun: 'change', state: 'waiting to sync' },
@@ -19,6 +20,11 @@ async function describeUnsyncedData(database: Database): Promise<string[]> {
       .executeTakeFirstOrThrow();
     if (rowCount > 0) descriptions.push(`${formatCount(rowCount, noun)} ${state}`);
   }
+
+  const editedBriefs = await listEditedBriefKeys(database);
+  if (editedBriefs.length > 0) {
+    descriptions.push(`${formatCount(editedBriefs.length, 'edited brief')} waiting to sync`);
+  }
   return descriptions;
 }
 
@@ -26,7 +32,7 @@ async function describeUnsyncedData(database: Database): Promise<string[]> {
 export function useUnsyncedData(): UseQueryResult<string[]> {
   return useLocalQuery({
     key: ['unsyncedData'],
-    tables: UNSYNCED_TABLES.map(({ tableName }) => tableName),
+    tables: [...UNSYNCED_TABLES.map(({ tableName }) => tableName), 'briefs'],
     runQuery: describeUnsyncedData,
   });
 }

@@ -95,7 +95,7 @@ export function ExportScreen(): ReactElement {
           <ListRow
             icon="code-json"
             title="A complete copy"
-            description="All of it as JSON, with the profile and your assistant chats"
+            description="All of it as JSON, with the profile, your chats and your briefs"
           />
         </ListCard>
         <Text variant="secondary">

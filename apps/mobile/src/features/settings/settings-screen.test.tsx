@@ -99,6 +99,25 @@ test('signing out first names the pending writes, unsaved writes and uploads', a
   expect(device.session).not.toBeNull();
 });
 
+test('signing out first names an edited brief that has not synced', async () => {
+  const { device, child } = await openSettings();
+  await device.session.database
+    .insertInto('briefs')
+    .values({
+      childId: child.id,
+      id: 'b1',
+      rights: JSON.stringify(child.rights),
+      record: '{}',
+      editedContent: '{}',
+      isRejected: 1,
+    })
+    .execute();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/1 edited brief waiting to sync/)).toBeVisible();
+});
+
 test('an export is shared as a ZIP, whose temporary file is deleted on leaving', async () => {
   const { device } = await openSettings({ now: '2027-02-01T14:00:00Z' });
   const { files } = device.services;

@@ -40,8 +40,10 @@ function createCsvEntry<Name extends CsvCollectionName>(
 function listJsonEntries(scope: ChildScope): ZipEntry[] {
   const { child } = scope;
   const canUseAssistant = hasRight(child.rights, 'assistant', 'use');
+  const canViewBriefs = canUseAssistant && hasRight(child.rights, 'calendar', 'view');
   const otherTables = [
     { tableName: 'chatMessages', sortField: 'sequence', isVisible: canUseAssistant },
+    { tableName: 'briefs', sortField: 'id', isVisible: canViewBriefs },
     { tableName: 'memberships', sortField: 'id', isVisible: true },
     { tableName: 'auditEvents', sortField: 'id', isVisible: child.isOwner },
   ] as const;

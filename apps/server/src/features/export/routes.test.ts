@@ -18,7 +18,11 @@ import {
   revokeMembership,
   updateMembership,
 } from '../../../test/memberships.ts';
-import { populateAccount, populateCollections } from '../../../test/populate-account.ts';
+import {
+  populateAccount,
+  populateCollections,
+  populatePrivateRows,
+} from '../../../test/populate-account.ts';
 import { createTestContext } from '../../../test/test-context.ts';
 import { runUserTransaction } from '../../database/transaction.ts';
 
@@ -118,6 +122,18 @@ describe('content', () => {
     expect(parseCsv((await exportFiles(owner))['1 Maya/doses.csv'])).toMatchObject([
       { Medication: 'Intuniv', Status: 'Taken', Dose: '10', Unit: 'mg', 'Recorded by': 'Dana' },
     ]);
+  });
+
+  test('holds the briefs of a user whose plan has ended', async () => {
+    const { owner, child, executeSql } = await createTestContext({
+      owner: { plan: 'core', hasAiConsent: true },
+    });
+    await populatePrivateRows(owner, child.id);
+    await executeSql("update users set plan = 'free'");
+
+    const briefs = JSON.parse((await exportFiles(owner))['1 Maya/json/briefs.json']);
+
+    expect(briefs).toMatchObject([{ eventTitle: 'Speech therapy' }]);
   });
 
   test('holds an archived child', async () => {

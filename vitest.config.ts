@@ -16,9 +16,22 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{apps,dev}/server/**/*.test.ts'],
-          exclude: ['**/*.adapter.test.ts', '**/node_modules/**'],
+          exclude: ['**/*.adapter.test.ts', '**/test/faults/**', '**/node_modules/**'],
           globalSetup,
           isolate: false,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'faults',
+          include: ['apps/*/test/faults/*.test.ts'],
+          globalSetup,
+          isolate: false,
+          testTimeout: 300_000,
+          expect: { poll: { timeout: 120_000 } },
+          // One test can use over half of PostgreSQL's default 100 connections.
+          fileParallelism: false,
         },
       },
       { extends: true, test: { name: 'adapter', include: ['apps/server/**/*.adapter.test.ts'] } },

@@ -7,7 +7,7 @@ module.exports = {
   testTimeout: 240_000,
   workerIdleMemoryLimit: '1500MB',
   projects: createProjects({
-    testPathIgnorePatterns: ['/node_modules/', '/src/device/', '/test/bundle/'],
+    testPathIgnorePatterns: ['/node_modules/', '/src/device/', '/test/bundle/', '/test/faults/'],
     setupFilesAfterEnv: ['./test/test-lifecycle.js'],
   }),
 };

@@ -4,7 +4,7 @@ import { selectLocalReminders } from './local-reminders.ts';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time/durations.ts';
 
 const now = new Date('2027-02-01T12:00Z');
-const device = { userId: 'dana', isOnline: true, now, previousIds: [] };
+const device = { userId: 'dana', canReceivePush: true, now, previousIds: [] };
 const dana = { userId: 'dana', canRecordDoses: true };
 
 function buildReminder({ child, ...overrides } = {}) {
@@ -41,16 +41,16 @@ test("leaves out a reminder after the end of the user's membership", () => {
 });
 
 test.each([
-  { isOnline: true, canRecordDoses: true, expectedCount: 0 },
-  { isOnline: true, canRecordDoses: false, expectedCount: 1 },
-  { isOnline: false, canRecordDoses: true, expectedCount: 1 },
+  { canReceivePush: true, canRecordDoses: true, expectedCount: 0 },
+  { canReceivePush: true, canRecordDoses: false, expectedCount: 1 },
+  { canReceivePush: false, canRecordDoses: true, expectedCount: 1 },
 ])(
-  'with isOnline=$isOnline and a member with canRecordDoses=$canRecordDoses, $expectedCount follow-up is local',
-  ({ isOnline, canRecordDoses, expectedCount }) => {
+  'with canReceivePush=$canReceivePush and a member with canRecordDoses=$canRecordDoses, $expectedCount follow-up is local',
+  ({ canReceivePush, canRecordDoses, expectedCount }) => {
     const contributors = [dana, { userId: 'sam', canRecordDoses }];
     const reminder = buildReminder({ kind: 'followUp', child: { contributors } });
 
-    const { upcoming } = selectLocalReminders([reminder], { ...device, isOnline });
+    const { upcoming } = selectLocalReminders([reminder], { ...device, canReceivePush });
 
     expect(upcoming).toHaveLength(expectedCount);
   },

@@ -16,7 +16,8 @@ export interface ChildReminder extends Reminder {
 
 interface DeviceState {
   userId: string;
-  isOnline: boolean;
+  /** True if the device is online and has a push token. */
+  canReceivePush: boolean;
   now: Date;
   /** The ids of the previous selection. */
   previousIds: string[];
@@ -34,7 +35,7 @@ function isLeftToServer({ kind, child }: ChildReminder, device: DeviceState): bo
   const canOthersRecord = child.contributors.some(
     ({ userId, canRecordDoses }) => canRecordDoses && userId !== device.userId,
   );
-  return kind === 'followUp' && device.isOnline && canOthersRecord;
+  return kind === 'followUp' && device.canReceivePush && canOthersRecord;
 }
 
 function isWithinMembership({ remindAt, child }: ChildReminder): boolean {

@@ -59,6 +59,16 @@ test('the server sends the follow-up when another member can record doses', asyn
   expect(await runJobsAt(FOLLOW_UP_AT)).toMatchObject([{ title: 'Follow-up for Maya' }]);
 });
 
+test('a device without a push token schedules the follow-up itself', async () => {
+  const { device, createMember } = await createOwnerDevice();
+  device.services.notifications.getPushRegistration = () => Promise.resolve(null);
+
+  await createMember({ meds: 'log' });
+  await device.runSync();
+
+  expect(listTriggerTimes(device)).toContain(FOLLOW_UP_AT);
+});
+
 test('a late server does not repeat a reminder that the device has shown', async () => {
   const { device, runJobsAt } = await createOwnerDevice();
 

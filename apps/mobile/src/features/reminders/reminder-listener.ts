@@ -27,6 +27,12 @@ function getClockOffsetMs({ clock, services }: Session): number {
   return Math.round(offsetMs / MINUTE_MS) * MINUTE_MS;
 }
 
+/** An Android phone without Google Play services is online, but never gets a token. */
+async function canReceivePush({ syncEngine, services }: Session): Promise<boolean> {
+  if (!syncEngine.status.getState().isOnline) return false;
+  return (await services.notifications.getPushRegistration()) !== null;
+}
+
 function buildNotification(reminder: ChildReminder, clockOffsetMs: number): LocalNotification {
   return {
     id: reminder.id,
@@ -68,9 +74,11 @@ async function dismissRecordedReminders(
 /** Schedules local notifications, and then reports them so that the server pushes only the rest. */
 export const reminderListener: SessionListener = {
   async reconcile(session) {
-    const { database, userId, syncEngine } = session;
+    const { database, userId } = session;
     const { notifications, deviceClock } = session.services;
     const canSchedule = hasAllPermissions(await notifications.getPermissions());
+    // Precedes `now`, because a token request can take seconds.
+    const isReachable = await canReceivePush(session);
     const clockOffsetMs = getClockOffsetMs(session);
     const now = addMilliseconds(deviceClock.getTime(), clockOffsetMs);
 
@@ -78,7 +86,7 @@ export const reminderListener: SessionListener = {
     const { upcoming, elapsed } = selectLocalReminders(canSchedule ? reminders : [], {
       userId,
       now,
-      isOnline: syncEngine.status.getState().isOnline,
+      canReceivePush: isReachable,
       previousIds: await getSetting(database, localReminderIdsSetting),
     });
     const reminderIds = [...elapsed, ...upcoming].map(({ id }) => id);

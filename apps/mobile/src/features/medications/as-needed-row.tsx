@@ -46,11 +46,21 @@ export function AsNeededRow({ medication, schedule, records }: Props): ReactElem
   const intervalWarning = warnings.find(({ kind }) => kind === 'minimumInterval');
 
   return (
-    <Column isPadded>
+    <Column gap="tiny" isPadded>
       <DoseTitle
         medication={medication}
         amount={schedule}
         timingText={frequencyLabels.asNeeded}
+        action={
+          canAccess(child, 'meds', 'log') && (
+            <Button
+              icon="plus"
+              label="Record"
+              accessibilityLabel={`Record a dose of ${medication.name}`}
+              onPress={recordAction.run}
+            />
+          )
+        }
         showsInstructions
       />
       {limitsText && <Text variant="secondary">From the label: {limitsText}</Text>}
@@ -72,14 +82,6 @@ export function AsNeededRow({ medication, schedule, records }: Props): ReactElem
         />
       )}
       <DoseWarningNotices warnings={warnings.filter(({ kind }) => kind === 'maximumDoses')} />
-      {canAccess(child, 'meds', 'log') && (
-        <Button
-          icon="plus"
-          label="Record a dose"
-          accessibilityLabel={`Record a dose of ${medication.name}`}
-          onPress={recordAction.run}
-        />
-      )}
       {confirmationSheet}
     </Column>
   );

@@ -11,7 +11,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { object, type InferType } from 'yup';
 
-import { FUTURE_TIME_MESSAGE } from './dose-buttons.tsx';
+import { FUTURE_TIME_MESSAGE } from './late-recording-sheet.tsx';
 import { findRecord } from '../../database/records.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';

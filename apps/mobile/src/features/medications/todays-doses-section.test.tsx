@@ -48,6 +48,22 @@ test('a missed dose is recorded with the time at which it was given', async () =
   expect(await screen.findByText('Given by Dana at 7:50 a.m.')).toBeVisible();
 });
 
+test("a late recording continues when another user's log of the dose arrives", async () => {
+  const { device, child, medication, createMember } = await createMedicationContext({
+    now: '2027-02-01T18:00:00-05:00',
+  });
+  const sitter = await createMember({ meds: 'log' });
+  await renderApp(device);
+  await pressButton(/^Taken: Biphentin/);
+
+  await sitter.seedRecords('doseLogs', child.id, [buildDoseLog(medication)]);
+  await device.runSync();
+  await pressButton('Taken at 8:00 a.m.');
+  await pressButton('Record anyway');
+
+  expect(await screen.findByText('Possible double dose of Biphentin')).toBeVisible();
+});
+
 test('the noon dose shows, before any tap, that the morning dose was given at 11:30', async () => {
   const { device } = await createMedicationContext({
     now: '2027-02-01T12:00:00-05:00',

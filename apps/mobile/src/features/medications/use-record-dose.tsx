@@ -1,6 +1,7 @@
 import { getDoseAmount } from '@care/domain/medications/dose-amount';
 import type { DoseLog } from '@care/domain/medications/dose-log';
 import { listDoseWarnings, type DoseWarning } from '@care/domain/medications/dose-warnings';
+import type { Dose } from '@care/domain/medications/doses';
 import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
 import { getLocalDate } from '@care/domain/time/time-zones';
 import { useState, type ReactElement } from 'react';
@@ -27,6 +28,13 @@ export interface DoseRecording extends Pick<
   comment?: string | null;
   /** The id of the new log. With it, a repeated call records nothing more. */
   id?: string;
+}
+
+export function buildRecording(
+  { medicationId, scheduledDate, scheduledTime }: Dose,
+  status: DoseLog['status'],
+): DoseRecording {
+  return { medicationId, scheduledDate, scheduledTime, status };
 }
 
 interface DoseRecorder {

@@ -1,3 +1,4 @@
+import { formatAmount } from '@care/domain/medications/labels';
 import { MAXIMUM_TIME_COUNT } from '@care/domain/medications/medication-schedule';
 import { formatTime, getTimeZoneLabel } from '@care/domain/time/format';
 import { useState, type ReactElement } from 'react';
@@ -18,6 +19,12 @@ interface Props {
   control: Control<MedicationFormValues>;
 }
 
+/** Names the amount that an empty override stands for, because the Dose field is off the screen. */
+function useOverrideHint(control: Props['control']): string {
+  const [dose, unit] = useWatch({ control, name: ['dose', 'unit'] });
+  return `Leave it empty for ${dose > 0 ? formatAmount({ dose, unit }) : 'the amount under “Dose”'}`;
+}
+
 /** Edits `times`, and the `doseOverrides` that follow them. */
 export function TimesField({ control }: Props): ReactElement {
   const { timeZone } = useSelectedChild();
@@ -27,6 +34,7 @@ export function TimesField({ control }: Props): ReactElement {
   const times = field.value;
   const overrideArray = useFieldArray({ control, name: 'doseOverrides' });
   const overrides = useWatch({ control, name: 'doseOverrides' });
+  const overrideHint = useOverrideHint(control);
   const showsOverrides = overrideArray.fields.length > 0;
 
   function setTimes(newTimes: string[], newOverrides = overrides): void {
@@ -102,7 +110,7 @@ export function TimesField({ control }: Props): ReactElement {
           control={control}
           name={`doseOverrides.${index}.dose`}
           label={`Dose at ${formatTime(time)}`}
-          hint="Leave it empty to use the dose above"
+          hint={overrideHint}
         />
       ))}
     </>

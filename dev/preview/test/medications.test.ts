@@ -1,4 +1,5 @@
-import { test } from 'vitest';
+import { getLocalDate, ONTARIO_TIME_ZONE } from '@care/domain/time/time-zones';
+import { inject, test } from 'vitest';
 
 import { openPreview } from './preview-page.ts';
 
@@ -31,6 +32,16 @@ test("the demo family's medications, history and school breaks open", async () =
   await preview.pressButton('Edit medication');
   await preview.typeText('Dose', '3');
   await preview.captureScreen('medication-editor-change', 'This change starts on');
+  await preview.pressButton('Add a time');
+  await preview.pressButton('Set');
+  await preview.pressControl('switch', 'The amount varies by time');
+  await preview.typeText('Dose at 12:00 p.m.', '1');
+  await preview.captureScreen('medication-editor-amounts', 'Dose at 7:00 p.m.');
+
+  const today = getLocalDate(new Date(), ONTARIO_TIME_ZONE);
+  await preview.page.goto(new URL(`/doses?date=${today}&time=19:00`, inject('previewUrl')).href);
+  await preview.expectText('Reminder for Maya');
+  await preview.captureScreen('doses', 'Intuniv XR · 2 mg');
 });
 
 test('a new user adds, stops and restarts a medication', async () => {

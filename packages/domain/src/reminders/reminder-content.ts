@@ -3,7 +3,10 @@ import type { NotificationContent } from '../notifications/notification-content.
 import { formatCount } from '../text/format-count.ts';
 import { formatTime } from '../time/format.ts';
 
-export interface ReminderSummary extends Pick<Reminder, 'childId' | 'kind' | 'scheduledTime'> {
+export interface ReminderSummary extends Pick<
+  Reminder,
+  'childId' | 'kind' | 'scheduledDate' | 'scheduledTime'
+> {
   childName: string;
   dueDoseCount: number;
 }
@@ -16,6 +19,7 @@ export function buildReminderContent({
   childId,
   childName,
   kind,
+  scheduledDate,
   scheduledTime,
   dueDoseCount,
 }: ReminderSummary): NotificationContent {
@@ -26,6 +30,6 @@ export function buildReminderContent({
     title: `${isFollowUp ? 'Follow-up' : 'Reminder'} for ${childName}`,
     body: isFollowUp ? `${doseText} may not be recorded yet. Open the app to check.` : doseText,
     channel: 'doses',
-    target: { route: '/', childId },
+    target: { route: `/doses?date=${scheduledDate}&time=${scheduledTime}`, childId },
   };
 }

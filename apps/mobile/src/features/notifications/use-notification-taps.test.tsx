@@ -24,7 +24,7 @@ test("a tap that starts the app opens the screen for the notification's child", 
 });
 
 test.each(['/more', '/child-profile'])(
-  "a tap on a reminder leaves %s for the child's Home, also offline",
+  "a tap with a tab's route leaves %s for the child's tab, also offline",
   async (route) => {
     const { device, notifications, theo } = await createDeviceWithTwoChildren();
     device.setOnline(false);

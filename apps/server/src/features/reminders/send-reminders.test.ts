@@ -41,7 +41,7 @@ describe('timing', () => {
         title: 'Reminder for Maya',
         body: '1 medication scheduled for 8:00 a.m.',
         channel: 'doses',
-        target: { route: '/', childId: child.id },
+        target: { route: '/doses?date=2027-02-01&time=08:00', childId: child.id },
       },
     ]);
     expect(await runJobsAt('08:01')).toEqual([]);

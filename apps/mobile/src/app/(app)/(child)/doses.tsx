@@ -1,0 +1,1 @@
+export { DosesScreen as default } from '../../../features/medications/doses-screen.tsx';

@@ -2,7 +2,7 @@ import { eventTypeLabels } from '../calendar/labels.ts';
 import { getContributorName, type Child } from '../children/child.ts';
 import { documentKindLabels } from '../documents/document.ts';
 import { measurementKindLabels } from '../measurements/labels.ts';
-import { doseStatusLabels, formatSchedule } from '../medications/labels.ts';
+import { doseStatusLabels, formatDosage } from '../medications/labels.ts';
 import { categoryLabels } from '../notes/labels.ts';
 import type { CollectionName, CollectionRecords } from '../sync/collections.ts';
 import { getLocalDateTime } from '../time/time-zones.ts';
@@ -91,9 +91,8 @@ export const csvTables: { [Name in CsvCollectionName]: CsvTable<CollectionRecord
       From: (schedule) => schedule.effectiveDate,
       Medication: getMedicationName,
       Strength: (schedule) => schedule.strength,
-      Dose: (schedule) => schedule.dose,
-      Unit: (schedule) => schedule.unit,
-      Schedule: formatSchedule,
+      // One column, because the amount can differ between the times of one schedule.
+      'Dose and schedule': formatDosage,
       Entered: (schedule, context) => formatLocalTime(schedule.updatedAt, context),
       'Added by': getAuthorName,
     },

@@ -53,10 +53,12 @@ export function createDemoBriefOutput({ data }: AiRequest): BriefContent {
 
 export function createDemoNarrativeOutput({ data }: AiRequest): { text: string } {
   const [statistics] = (JSON.parse(data) as DemoExcerpt).periodStatistics;
+  // The excerpt omits null fields.
+  const { meanSleepHours = null, meanMoodScore = null }: Partial<NoteStatistics> = statistics;
   const sentences = [
     `This period has ${formatCount(statistics.noteCount, 'note')}.`,
-    `Sleep: ${formatFigure(describeSleep(statistics))}.`,
-    `Mood: ${formatFigure(describeMood(statistics))}.`,
+    `Sleep: ${formatFigure(describeSleep({ ...statistics, meanSleepHours }))}.`,
+    `Mood: ${formatFigure(describeMood({ ...statistics, meanMoodScore }))}.`,
   ];
   return { text: `${sentences.join('\n')}\n\n${DEMO_NOTICE}` };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildBehaviourNote } from '@care/domain/test/build-dated-notes';
 import { buildEvent } from '@care/domain/test/build-event';
 import { describe, expect, test } from 'vitest';
 
@@ -138,6 +139,17 @@ describe('createNarrative', () => {
     const { createNarrative } = await createBriefContext({ plan });
 
     expect((await createNarrative({ startDate })).body.errorCode).toBe(expectedErrorCode);
+  });
+
+  test('a range with 5 notes and no sleep or mood figure gives a narrative', async () => {
+    const { createNarrative, seedRecords } = await createBriefContext();
+    const date = '2027-01-10';
+    await seedRecords(
+      'notes',
+      Array.from({ length: 5 }, () => buildBehaviourNote(date)),
+    );
+
+    expect((await createNarrative({ startDate: date, endDate: date })).statusCode).toBe(200);
   });
 
   test('a range with 4 notes is rejected and uses no quota', async () => {

@@ -1,6 +1,6 @@
+import { sendRequest } from '@care/dev-server/api-user';
 import { endpoints } from '@care/domain/api/endpoints';
 import { MINUTE_MS } from '@care/domain/time/durations';
-import { sendRequest } from '@care/dev-server/api-user';
 import { expect, test } from 'vitest';
 
 import { createTestContext, startServerForTest } from '../../../test/test-context.ts';

@@ -22,8 +22,13 @@ export function copyDeclaredKeys(schema: unknown, input: unknown): unknown {
   if (schema instanceof ArraySchema && Array.isArray(input)) {
     return input.map((item) => copyDeclaredKeys(schema.innerType, item));
   }
-  if (input === undefined && schema instanceof Schema && schema.spec.nullable) return null;
-  return input;
+  if (!(schema instanceof Schema)) return input;
+  if (input === undefined && schema.spec.nullable) return null;
+  if (schema.type === 'mixed') return input;
+
+  // yup prints a value of the wrong type, which overflows the stack if it is deeply nested.
+  if (Array.isArray(input)) return [];
+  return isPlainObject(input) ? {} : input;
 }
 
 /** Validates untrusted `input` without casting: "12" is not a number. */

@@ -1,53 +1,15 @@
-import { FakeClock } from '@care/dev-server/fake-clock';
-import { ONTARIO_TIME_ZONE } from '@care/domain/time/time-zones';
 import type { Services } from '@care/mobile/src/services/services.ts';
 
-import { FakeBackgroundTask } from './fake-background-task.ts';
-import { FakeBiometricService } from './fake-biometric-service.ts';
-import { FakeCalendarService } from './fake-calendar-service.ts';
 import { FakeDateTimePicker } from './fake-date-time-picker.tsx';
-import { FakeDictationService } from './fake-dictation-service.ts';
-import { FakeErrorReporter } from './fake-error-reporter.ts';
-import { FakeFileService } from './fake-file-service.ts';
-import { FakeLinkOpener } from './fake-link-opener.ts';
-import { FakeMediaService } from './fake-media-service.ts';
-import { FakeNetwork } from './fake-network.ts';
-import { FakeNotificationService } from './fake-notification-service.ts';
-import { FakePasskeyService } from './fake-passkey-service.ts';
 import { FakePdfViewer } from './fake-pdf-viewer.tsx';
-import { FakePrintService } from './fake-print-service.ts';
-import { FakePurchaseService } from './fake-purchase-service.ts';
-import { FakeSecureStorage } from './fake-secure-storage.ts';
+import { createHeadlessServices } from './headless-services.ts';
 
 /** The device services of the preview and of the app's tests. */
-export function createFakeServices({
-  apiUrl,
-  databaseStorage,
-}: Pick<Services, 'apiUrl' | 'databaseStorage'>): Services {
-  const network = new FakeNetwork();
-  const files = new FakeFileService(network);
-
+export function createFakeServices(
+  options: Pick<Services, 'apiUrl' | 'databaseStorage'>,
+): Services {
   return {
-    apiUrl,
-    deviceName: 'Browser preview',
-    deviceClock: new FakeClock(),
-    getDeviceTimeZone: () => ONTARIO_TIME_ZONE,
-    generateId: () => crypto.randomUUID(),
-    databaseStorage,
-    secureStorage: new FakeSecureStorage(),
-    backgroundTask: new FakeBackgroundTask(),
-    biometrics: new FakeBiometricService(),
-    calendar: new FakeCalendarService(),
-    dictation: new FakeDictationService(),
-    errorReporter: new FakeErrorReporter(),
-    files,
-    linkOpener: new FakeLinkOpener(),
-    media: new FakeMediaService(files),
-    network,
-    notifications: new FakeNotificationService(),
-    passkeys: new FakePasskeyService(),
-    printing: new FakePrintService(),
-    purchases: new FakePurchaseService(),
+    ...createHeadlessServices(options),
     DateTimePicker: FakeDateTimePicker,
     PdfViewer: FakePdfViewer,
   };

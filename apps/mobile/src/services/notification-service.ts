@@ -11,6 +11,10 @@ export interface NotificationPermissions {
   canScheduleExactAlarms: boolean;
 }
 
+export function hasAllPermissions(permissions: NotificationPermissions): boolean {
+  return permissions.notificationStatus === 'granted' && permissions.canScheduleExactAlarms;
+}
+
 export interface LocalNotification extends NotificationContent {
   id: string;
   /** A future time, on the device's own clock. */

@@ -8,10 +8,6 @@ import type { Session } from '../../session/session.ts';
 
 const queryKey = ['notificationPermissions'];
 
-export function hasAllPermissions(permissions: NotificationPermissions): boolean {
-  return permissions.notificationStatus === 'granted' && permissions.canScheduleExactAlarms;
-}
-
 /** Reads the permissions again when the user returns from the system settings. */
 export function useNotificationPermissions(): UseQueryResult<NotificationPermissions> {
   const { notifications } = useServices();

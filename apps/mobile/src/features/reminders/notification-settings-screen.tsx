@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { PermissionNotice } from './permission-notice.tsx';
 import { ReminderToggle } from './reminder-toggle.tsx';
 import { TestNotificationButton } from './test-notification-button.tsx';
-import type { NotificationPermissions } from '../../services/notification-service.ts';
+import {
+  hasAllPermissions,
+  type NotificationPermissions,
+} from '../../services/notification-service.ts';
 import { useAccountState } from '../../session/account-context.ts';
 import { Card } from '../../ui/card.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -12,7 +15,7 @@ import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
-import { hasAllPermissions, useNotificationPermissions } from '../notifications/permissions.ts';
+import { useNotificationPermissions } from '../notifications/permissions.ts';
 
 function DeviceSection({ permissions }: { permissions: NotificationPermissions }): ReactElement {
   return (

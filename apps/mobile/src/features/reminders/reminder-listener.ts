@@ -11,12 +11,12 @@ import { addMilliseconds, MINUTE_MS } from '@care/domain/time/durations';
 
 import { listUserReminders } from './queries.ts';
 import { getSetting, setSetting, type Setting } from '../../database/settings.ts';
-import type {
-  LocalNotification,
-  NotificationService,
+import {
+  hasAllPermissions,
+  type LocalNotification,
+  type NotificationService,
 } from '../../services/notification-service.ts';
 import type { Session, SessionListener } from '../../session/session.ts';
-import { hasAllPermissions } from '../notifications/permissions.ts';
 import { reportDeviceState } from '../notifications/report-device-state.ts';
 
 const localReminderIdsSetting: Setting<string[]> = { key: 'localReminderIds', defaultValue: [] };

@@ -2,11 +2,12 @@ import { hasReminders } from '@care/domain/reminders/has-reminders';
 import type { ReactElement } from 'react';
 
 import { PermissionNotice } from './permission-notice.tsx';
+import { hasAllPermissions } from '../../services/notification-service.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
 import { useToday } from '../../session/use-now.ts';
 import { loadMedicationRecords, MEDICATION_TABLE_NAMES } from '../medications/queries.ts';
-import { hasAllPermissions, useNotificationPermissions } from '../notifications/permissions.ts';
+import { useNotificationPermissions } from '../notifications/permissions.ts';
 
 /** Shown when the user expects reminders for the selected child, and a permission is missing. */
 export function ReminderStatusNotice(): ReactElement | null {

@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type pg from 'pg';
 
+import { createPreparingPool } from './prepared-statements.ts';
 import type { AccountTables } from './tables/accounts.ts';
 import type { AssistantTables } from './tables/assistant.ts';
 import type { AuditTables } from './tables/audit.ts';
@@ -30,7 +31,7 @@ export type Database = Kysely<Tables>;
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [
       new CamelCasePlugin({ underscoreBeforeDigits: true, maintainNestedObjectKeys: true }),
     ],

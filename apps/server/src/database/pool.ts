@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@care/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@care/domain/time/durations';
 import pg from 'pg';
 
 /** Returns values as the API represents them: numbers, "YYYY-MM-DD" and ISO 8601 in UTC. */
@@ -21,6 +21,8 @@ export function createPool(databaseUrl: string, overrides: pg.PoolConfig = {}): 
     connectionString: databaseUrl,
     types: createTypeParsers(),
     connectionTimeoutMillis: 5 * SECOND_MS,
+    // A new connection has to plan every statement again.
+    idleTimeoutMillis: 5 * MINUTE_MS,
     statement_timeout: 60 * SECOND_MS,
     // Detects a database host that has disappeared. The system's default delay is 2 hours.
     keepAlive: true,

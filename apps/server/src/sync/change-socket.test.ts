@@ -33,6 +33,21 @@ test('a member is not told about a collection that they cannot view', async () =
     .toEqual([{ childId: child.id, collection: 'events' }]);
 });
 
+test('a batch tells each user only about the changes that they can view', async () => {
+  const context = await createTestContext({ owner: { plan: 'pro' } });
+  const { owner, child, changePublisher } = context;
+  const sibling = await owner.createChild({ name: 'Leo' });
+  const messages = await collectMessages(context, await context.createMember({ calendar: 'view' }));
+
+  changePublisher.queueChildChange(child.id, 'notes');
+  changePublisher.queueChildChange(sibling.id, 'events');
+  changePublisher.queueChildChange(child.id, 'events');
+
+  await expect
+    .poll(() => messages, POLL_OPTIONS)
+    .toEqual([{ childId: child.id, collection: 'events' }]);
+});
+
 test('every socket is told to sync after the listener reconnects', async () => {
   const context = await createTestContext();
   const messages = await collectMessages(context, context.owner);

@@ -1,6 +1,8 @@
+import { COLLECTION_NAMES } from '@care/domain/sync/collections';
 import { buildNote } from '@care/domain/test/build-note';
 import { expect, test } from 'vitest';
 
+import { populateAccount } from '../../test/populate-account.ts';
 import { createTestContext } from '../../test/test-context.ts';
 
 test('a cursor continues after the previous page', async () => {
@@ -19,6 +21,40 @@ test('a cursor continues after the previous page', async () => {
 
   expect(firstPage).toMatchObject({ records: [{ text: 'a' }, { text: 'b' }], hasMore: true });
   expect(secondPage).toMatchObject({ records: [{ text: 'c' }], hasMore: false });
+});
+
+test('a full last page reports no further page', async () => {
+  const { owner, child } = await createTestContext();
+  await owner.seedRecords('notes', child.id, [buildNote(), buildNote()]);
+
+  const { body } = await owner.pullRecords('notes', child.id, { limit: 2 });
+
+  expect(body).toMatchObject({ cursor: 2, hasMore: false });
+});
+
+test('an empty page keeps the cursor', async () => {
+  const { owner, child } = await createTestContext();
+
+  const { body } = await owner.pullRecords('notes', child.id, { cursor: 7 });
+
+  expect(body).toEqual({ records: [], cursor: 7, hasMore: false });
+});
+
+test('a pulled record equals the row that a query returns, in every collection', async () => {
+  const context = await createTestContext({ owner: { hasAiConsent: true } });
+  const { owner, child, database } = context;
+  await populateAccount(context, owner, child.id);
+  await owner.seedRecords('notes', child.id, [
+    buildNote({ text: '"Ça va" \\ \n 😊', occurredAt: '1900-01-05T15:00:00.120Z' }),
+  ]);
+
+  for (const collectionName of COLLECTION_NAMES) {
+    const rows = await database.selectFrom(collectionName).selectAll().orderBy('version').execute();
+    const { body } = await owner.pullRecords(collectionName, child.id);
+
+    expect(rows, collectionName).not.toHaveLength(0);
+    expect(body.records, collectionName).toEqual(rows);
+  }
 });
 
 test('a deletion arrives as a tombstone', async () => {

@@ -1,3 +1,4 @@
+import { hasClockSkew } from '@care/domain/sync/clock-skew';
 import {
   writableCollections,
   type WritableCollection,
@@ -5,16 +6,14 @@ import {
 } from '@care/domain/sync/collections';
 import type { PushResult } from '@care/domain/sync/endpoints';
 import type { BaseRecord } from '@care/domain/sync/record';
-import { MINUTE_MS } from '@care/domain/time/durations';
 import { idField } from '@care/domain/validation/fields';
 import { validateInput } from '@care/domain/validation/validate-input';
 import { object } from 'yup';
 
 import type { PushScope, RecordRejection } from './push-hook.ts';
-import { listRecordsById, upsertRecords } from './record-queries.ts';
-import { releaseVersions, reserveVersions } from './versions.ts';
+import { listRecordsById, type UpsertRecords } from './record-queries.ts';
+import { lockCollection, releaseVersions } from './versions.ts';
 
-const MAXIMUM_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const recordIdSchema = object({ id: idField });
 
 type Rejection = Extract<PushResult, { status: 'rejected' }>;
@@ -23,6 +22,7 @@ type CheckedInput = Rejection | { status: 'valid'; record: BaseRecord };
 /** A collection and its PushHooks, with their record types widened to BaseRecord. */
 export interface PushTarget {
   collectionName: WritableCollectionName;
+  upsertRecords: UpsertRecords;
   hooks: {
     findRejections?(scope: PushScope, records: BaseRecord[]): Promise<RecordRejection[]>;
     onRecordsAccepted?(scope: PushScope, records: BaseRecord[]): Promise<void>;
@@ -39,7 +39,7 @@ function checkInput({ schema }: WritableCollection, input: unknown, now: Date): 
   }
 
   const { id, updatedAt } = result.value;
-  if (Date.parse(updatedAt) - now.getTime() > MAXIMUM_CLOCK_SKEW_MS) {
+  if (hasClockSkew(updatedAt, now)) {
     const message = `updatedAt=${updatedAt} is over 5 minutes after ${now.toISOString()}`;
     return { id, status: 'rejected', errorCode: 'CLOCK_SKEW', message };
   }
@@ -61,34 +61,30 @@ function deduplicateRecords(records: BaseRecord[]): BaseRecord[] {
 /** Returns one result for each of `records`, whose ids are distinct, in any order. */
 async function storeRecords(
   scope: PushScope,
-  { collectionName, hooks }: PushTarget,
+  { collectionName, upsertRecords, hooks }: PushTarget,
   records: BaseRecord[],
 ): Promise<PushResult[]> {
   if (records.length === 0) return [];
   const { transaction, access } = scope;
   const key = { childId: access.childId, collectionName };
-  const firstVersion = await reserveVersions(transaction, key, records.length);
+  // upsertRecords takes the lock itself, but a hook needs it before it reads.
+  if (hooks.length > 0) await lockCollection(transaction, key);
 
   const rejections: RecordRejection[] = [];
   for (const hook of hooks)
     rejections.push(...((await hook.findRejections?.(scope, records)) ?? []));
   const rejectedIds = new Set(rejections.map(({ id }) => id));
-  const acceptedRecords = records
-    .filter(({ id }) => !rejectedIds.has(id))
-    .map((record, index) => ({ ...record, version: firstVersion + index }));
+  const acceptedRecords = records.filter(({ id }) => !rejectedIds.has(id));
   for (const hook of hooks) await hook.onRecordsAccepted?.(scope, acceptedRecords);
 
-  const appliedRows = await upsertRecords(transaction, key, acceptedRecords);
-  const usedVersionCount = Math.max(
-    0,
-    ...appliedRows.map(({ version }) => version - firstVersion + 1),
-  );
-  await releaseVersions(transaction, key, records.length - usedVersionCount);
+  const appliedRows = await upsertRecords(transaction, access.childId, acceptedRecords);
+  const appliedIds = new Set(appliedRows.map(({ id }) => id));
+  const usedVersionCount = acceptedRecords.findLastIndex(({ id }) => appliedIds.has(id)) + 1;
+  await releaseVersions(transaction, key, acceptedRecords.length - usedVersionCount);
   if (appliedRows.length > 0) {
     for (const hook of hooks) await hook.onRecordsApplied?.(scope, appliedRows);
   }
 
-  const appliedIds = new Set(appliedRows.map(({ id }) => id));
   const supersededIds = acceptedRecords.map(({ id }) => id).filter((id) => !appliedIds.has(id));
   const storedRows = await listRecordsById(transaction, key, supersededIds);
 

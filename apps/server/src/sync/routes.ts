@@ -14,30 +14,36 @@ import type { Clock } from '@care/domain/time/clock';
 import type { FastifyInstance } from 'fastify';
 
 import type { ChangePublisher } from './change-publisher.ts';
+import { createPullPage } from './pull.ts';
 import type { AnyPushHook } from './push-hook.ts';
 import { pushRecords, type PushTarget } from './push.ts';
-import { pullRecords } from './record-queries.ts';
+import { createUpsertRecords } from './record-queries.ts';
+import type { Database } from '../database/database.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { requireAccess } from '../http/require-access.ts';
 
 interface SyncContext {
+  database: Database;
   clock: Clock;
   changePublisher: ChangePublisher;
 }
 
 function registerPull(server: FastifyInstance, collectionName: CollectionName): void {
   const { area } = collections[collectionName];
+  const pullPage = createPullPage(collectionName);
 
   registerEndpoint(
     server,
     getPullEndpoint(collectionName),
-    ({ params: { childId }, query, runTransaction }) =>
-      runTransaction(async (transaction) => {
+    async ({ params: { childId }, query, runTransaction, reply }) => {
+      const responseJson = await runTransaction(async (transaction) => {
         await requireAccess(transaction, { childId, area, level: 'view' });
 
         const { cursor = 0, limit = MAXIMUM_PULL_RECORD_COUNT } = query;
-        return pullRecords(transaction, { childId, collectionName }, { cursor, limit });
-      }),
+        return pullPage(transaction, { childId, cursor, limit });
+      });
+      return reply.type('application/json').send(responseJson);
+    },
   );
 }
 
@@ -60,7 +66,7 @@ function registerPush(
       });
 
       if (results.some(({ status }) => status === 'applied')) {
-        await changePublisher.publishChildChange(childId, collectionName);
+        changePublisher.queueChildChange(childId, collectionName);
       }
       return { results };
     },
@@ -72,9 +78,12 @@ export function registerSyncRoutes(
   context: SyncContext,
   pushHooks: AnyPushHook[],
 ): void {
+  server.addHook('onClose', () => context.changePublisher.flushQueue());
+
   for (const collectionName of COLLECTION_NAMES) registerPull(server, collectionName);
   for (const collectionName of WRITABLE_COLLECTION_NAMES) {
     const hooks = pushHooks.filter((hook) => hook.collectionName === collectionName);
-    registerPush(server, context, { collectionName, hooks });
+    const upsertRecords = createUpsertRecords(context.database, collectionName);
+    registerPush(server, context, { collectionName, upsertRecords, hooks });
   }
 }

@@ -36,6 +36,11 @@ export async function reserveVersions(
   return lastVersion - versionCount + 1;
 }
 
+/** Makes other writers of the collection wait until the transaction ends. */
+export async function lockCollection(transaction: Transaction, key: CollectionKey): Promise<void> {
+  await advanceVersion(transaction, key, 0);
+}
+
 /** Releases the last reserved versions. A counter above every row would keep devices pulling. */
 export async function releaseVersions(
   transaction: Transaction,

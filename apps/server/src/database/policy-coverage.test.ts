@@ -1,4 +1,6 @@
 // These tests read PostgreSQL's catalogue, so they cover each new table, view and function.
+import { globSync, readFileSync } from 'node:fs';
+
 import { areaLevels, hasRight, OWNER_RIGHTS } from '@care/domain/memberships/rights';
 import { expect, test } from 'vitest';
 
@@ -56,6 +58,30 @@ test('the request role cannot truncate a table, which no policy restricts', asyn
   `);
 
   expect(tableNames).toEqual([]);
+});
+
+test('every relation and security definer function of the request role is in a policy test', async () => {
+  const names = await listNames(`
+    select relname as name from pg_class
+    where relnamespace = 'public'::regnamespace and relkind in ('r', 'v', 'm')
+      and has_any_column_privilege('care_request', oid, 'select, insert, update')
+      and relname not in (select tablename from pg_policies where policyname = 'permitted_select')
+    union
+    select proname from pg_proc
+    where pronamespace = 'public'::regnamespace and prosecdef and prorettype <> 'trigger'::regtype
+      and has_function_privilege('care_request', oid, 'execute')
+    order by name
+  `);
+  const testSource = globSync(`${import.meta.dirname}/*-policies.test.ts`)
+    .map((path) => readFileSync(path, 'utf8'))
+    .join('');
+
+  // These return nothing and change no record. The handler that calls one has checked access.
+  expect(names.filter((name) => !testSource.includes(name))).toEqual([
+    'enqueue_job',
+    'enqueue_push_notifications',
+    'lock_own_membership',
+  ]);
 });
 
 test('has_right orders the levels of each area as the domain does', async () => {

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { setServerRecord } from './outbox.ts';
 import { storeRecords } from './stored-records.ts';
 import type { CollectionKey, SyncContext } from './sync-context.ts';
+import { dequeueRestoredWrites } from './sync-epoch.ts';
 import type { Database } from '../database/database.ts';
 
 interface StaleCollection extends CollectionKey {
@@ -42,6 +43,7 @@ async function applyPage(
   key: CollectionKey,
   { records, cursor }: PullResponse,
 ): Promise<void> {
+  await dequeueRestoredWrites(transaction, key, records);
   const { rows } = await sql<{ recordId: string }>`
     select recordId from outbox where childId = ${key.childId} and collection = ${key.collection}
   `.execute(transaction);

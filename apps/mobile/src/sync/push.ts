@@ -91,7 +91,7 @@ async function sendEntries(
 /** Brings another device's earlier edit into the pending row, which is about to replace it. */
 async function rebaseEntry(transaction: Database, entry: OutboxEntry, now: Date): Promise<void> {
   const { baseRecord, serverRecord, record } = entry;
-  if (!baseRecord || !serverRecord || serverRecord.updatedAt === baseRecord.updatedAt) return;
+  if (!baseRecord || !serverRecord || serverRecord.updatedAt <= baseRecord.updatedAt) return;
   if (record.updatedAt <= serverRecord.updatedAt || hasClockSkew(record.updatedAt, now)) return;
 
   const edits = { baseRecord, earlierRecord: serverRecord, laterRecord: record };

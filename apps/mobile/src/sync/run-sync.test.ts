@@ -90,6 +90,30 @@ test('the notes of a child that a restored backup lacks move to "Not saved"', as
   ]);
 });
 
+test('a note that a restored backup holds is not pushed again', async () => {
+  const { server, child, device } = await createSyncedDevice();
+  await server.evaluate('executeSql', 'update sync_state set sync_epoch = gen_random_uuid()');
+
+  await device.runSync();
+
+  expect(device.services.network.requests).not.toContain(`POST /v1/children/${child.id}/notes`);
+});
+
+test('an edit that a restored backup lacks is pushed again', async () => {
+  const { server, device, editNote, listServerNotes } = await createSyncedDevice();
+  await editNote('edit');
+  await device.runSync();
+  await server.evaluate(
+    'executeSql',
+    "update notes set text = 'original', updated_at = '2020-01-01Z'",
+  );
+  await server.evaluate('executeSql', 'update sync_state set sync_epoch = gen_random_uuid()');
+
+  await device.runSync();
+
+  expect(await listServerNotes()).toMatchObject([{ text: 'edit' }]);
+});
+
 describe.each([
   ['a day fast', DAY_MS, true],
   ['a day slow', -DAY_MS, true],
@@ -166,6 +190,8 @@ test.each([
   const { server, child, createMember } = await createTestContext();
   const device = await createDevice(server, await createMember({ notes: 'edit' }));
   device.setOnline(false);
+  // Ends any sync that has already fetched the old rights.
+  await device.runSync();
   await device.session.writeRecords(child.id, { notes: [buildNote({ text: 'pending' })] });
   await server.evaluate('executeSql', 'update memberships set rights = rights || $1', [
     { notes: level },

@@ -1,8 +1,9 @@
 import { WRITABLE_COLLECTION_NAMES } from '@care/domain/sync/collections';
+import type { BaseRecord } from '@care/domain/sync/record';
 import { sql } from 'kysely';
 
 import { deleteSyncedRecords } from './stored-records.ts';
-import type { SyncContext } from './sync-context.ts';
+import type { CollectionKey, SyncContext } from './sync-context.ts';
 import type { Database } from '../database/database.ts';
 import { getSetting, setSetting, type Setting } from '../database/settings.ts';
 
@@ -19,15 +20,37 @@ export async function applySyncEpoch(
 ): Promise<boolean> {
   if ((await getSetting(transaction, syncEpochSetting)) === syncEpoch) return false;
 
-  await transaction.updateTable('outbox').set({ serverRecord: null, baseRecord: null }).execute();
+  await transaction.updateTable('outbox').set({ serverRecord: null }).execute();
   for (const collection of WRITABLE_COLLECTION_NAMES) {
     await sql`
-      insert or ignore into outbox (childId, collection, recordId, lastServerTime)
-      select childId, ${collection}, id, ${clock.lastServerTime}
+      insert or ignore into outbox (childId, collection, recordId, baseRecord, lastServerTime)
+      select childId, ${collection}, id, record, ${clock.lastServerTime}
       from ${sql.table(collection)} where record ->> 'updatedBy' = ${userId}
     `.execute(transaction);
   }
   await deleteSyncedRecords(transaction);
   await setSetting(transaction, syncEpochSetting, syncEpoch);
   return true;
+}
+
+/** Removes the entries that `applySyncEpoch` queued for writes that the backup turns out to hold. */
+export async function dequeueRestoredWrites(
+  transaction: Database,
+  { childId, collection }: CollectionKey,
+  pulledRecords: BaseRecord[],
+): Promise<void> {
+  const updatedAtById = Object.fromEntries(
+    pulledRecords.map(({ id, updatedAt }) => [id, updatedAt]),
+  );
+  await sql`
+    delete from outbox where sequence in (
+      select sequence from json_each(${JSON.stringify(updatedAtById)}) as pulled
+      cross join outbox
+        on outbox.childId = ${childId} and collection = ${collection} and recordId = pulled.key
+      cross join ${sql.table(collection)} as pending
+        on pending.childId = ${childId} and pending.id = recordId
+      where pending.record ->> 'updatedAt' = baseRecord ->> 'updatedAt'
+        and pending.record ->> 'updatedAt' <= pulled.value
+    )
+  `.execute(transaction);
 }

@@ -39,6 +39,8 @@ export function NoteContent({ note, lineCount }: Props & { lineCount?: number })
           <Text variant="secondary">
             {formatInstant(note.occurredAt, child.timeZone, now)} ·{' '}
             {note.source === 'assistant' ? `${authorName}, with the assistant` : authorName}
+            {note.updatedBy !== note.authorId &&
+              `, edited by ${getContributorName(child, note.updatedBy)}`}
           </Text>
         </Column>
       </Row>

@@ -137,8 +137,10 @@ test('saving keeps a change that synced while the editor was open', async () => 
   );
 });
 
-test('saving an older draft keeps the text that it overwrites in "Not saved"', async () => {
-  const { device, changeNoteElsewhere } = await openNotes([buildNote({ text: 'Waved' })]);
+test('the text that an older draft overwrites can be saved as a new note', async () => {
+  const { device, listNotes, changeNoteElsewhere } = await openNotes([
+    buildNote({ text: 'Waved' }),
+  ]);
   await pressButton(/Waved/);
   await typeText('What happened?', 'Waved twice');
   await changeNoteElsewhere({ text: 'Waved and smiled' });
@@ -148,8 +150,11 @@ test('saving an older draft keeps the text that it overwrites in "Not saved"', a
 
   await pressButton('Save');
   await pressButton('Review');
+  await pressButton('Save as a new note');
 
-  expect(await screen.findByText(/Waved and smiled/)).toBeVisible();
+  await screen.findByText('Nothing left to review');
+  const texts = (await listNotes()).map(({ text }) => text);
+  expect(texts.sort()).toEqual(['Waved and smiled', 'Waved twice']);
 });
 
 test('the draft of a note that was deleted elsewhere opens as a new note', async () => {
@@ -161,4 +166,16 @@ test('the draft of a note that was deleted elsewhere opens as a new note', async
   await renderApp(device, '/note-editor');
 
   expect(await screen.findByDisplayValue('Waved twice')).toBeVisible();
+});
+
+test('a note that another member edited names both users', async () => {
+  const { server, owner, child, createMember } = await createTestContext();
+  const note = buildNote();
+  await owner.seedRecords('notes', child.id, [note]);
+  const device = await createDevice(server, await createMember({ notes: 'edit' }));
+  await device.session.writeRecords(child.id, { notes: [{ ...note, text: 'Waved twice' }] });
+
+  await renderApp(device, '/notes');
+
+  expect(await screen.findByText(/Dana, edited by Sam/)).toBeVisible();
 });

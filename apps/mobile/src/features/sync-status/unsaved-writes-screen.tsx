@@ -2,7 +2,13 @@ import { ONTARIO_TIME_ZONE } from '@care/domain/time/time-zones';
 import { useState, type ReactElement } from 'react';
 
 import { describeUnsavedWrite, unsavedReasonMessages } from './describe-unsaved-write.ts';
-import { canRetryWrite, discardWrite, retryWrite } from './unsaved-write-actions.ts';
+import {
+  canRetryWrite,
+  canSaveAsNewNote,
+  discardWrite,
+  retryWrite,
+  saveAsNewNote,
+} from './unsaved-write-actions.ts';
 import { useUnsavedWrites, type UnsavedWrite } from './use-unsaved-writes.ts';
 import { useAccountState } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
@@ -27,6 +33,7 @@ function UnsavedWriteCard({
 }): ReactElement {
   const session = useSession();
   const retryAction = useAction(() => retryWrite(session, write));
+  const saveAction = useAction(saveAsNewNote);
   const child = useAccountState().children.find(({ id }) => id === write.childId);
   const [title, ...details] = describeUnsavedWrite(
     write,
@@ -43,6 +50,9 @@ function UnsavedWriteCard({
       <Badge tone="caution" label={unsavedReasonMessages[write.reason]} />
       {child && canRetryWrite(child, write) && (
         <Button label="Try again" onPress={retryAction.run} />
+      )}
+      {child && canSaveAsNewNote(child, write) && (
+        <Button label="Save as a new note" onPress={() => saveAction.run(session, write)} />
       )}
       <Button variant="text" label="Discard" onPress={onDiscard} />
     </Card>

@@ -1,5 +1,7 @@
 import { createApp } from '@care/mobile/src/create-app.tsx';
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 
 import { BrowserFileService, createBrowserMediaService } from './browser-files.ts';
 import { browserDatabaseStorage, browserSecureStorage } from './browser-storage.ts';
@@ -20,7 +22,7 @@ const services = {
   secureStorage: browserSecureStorage,
   errorReporter: { reportError: console.error },
 };
-// Lets the browser's console and the preview tests control the fakes.
-Object.assign(window, { services });
+// Lets the browser's console and the preview tests control the fakes, navigate and scale text.
+Object.assign(window, { services, router, Dimensions });
 
 registerRootComponent(createApp(services));

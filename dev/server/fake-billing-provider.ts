@@ -27,6 +27,7 @@ export class FakeBillingProvider implements BillingProvider {
     this.subscriptions.set(userId, {
       purchaserId: userId,
       entitlement: { store, productId, expiresAt, isAutoRenewing: true },
+      isTestPurchase: false,
       replacedSubscriptionId: null,
     });
     return Promise.resolve({ store, subscriptionId: userId });

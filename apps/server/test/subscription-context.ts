@@ -21,6 +21,7 @@ export async function createSubscriptionContext(options) {
     billingProvider.subscriptions.set(subscriptionId, {
       purchaserId: owner.userId,
       entitlement: productId && { store: 'appStore', productId, expiresAt, isAutoRenewing: true },
+      isTestPurchase: false,
       replacedSubscriptionId: null,
       ...overrides,
     });

@@ -132,8 +132,17 @@ describe('getSubscription', () => {
         expiresAt: EXPIRES_AT,
         isAutoRenewing: true,
       },
+      isTestPurchase: false,
       replacedSubscriptionId: null,
     });
+  });
+
+  test('marks a sandbox transaction as a test purchase', async () => {
+    const { getSubscription } = await createProviderContext();
+
+    const subscription = await getSubscription({ transaction: { environment: 'Sandbox' } });
+
+    expect(subscription.isTestPurchase).toBe(true);
   });
 
   test('authenticates with the In-App Purchase key', async () => {

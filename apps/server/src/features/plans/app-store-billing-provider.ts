@@ -118,6 +118,7 @@ export class AppStoreBillingProvider implements BillingProvider {
     return {
       purchaserId: transaction.appAccountToken?.toLowerCase() ?? null,
       entitlement: getEntitlement(status, transaction, renewalInfo),
+      isTestPurchase: transaction.environment !== Environment.PRODUCTION,
       // A plan change within one subscription group keeps its originalTransactionId.
       replacedSubscriptionId: null,
     };

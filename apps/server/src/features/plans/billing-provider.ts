@@ -18,6 +18,8 @@ export interface StoreSubscription {
   purchaserId: string | null;
   /** Null if the subscription has expired, was refunded or is not paid. */
   entitlement: Entitlement | null;
+  /** True for a purchase without payment: Apple's sandbox, or a Google Play licence tester. */
+  isTestPurchase: boolean;
   /** The subscription that this one superseded in a plan change. */
   replacedSubscriptionId: string | null;
   /** Present while the store awaits confirmation that the entitlement was granted. */
@@ -50,7 +52,9 @@ export interface BillingProvider {
   getSubscription(key: SubscriptionKey): Promise<StoreSubscription | null>;
 }
 
-/** Has no `cause`, because the store clients' errors quote the purchase token. */
+/** Omits the store client's error, which quotes the purchase token. The logs keep only `code`. */
 export function createStoreError(store: Store, reason: string | number): ApiError {
-  return new ApiError('SERVICE_UNAVAILABLE', `Request to store=${store} failed: reason=${reason}`);
+  const message = `Request to store=${store} failed: reason=${reason}`;
+  const cause = Object.assign(new Error(message), { code: `${store}:${reason}` });
+  return new ApiError('SERVICE_UNAVAILABLE', message, { cause });
 }

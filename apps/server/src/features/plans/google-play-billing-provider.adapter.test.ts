@@ -80,8 +80,15 @@ describe('getSubscription', () => {
     expect(await getSubscription()).toEqual({
       purchaserId: 'user-1',
       entitlement: { store, productId: 'pro_monthly', expiresAt: EXPIRES_AT, isAutoRenewing: true },
+      isTestPurchase: false,
       replacedSubscriptionId: null,
     });
+  });
+
+  test("marks a licence tester's purchase as a test purchase", async () => {
+    const { getSubscription } = await createProviderContext();
+
+    expect((await getSubscription({ testPurchase: {} })).isTestPurchase).toBe(true);
   });
 
   test('requests subscriptionsv2 with an access token', async () => {

@@ -161,6 +161,7 @@ export class GooglePlayBillingProvider implements BillingProvider {
     return {
       purchaserId: getPurchaserId(purchase),
       entitlement,
+      isTestPurchase: Boolean(purchase.testPurchase),
       replacedSubscriptionId: wasPaid ? (purchase.linkedPurchaseToken ?? null) : null,
       acknowledgePurchase:
         entitlement && isUnacknowledged

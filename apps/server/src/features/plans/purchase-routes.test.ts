@@ -91,6 +91,22 @@ describe('a receipt', () => {
   });
 });
 
+test.each([
+  [null, 'free'],
+  ['reviewer@example.com', 'free'],
+  ['dana@example.com', 'core'],
+])(
+  "with reviewerEmail=%s, dana@example.com's test purchase gives %s",
+  async (reviewerEmail, plan) => {
+    const { purchasePlan } = await createSubscriptionContext({
+      owner: { email: 'dana@example.com' },
+      dependencies: { reviewerEmail },
+    });
+
+    expect((await purchasePlan({ isTestPurchase: true })).body.plan).toBe(plan);
+  },
+);
+
 describe('a notification', () => {
   test('grants the plan before the app has sent the receipt', async () => {
     const { sendNotification, getPlan } = await createSubscriptionContext();

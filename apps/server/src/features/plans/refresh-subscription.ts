@@ -1,3 +1,5 @@
+import type { Entitlement } from '@care/domain/plans/entitlement';
+
 import { applyPlanJob } from './apply-plan.ts';
 import type { StoreSubscription, SubscriptionKey } from './billing-provider.ts';
 import {
@@ -8,6 +10,7 @@ import {
 } from './queries.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
+import { findUserEmail } from '../../http/request-guards.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 
 async function findPreviousSubscriberId(
@@ -20,13 +23,23 @@ async function findPreviousSubscriberId(
   return findSubscriberId(database, { ...key, subscriptionId: replacedSubscriptionId });
 }
 
+/** Store reviewers make test purchases against the production server, as can any beta tester. */
+async function getGrantedEntitlement(
+  { database, reviewerEmail }: Pick<ServerContext, 'database' | 'reviewerEmail'>,
+  userId: string,
+  { entitlement, isTestPurchase }: StoreSubscription,
+): Promise<Entitlement | null> {
+  if (!isTestPurchase) return entitlement;
+  return (await findUserEmail(database, userId)) === reviewerEmail ? entitlement : null;
+}
+
 /**
  * Saves the store's current state of a subscription, and queues `applyPlan` for the users that it
  * affects. The subscription belongs to its purchaser; without one, to its previous subscriber;
  * without either, to `claimantId`. Returns null if the store or no account has it.
  */
 export async function refreshSubscription(
-  { database, clock, billingProvider }: ServerContext,
+  { database, clock, billingProvider, reviewerEmail }: ServerContext,
   key: SubscriptionKey,
   claimantId: string | null = null,
 ): Promise<{ userId: string; isActive: boolean } | null> {
@@ -34,14 +47,19 @@ export async function refreshSubscription(
   const subscription = await billingProvider.getSubscription(key);
   if (!subscription) return null;
 
-  const { purchaserId, entitlement, replacedSubscriptionId } = subscription;
-  const subscriberId = await database.transaction().execute(async (transaction) => {
+  const { purchaserId, replacedSubscriptionId } = subscription;
+  const result = await database.transaction().execute(async (transaction) => {
     await lockSubscription(transaction, key);
     const previousUserId = await findPreviousSubscriberId(transaction, key, subscription);
     const userId =
       (await findExistingUserId(transaction, purchaserId)) ?? previousUserId ?? claimantId;
     if (!userId) return null;
 
+    const entitlement = await getGrantedEntitlement(
+      { database: transaction, reviewerEmail },
+      userId,
+      subscription,
+    );
     await saveSubscription(transaction, {
       ...key,
       userId,
@@ -54,11 +72,10 @@ export async function refreshSubscription(
     for (const affectedUserId of new Set([userId, previousUserId ?? userId])) {
       await enqueueJob(transaction, applyPlanJob, { userId: affectedUserId });
     }
-    return userId;
+    const isActive = entitlement !== null && new Date(entitlement.expiresAt) > verifiedAt;
+    return { userId, isActive };
   });
-  if (!subscriberId) return null;
 
-  await subscription.acknowledgePurchase?.();
-  const isActive = entitlement !== null && new Date(entitlement.expiresAt) > verifiedAt;
-  return { userId: subscriberId, isActive };
+  if (result) await subscription.acknowledgePurchase?.();
+  return result;
 }

@@ -18,7 +18,10 @@ type TombstoneField =
  * device pushes its tombstones again after the server is restored from a backup.
  */
 export const erasedContent: {
-  [Name in CollectionName]: Omit<CollectionRecords[Name], TombstoneField>;
+  [Name in Exclude<CollectionName, 'interactionChecks'>]: Omit<
+    CollectionRecords[Name],
+    TombstoneField
+  >;
 } = {
   notes: {
     ...EMPTY_NOTE_DETAILS,
@@ -91,5 +94,17 @@ export const erasedContent: {
     hasThumbnail: false,
   },
   interactionFlags: { severity: 'info', summary: ERASED_TEXT, checkedAt: ERASED_INSTANT },
-  interactionChecks: { checkedMedications: [], flagIds: [], checkedAt: ERASED_INSTANT },
 };
+
+/** Unlike a deleted medication, a deleted record of these is never shown again. */
+const REDACTED_COLLECTION_NAMES = ['notes', 'measurements', 'doseLogs', 'events'] as const;
+
+/** Keeps deleted content that awaits its erasure from devices, such as a later member's. */
+export function redactTombstone<Row extends BaseRecord>(
+  collectionName: CollectionName,
+  record: Row,
+): Row {
+  const redactedName = REDACTED_COLLECTION_NAMES.find((name) => name === collectionName);
+  if (!redactedName || record.deletedAt === null) return record;
+  return { ...record, ...erasedContent[redactedName] };
+}

@@ -1,21 +1,24 @@
 import { endpoints } from '@care/domain/api/endpoints';
 import { erasedContent } from '@care/domain/deletion/erased-content';
+import { getMedicationCheckResult } from '@care/domain/interactions/check-result';
 import { buildDoseLog, buildMedication, buildSchedule } from '@care/domain/test/build-medication';
 import { buildNote } from '@care/domain/test/build-note';
 import { addMilliseconds, DAY_MS } from '@care/domain/time/durations';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getManifest } from '../../../test/memberships.ts';
 import { populateAccount } from '../../../test/populate-account.ts';
 import { createTestContext } from '../../../test/test-context.ts';
+import { loadInteractionChecker } from '../interactions/table-interaction-checker.ts';
 
 const DELETED_AT = '2027-02-01T14:00:00.000Z';
 const DELETION = { deletedAt: DELETED_AT, updatedAt: DELETED_AT };
 
-async function createErasureContext() {
+async function createErasureContext(dependencies) {
   const context = await createTestContext({
     now: DELETED_AT,
     owner: { plan: 'core', hasAiConsent: true },
+    dependencies,
   });
   const { owner, child, clock, runJob } = context;
 
@@ -24,6 +27,8 @@ async function createErasureContext() {
     seedRecords: (collectionName, records) => owner.seedRecords(collectionName, child.id, records),
     pullRecords: async (collectionName, query) =>
       (await owner.pullRecords(collectionName, child.id, query)).body.records,
+    listStoredRows: (collectionName) =>
+      context.database.selectFrom(collectionName).selectAll().orderBy('version').execute(),
     runErasure({ elapsedDayCount = 26 } = {}) {
       clock.setTime(addMilliseconds(DELETED_AT, elapsedDayCount * DAY_MS));
       return runJob('eraseDeletedRecords');
@@ -41,38 +46,38 @@ test('erases the content of a deleted record in every collection', async () => {
   await context.runErasure();
 
   for (const [collectionName, expectedContent] of Object.entries(erasedContent)) {
-    const [record] = await context.pullRecords(collectionName);
+    const [record] = await context.listStoredRows(collectionName);
     expect(record).toMatchObject({ ...expectedContent, ...DELETION });
   }
 });
 
 test('keeps a record that is not deleted', async () => {
-  const { seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const { seedRecords, listStoredRows, runErasure } = await createErasureContext();
   const note = buildNote();
   await seedRecords('notes', [note, buildNote(DELETION)]);
 
   await runErasure();
 
-  expect(await pullRecords('notes')).toMatchObject([note, erasedContent.notes]);
+  expect(await listStoredRows('notes')).toMatchObject([note, erasedContent.notes]);
 });
 
-test('keeps the content of a record that was deleted 24 days ago', async () => {
+test('keeps the content of a medication that was deleted 24 days ago', async () => {
   const { seedRecords, pullRecords, runErasure } = await createErasureContext();
-  const note = buildNote(DELETION);
-  await seedRecords('notes', [note]);
+  const medication = buildMedication(DELETION);
+  await seedRecords('medications', [medication]);
 
   await runErasure({ elapsedDayCount: 24 });
 
-  expect(await pullRecords('notes')).toMatchObject([note]);
+  expect(await pullRecords('medications')).toMatchObject([medication]);
 });
 
 test('a deletedAt in the future does not delay the erasure', async () => {
-  const { seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const { seedRecords, listStoredRows, runErasure } = await createErasureContext();
   await seedRecords('notes', [buildNote({ ...DELETION, deletedAt: '2099-01-01T00:00:00.000Z' })]);
 
   await runErasure();
 
-  expect(await pullRecords('notes')).toMatchObject([erasedContent.notes]);
+  expect(await listStoredRows('notes')).toMatchObject([erasedContent.notes]);
 });
 
 test('a device that has the tombstones pulls each erased copy once', async () => {
@@ -99,14 +104,14 @@ test('an undo that was made offline restores the record after its erasure', asyn
 });
 
 test('a retried deletion does not bring the content back', async () => {
-  const { owner, child, seedRecords, pullRecords, runErasure } = await createErasureContext();
+  const { owner, child, seedRecords, listStoredRows, runErasure } = await createErasureContext();
   const note = buildNote(DELETION);
   await seedRecords('notes', [note]);
   await runErasure();
 
   await owner.pushRecords('notes', child.id, [note]);
 
-  expect(await pullRecords('notes')).toMatchObject([erasedContent.notes]);
+  expect(await listStoredRows('notes')).toMatchObject([erasedContent.notes]);
 });
 
 test("erases a deleted medication's schedule, and no other", async () => {
@@ -138,17 +143,33 @@ test('keeps a deleted medication that has a dose log, with its schedule', async 
   expect(await pullRecords('medicationSchedules')).toMatchObject([schedule]);
 });
 
-test("erases a deleted medication's name from the last interaction check and its flags", async () => {
-  const { owner, child, seedRecords, pullRecords, runErasure } = await createErasureContext();
-  const medication = buildMedication({ name: 'Sertraline' });
-  await seedRecords('medications', [medication, buildMedication({ name: 'Ibuprofen' })]);
-  await owner.sendRequest(endpoints.checkChildInteractions, { params: { childId: child.id } });
-  await seedRecords('medications', [{ ...medication, ...DELETION }]);
+describe('after the erasure of one of three checked medications', () => {
+  async function eraseCheckedMedication() {
+    const { owner, child, seedRecords, pullRecords, runErasure } = await createErasureContext({
+      interactionChecker: await loadInteractionChecker(),
+    });
+    const [ibuprofen, ...medications] = ['Ibuprofen', 'Sertraline', 'Naproxen'].map((name) =>
+      buildMedication({ name }),
+    );
+    await seedRecords('medications', [ibuprofen, ...medications]);
+    await owner.sendRequest(endpoints.checkChildInteractions, { params: { childId: child.id } });
+    await seedRecords('medications', [{ ...ibuprofen, ...DELETION }]);
+    await runErasure();
 
-  await runErasure();
+    const [check] = await pullRecords('interactionChecks');
+    return { medications, check, flags: await pullRecords('interactionFlags') };
+  }
 
-  expect(await pullRecords('interactionFlags')).toMatchObject([erasedContent.interactionFlags]);
-  expect(await pullRecords('interactionChecks')).toMatchObject([
-    { checkedMedications: [], deletedAt: null },
-  ]);
+  test('neither the check nor a flag names it', async () => {
+    expect(JSON.stringify(await eraseCheckedMedication())).not.toMatch(/ibuprofen/i);
+  });
+
+  test('the other two still show their interaction', async () => {
+    const { medications, check, flags } = await eraseCheckedMedication();
+
+    const currentFlags = flags.filter(({ deletedAt }) => deletedAt === null);
+    expect(
+      getMedicationCheckResult({ medications, check, flags: currentFlags }, medications[0].id),
+    ).toMatchObject({ status: 'checked', interactions: [{ otherName: 'Naproxen' }] });
+  });
 });

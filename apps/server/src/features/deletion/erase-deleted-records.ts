@@ -14,7 +14,34 @@ interface Erasure {
   condition: RawBuilder<boolean>;
 }
 
+/** Removes only the deleted medications: without its entry, a medication shows no warning. */
+function buildInteractionCheckErasure(cutoffTime: string): Erasure {
+  return {
+    assignment: sql`
+      checked_medications = to_jsonb(array(
+        select checked from jsonb_array_elements(checked_medications) as checked
+        where (checked ->> 'id')::uuid not in (
+          select id from medications
+          where child_id = interaction_checks.child_id
+            and ${buildDeletedRecordCondition('medications', cutoffTime)}
+        )
+      )),
+      flag_ids = array(
+        select flag_id from unnest(flag_ids) as flag_id
+        where flag_id not in (
+          select id from interaction_flags
+          where child_id = interaction_checks.child_id
+            and ${buildDeletedRecordCondition('interactionFlags', cutoffTime)}
+        )
+      )
+    `,
+    condition: buildDeletedRecordCondition('interactionChecks', cutoffTime),
+  };
+}
+
 function buildErasure(collectionName: CollectionName, cutoffTime: string): Erasure {
+  if (collectionName === 'interactionChecks') return buildInteractionCheckErasure(cutoffTime);
+
   const table = sql.table(collectionName);
   const fields = Object.entries(erasedContent[collectionName]);
   const columns = sql.join(fields.map(([name]) => sql.ref(name)));
@@ -24,14 +51,12 @@ function buildErasure(collectionName: CollectionName, cutoffTime: string): Erasu
   const erasedRow = sql`jsonb_populate_record(
     ${table}, (select to_jsonb(content) from (select ${values}) as content)
   )`;
-  // A child's one interaction check is never a tombstone: the next check reuses its row.
-  const deletedAt = collectionName === 'interactionChecks' ? null : cutoffTime;
   const isDeleted = buildDeletedRecordCondition(collectionName, cutoffTime);
 
   return {
     assignment: sql`
       (${columns}) = (select ${columns} from ${erasedRow}),
-      deleted_at = coalesce(deleted_at, ${deletedAt})
+      deleted_at = coalesce(deleted_at, ${cutoffTime})
     `,
     condition: sql`${isDeleted} and ${table} is distinct from ${erasedRow}`,
   };

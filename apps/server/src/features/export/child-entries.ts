@@ -50,7 +50,6 @@ function listJsonEntries(scope: ChildScope): ZipEntry[] {
 
   return [
     { path: 'json/child.json', openContent: () => [JSON.stringify(child, null, 2)] },
-    // An id never changes, so a record that is edited during the export is still listed once.
     ...COLLECTION_NAMES.filter((name) => canViewCollection(child.rights, name)).map((name) => ({
       path: `json/${name}.json`,
       openContent: () => serializeJsonArray(readRecordPages(scope, name, 'id')),

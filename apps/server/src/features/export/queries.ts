@@ -38,29 +38,38 @@ export async function requireUnreducedRights(
   }
 }
 
-/** Reads each page in its own transaction, so that none is open while the client receives it. */
-export async function* readPages<Row extends { id: unknown }>(
+function readRows<Row>(
   { child, runTransaction }: ChildScope,
+  statement: RawBuilder<Row>,
+): Promise<Row[]> {
+  return runTransaction(async (transaction) => {
+    await requireUnreducedRights(transaction, child);
+    return (await statement.execute(transaction)).rows;
+  });
+}
+
+/**
+ * Reads each page in its own transaction, so that none is open while the client receives it. The
+ * ids are sorted once, so a row that is edited meanwhile is neither skipped nor repeated.
+ */
+export async function* readPages<Row extends { id: unknown }>(
+  scope: ChildScope,
   { tableName, sortField, condition = sql`true` }: PageQuery<Row>,
 ): AsyncGenerator<Row[]> {
+  const source = sql`${sql.table(tableName)} where child_id = ${scope.child.id} and ${condition}`;
   const sortKey = sql`${sql.ref(sortField)}, id`;
-  let cursorCondition = sql`true`;
+  const keys = await readRows(
+    scope,
+    sql<Pick<Row, 'id'>>`select id from ${source} order by ${sortKey}`,
+  );
 
-  while (true) {
-    const statement = sql<Row>`
-      select * from ${sql.table(tableName)}
-      where child_id = ${child.id} and ${condition} and ${cursorCondition}
-      order by ${sortKey} limit ${EXPORT_PAGE_SIZE}
-    `;
-    const { rows } = await runTransaction(async (transaction) => {
-      await requireUnreducedRights(transaction, child);
-      return statement.execute(transaction);
-    });
-
-    const lastRow = rows.at(-1);
-    if (!lastRow) return;
-    yield rows;
-    cursorCondition = sql`(${sortKey}) > (${lastRow[sortField]}, ${lastRow.id})`;
+  for (let offset = 0; offset < keys.length; offset += EXPORT_PAGE_SIZE) {
+    const ids = keys.slice(offset, offset + EXPORT_PAGE_SIZE).map(({ id }) => id);
+    const rows = await readRows(
+      scope,
+      sql<Row>`select * from ${source} and id = any (${ids}) order by ${sortKey}`,
+    );
+    if (rows.length > 0) yield rows;
   }
 }
 

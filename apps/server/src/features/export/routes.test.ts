@@ -297,6 +297,22 @@ describe('transfer', () => {
     await expect(pages.next()).rejects.toThrow('lost a right');
   });
 
+  test('does not skip a note that is backdated between two pages', async () => {
+    const { owner, child, database, executeSql } = await createTestContext();
+    const lastNote = buildNote({ occurredAt: '2027-02-02T12:00:00.000Z' });
+    const firstPage = Array.from({ length: EXPORT_PAGE_SIZE }, () =>
+      buildNote({ occurredAt: '2027-02-01T12:00:00.000Z' }),
+    );
+    await owner.seedRecords('notes', child.id, [...firstPage, lastNote]);
+    const runTransaction = (callback) => runUserTransaction(database, owner, callback);
+    const pages = readRecordPages({ child, runTransaction }, 'notes', 'occurredAt');
+    await pages.next();
+
+    await executeSql("update notes set occurred_at = '2027-01-01' where id = $1", [lastNote.id]);
+
+    expect((await pages.next()).value).toMatchObject([{ id: lastNote.id }]);
+  });
+
   test('estimatedBytes is within 5% of an archive that is mostly documents', async () => {
     const { owner, child } = await createTestContext();
     await uploadDocument(owner, child.id, { content: buildFileContent('pdf', MEGABYTE) });

@@ -1,9 +1,10 @@
 import { parseEnv } from 'node:util';
 
 import { endpoints } from '@care/domain/api/endpoints';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { startEntryPoint } from '../../test/entry-point-process.ts';
+import { registerPushToken } from '../../test/push-tokens.ts';
 import { createTestContext } from '../../test/test-context.ts';
 import { configurationSchema, parseEnvironment } from '../configuration/configuration.ts';
 
@@ -23,4 +24,37 @@ test('reset-sync-epoch changes the syncEpoch that devices receive', async () => 
   await startEntryPoint('commands/reset-sync-epoch.ts', { DATABASE_URL: databaseUrl }).exit;
 
   expect(await getSyncEpoch()).not.toBe(previousSyncEpoch);
+});
+
+describe('delete-account', () => {
+  async function runDeleteAccount({ databaseUrl, runQueuedJobs }, email) {
+    const environment = { DATABASE_URL: databaseUrl };
+    const result = await startEntryPoint('commands/delete-account.ts', environment, [email]).exit;
+    await runQueuedJobs();
+    return result;
+  }
+
+  test('erases only the account of the address, in any letter case', async () => {
+    const context = await createTestContext({ owner: { email: 'dana@example.com' } });
+    const member = await context.createMember({ meds: 'log' });
+
+    await runDeleteAccount(context, 'Dana@Example.com');
+
+    expect(await context.executeSql('select id from users')).toEqual([{ id: member.userId }]);
+  });
+
+  test('tells the members that their reminders stop', async () => {
+    const context = await createTestContext();
+    await registerPushToken(await context.createMember({ meds: 'log' }), 'member-token');
+
+    await runDeleteAccount(context, context.owner.email);
+
+    expect(context.pushSender.sentMessages).toMatchObject([{ title: 'Access removed' }]);
+  });
+
+  test('exits with one line for an unknown address', async () => {
+    const result = await runDeleteAccount(await createTestContext(), 'nobody@example.com');
+
+    expect(result).toEqual({ exitCode: 1, output: 'No account has email=nobody@example.com\n' });
+  });
 });

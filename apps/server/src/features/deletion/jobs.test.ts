@@ -30,19 +30,13 @@ test('the erasure jobs ignore an account and a child that are not deleted', asyn
   expect(await listStorageKeys()).toHaveLength(1);
 });
 
-test("the operator's statements in docs/account.md delete an account", async () => {
-  const { executeSql, runJob, runQueuedJobs } = await createDocumentContext({
-    owner: { email: 'dana@example.com' },
-  });
+test('the erasure of an account logs its userId and each childId', async () => {
+  const { owner, child, logger, runQueuedJobs } = await createDocumentContext();
+  const logInfo = vi.spyOn(logger, 'info');
 
-  await executeSql(`
-    begin;
-    select set_config('app.user_id', id::text, true) from users where email = 'dana@example.com';
-    select mark_account_deleted();
-    commit;
-  `);
-  await runJob('enqueueErasures');
+  await owner.sendRequest(endpoints.deleteAccount);
   await runQueuedJobs();
 
-  expect(await executeSql('select from users')).toEqual([]);
+  expect(logInfo).toHaveBeenCalledWith({ childId: child.id }, 'Erased a child');
+  expect(logInfo).toHaveBeenCalledWith({ userId: owner.userId }, 'Erased an account');
 });

@@ -1,3 +1,4 @@
+// Each erasure is logged, so that the operator can repeat it after restoring a backup.
 import { sql } from 'kysely';
 
 import type { ServerJob } from '../../context.ts';
@@ -6,7 +7,7 @@ import { enqueueJob } from '../../jobs/job.ts';
 export const eraseChildJob: ServerJob<{ childId: string }> = {
   name: 'eraseChild',
   // The row is the only reference to the files, so its deletion commits after theirs.
-  run: ({ database, fileStore }, { childId }) =>
+  run: ({ database, fileStore, logger }, { childId }) =>
     database.transaction().execute(async (transaction) => {
       const child = await transaction
         .deleteFrom('children')
@@ -14,14 +15,17 @@ export const eraseChildJob: ServerJob<{ childId: string }> = {
         .where('deletedAt', 'is not', null)
         .returning('id')
         .executeTakeFirst();
-      if (child) await fileStore.deleteChildDirectory(childId);
+      if (!child) return;
+
+      await fileStore.deleteChildDirectory(childId);
+      logger.info({ childId }, 'Erased a child');
     }),
 };
 
 export const eraseAccountJob: ServerJob<{ userId: string }> = {
   name: 'eraseAccount',
   async run(context, { userId }) {
-    const { database } = context;
+    const { database, logger } = context;
     const user = await database
       .selectFrom('users')
       .select('deletedAt')
@@ -43,10 +47,11 @@ export const eraseAccountJob: ServerJob<{ userId: string }> = {
       await sql`set local statement_timeout = '1h'`.execute(transaction);
       await transaction.deleteFrom('users').where('id', '=', userId).execute();
     });
+    logger.info({ userId }, 'Erased an account');
   },
 };
 
-/** Covers an erasure that used up its retries, and a deletion that the operator made in SQL. */
+/** Covers an erasure that used up its retries, and a child that the operator deleted in SQL. */
 export const enqueueErasuresJob: ServerJob = {
   name: 'enqueueErasures',
   cronSchedule: '7 7 * * *',

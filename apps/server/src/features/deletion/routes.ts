@@ -1,9 +1,10 @@
 import { endpoints } from '@care/domain/api/endpoints';
 import type { FastifyInstance } from 'fastify';
 
-import { eraseAccountJob, eraseChildJob } from './jobs.ts';
+import { deleteAccount } from './delete-account.ts';
+import { eraseChildJob } from './jobs.ts';
 import { notifyMembersOfDeletion } from './notify-members.ts';
-import { listOwnedChildIds, markAccountDeleted, markChildDeleted } from './queries.ts';
+import { markChildDeleted } from './queries.ts';
 import type { ServerContext } from '../../context.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireOwner } from '../../http/require-access.ts';
@@ -19,11 +20,9 @@ export function registerDeletionRoutes(
   }
 
   registerEndpoint(server, endpoints.deleteAccount, async ({ userId, runTransaction }) => {
-    const affectedUserIds = await runTransaction(async (transaction) => {
-      await notifyMembersOfDeletion(transaction, await listOwnedChildIds(transaction, userId));
-      await enqueueJob(transaction, eraseAccountJob, { userId });
-      return markAccountDeleted(transaction);
-    });
+    const affectedUserIds = await runTransaction((transaction) =>
+      deleteAccount(transaction, userId),
+    );
 
     await publishUserChanges([...affectedUserIds, userId]);
   });

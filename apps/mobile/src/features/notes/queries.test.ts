@@ -1,9 +1,9 @@
 import { buildNote } from '@care/domain/test/build-note';
 
+import { listNotes } from './queries.ts';
 import { NodeDatabaseStorage } from '../../../test/node-database-storage.ts';
 import { openDatabase } from '../../database/database.ts';
 import { storeRecords } from '../../sync/stored-records.ts';
-import { listNotes } from './queries.ts';
 
 async function listTexts(notes, filter = {}) {
   const { database } = await openDatabase(await new NodeDatabaseStorage().openDatabase('user'));

@@ -2,10 +2,10 @@
 // tokens of a sign-out made offline are therefore kept, only to report it later.
 import { endpoints } from '@care/domain/api/endpoints';
 
+import { loadCredential, saveCredential } from './credential-storage.ts';
 import { ApiClient } from '../api/api-client.ts';
 import { hasErrorCode, RequestError } from '../api/request-error.ts';
 import type { Services } from '../services/services.ts';
-import { loadCredential, saveCredential } from './credential-storage.ts';
 
 export async function queueSignOut({ secureStorage }: Services): Promise<void> {
   const tokens = await loadCredential(secureStorage, 'tokens');

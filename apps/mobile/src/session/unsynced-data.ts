@@ -12,11 +12,15 @@ export type UnsyncedRowCounts = Record<
 export function countUnsyncedRows(database: Database): Promise<UnsyncedRowCounts> {
   const rowCount = database.fn.countAll<number>().as('rowCount');
   return database
-    .selectNoFrom(({ selectFrom }) => [
-      selectFrom('outbox').select(rowCount).as('outbox'),
-      selectFrom('unsavedWrites').select(rowCount).as('unsavedWrites'),
-      selectFrom('documentUploads').select(rowCount).as('documentUploads'),
-      selectFrom('briefs').select(rowCount).where('editedContent', 'is not', null).as('briefs'),
+    .selectNoFrom((builder) => [
+      builder.selectFrom('outbox').select(rowCount).as('outbox'),
+      builder.selectFrom('unsavedWrites').select(rowCount).as('unsavedWrites'),
+      builder.selectFrom('documentUploads').select(rowCount).as('documentUploads'),
+      builder
+        .selectFrom('briefs')
+        .select(rowCount)
+        .where('editedContent', 'is not', null)
+        .as('briefs'),
     ])
     .$castTo<UnsyncedRowCounts>()
     .executeTakeFirstOrThrow();

@@ -2,10 +2,10 @@ import { PULL_PAGE_SIZE } from '@care/domain/sync/endpoints';
 import { buildNote } from '@care/domain/test/build-note';
 import { DAY_MS, MINUTE_MS } from '@care/domain/time/durations';
 
+import { runSync } from './run-sync.ts';
 import { createTestContext } from '../../test/test-context.ts';
 import { createDevice } from '../../test/test-device.ts';
 import { listUnsavedWrites } from '../features/sync-status/use-unsaved-writes.ts';
-import { runSync } from './run-sync.ts';
 
 /** Returns a device of the owner that holds one synced note. */
 async function createSyncedDevice() {

@@ -3,7 +3,12 @@ import type { ReportData } from './report-data.ts';
 import { formatUsage, type MedicationUsage } from '../insights/medication-insights.ts';
 import { getCurrentSchedule } from '../medications/effective-schedules.ts';
 import { formatDosage } from '../medications/labels.ts';
+import {
+  formatMedicationChange,
+  listMedicationChanges,
+} from '../medications/medication-changes.ts';
 import { getNextActiveDate } from '../medications/medication-status.ts';
+import type { DateRange } from '../time/dates.ts';
 import { formatDate } from '../time/format.ts';
 
 type MedicationData = NonNullable<ReportData['medications']>;
@@ -29,7 +34,22 @@ function renderRow(usage: MedicationUsage, data: MedicationData, today: string):
   </tr>`;
 }
 
-export function renderMedicationSections(data: MedicationData, today: string): Html {
+/** Continues past the end of `range`, so that the changes always explain the "Now" column. */
+function listChangeTexts(data: MedicationData, range: DateRange, today: string): string[] {
+  const medications = data.usages.map(({ medication }) => medication);
+  return listMedicationChanges({ ...data, medications })
+    .filter(({ date }) => date >= range.startDate)
+    .map((change) => {
+      const text = `${formatDate(change.date)}: ${formatMedicationChange(change)}`;
+      return change.date > today ? `Planned for ${text}` : text;
+    });
+}
+
+export function renderMedicationSections(
+  data: MedicationData,
+  range: DateRange,
+  today: string,
+): Html {
   const rows = data.usages.flatMap((usage) => renderRow(usage, data, today) ?? []);
   const table = html`<table>
     <thead>
@@ -41,9 +61,7 @@ export function renderMedicationSections(data: MedicationData, today: string): H
     </thead>
     ${rows}
   </table>`;
-  const changeItems = data.changes.map(
-    ({ date, description }) => html`<li>${formatDate(date)}: ${description}</li>`,
-  );
+  const changeItems = listChangeTexts(data, range, today).map((text) => html`<li>${text}</li>`);
 
   return html`<h2>Current medications and changes</h2>
     ${rows.length > 0 ? table : html`<p>No current medications recorded.</p>`}

@@ -119,13 +119,23 @@ describe('medications', () => {
     });
   }
 
-  test('a dose entered ahead is not printed as the current one', () => {
-    const futureSchedule = buildSchedule(medication, { effectiveDate: '2027-03-08', dose: 15 });
-    const schedules = [...medicationRecords.schedules, futureSchedule];
+  function renderWithChangeTo15Mg(effectiveDate) {
+    const schedule = buildSchedule(medication, { effectiveDate, dose: 15 });
+    const schedules = [...medicationRecords.schedules, schedule];
+    return renderHtml({ medicationRecords: { ...medicationRecords, schedules } });
+  }
 
-    const html = renderHtml({ medicationRecords: { ...medicationRecords, schedules } });
+  test('a dose entered ahead is printed as planned, not as the current one', () => {
+    const html = renderWithChangeTo15Mg('2027-03-08');
 
     expect(html).toContain('<td>10 mg · Every day at 8:00 a.m.</td>');
+    expect(html).toContain('Planned for Mar 8, 2027: Biphentin changed from 10 mg to 15 mg');
+  });
+
+  test('a change between the end of the range and today is listed', () => {
+    const html = renderWithChangeTo15Mg('2027-03-01');
+
+    expect(html).toContain('<li>Mar 1, 2027: Biphentin changed from 10 mg to 15 mg</li>');
   });
 
   test('one that was stopped in the range is marked, with the date', () => {

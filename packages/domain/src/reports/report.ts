@@ -91,7 +91,7 @@ function renderSubtitle({ child, range, today }: ReportData, brief?: ReportBrief
 }
 
 function renderFigures({ range, today, notes, measurements, medications }: ReportData): Html {
-  return html`${medications && renderMedicationSections(medications, today)}
+  return html`${medications && renderMedicationSections(medications, range, today)}
     <div class="columns figures">${notes && renderChartSections(notes, range)}</div>
     <div class="columns figures">
       ${notes && renderBehaviourSection(notes)}

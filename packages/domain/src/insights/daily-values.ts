@@ -1,5 +1,4 @@
 // Every function of insights/ expects notes that are not deleted, in any order.
-import { groupBy } from './group-by.ts';
 import { getMean, getSum } from './statistics.ts';
 import type { CareNote } from '../notes/care-note.ts';
 
@@ -14,12 +13,18 @@ function aggregateByDate<Note extends Pick<CareNote, 'occurredDate'>>(
   getValue: (note: Note) => number | null,
   aggregateValues: (values: number[]) => number,
 ): DailyValue[] {
-  const dailyValues: DailyValue[] = [];
-  for (const [date, dateNotes] of groupBy(notes, (note) => note.occurredDate)) {
-    const values = dateNotes.map(getValue).filter((value) => value !== null);
-    if (values.length > 0) dailyValues.push({ date, value: aggregateValues(values) });
+  const valuesByDate = new Map<string, number[]>();
+  for (const note of notes) {
+    const value = getValue(note);
+    if (value === null) continue;
+
+    const values = valuesByDate.get(note.occurredDate);
+    if (values) values.push(value);
+    else valuesByDate.set(note.occurredDate, [value]);
   }
-  return dailyValues.sort((first, second) => (first.date < second.date ? -1 : 1));
+  return [...valuesByDate]
+    .map(([date, values]) => ({ date, value: aggregateValues(values) }))
+    .sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
 /**

@@ -1,5 +1,6 @@
 import { groupByAntecedent } from './behaviour-statistics.ts';
 import { groupBy } from './group-by.ts';
+import { createCachedGetLocalHour } from './local-hour-cache.ts';
 import {
   MINIMUM_DAY_COUNT,
   SIGNIFICANCE_LEVEL,
@@ -10,7 +11,6 @@ import { getBinomialPValue, getSum } from './statistics.ts';
 import { formatCount } from '../text/format-count.ts';
 import { getDayOfWeek } from '../time/dates.ts';
 import { getWeekdayName } from '../time/format.ts';
-import { getLocalDateTime } from '../time/time-zones.ts';
 
 /** A peak holds at least this multiple of its expected share. */
 const MINIMUM_SHARE_RATIO = 1.5;
@@ -19,11 +19,11 @@ const MAXIMUM_OBSERVATIONS_PER_DAY = 2;
 const MAXIMUM_GROUP_COUNT = 7;
 
 const DAYTIME_PERIODS = [
-  { label: '6 to 9 a.m.', startTime: '06:00', endTime: '09:00' },
-  { label: '9 a.m. to noon', startTime: '09:00', endTime: '12:00' },
-  { label: 'noon to 3 p.m.', startTime: '12:00', endTime: '15:00' },
-  { label: '3 to 6 p.m.', startTime: '15:00', endTime: '18:00' },
-  { label: '6 to 9 p.m.', startTime: '18:00', endTime: '21:00' },
+  { label: '6 to 9 a.m.', startHour: 6, endHour: 9 },
+  { label: '9 a.m. to noon', startHour: 9, endHour: 12 },
+  { label: 'noon to 3 p.m.', startHour: 12, endHour: 15 },
+  { label: '3 to 6 p.m.', startHour: 15, endHour: 18 },
+  { label: '6 to 9 p.m.', startHour: 18, endHour: 21 },
 ];
 const NIGHT_PERIOD = { label: '9 p.m. to 6 a.m.', expectedShare: 9 / 24 };
 
@@ -46,10 +46,11 @@ function listDistinctDates(notes: readonly PatternNote[]): string[] {
 }
 
 function getTimeOfDayDistribution(notes: PatternNote[], timeZone: string): Distribution {
+  const getLocalHour = createCachedGetLocalHour(timeZone);
   const notesByLabel = groupBy(notes, (note) => {
-    const { time } = getLocalDateTime(note.occurredAt, timeZone);
+    const hour = getLocalHour(note.occurredAt);
     const period = DAYTIME_PERIODS.find(
-      ({ startTime, endTime }) => startTime <= time && time < endTime,
+      ({ startHour, endHour }) => startHour <= hour && hour < endHour,
     );
     return (period ?? NIGHT_PERIOD).label;
   });
@@ -102,17 +103,16 @@ function countObservations({ notes }: Bin): number {
 
 /** Returns the fullest bin among those that hold significantly more than their expected share. */
 function findPeak(bins: Bin[]): Bin | undefined {
-  const totalCount = getSum(bins.map(countObservations));
-  return bins
-    .filter((bin) => listDistinctDates(bin.notes).length >= MINIMUM_DAY_COUNT)
+  const countedBins = bins.map((bin) => ({ ...bin, count: countObservations(bin) }));
+  const totalCount = getSum(countedBins.map(({ count }) => count));
+  return countedBins
     .sort((first, second) => second.notes.length - first.notes.length)
-    .find((bin) => {
-      const count = countObservations(bin);
-      return (
-        count >= MINIMUM_SHARE_RATIO * bin.expectedShare * totalCount &&
-        getBinomialPValue(count, totalCount, bin.expectedShare) < SIGNIFICANCE_LEVEL / bins.length
-      );
-    });
+    .find(
+      ({ notes, count, expectedShare }) =>
+        count >= MINIMUM_SHARE_RATIO * expectedShare * totalCount &&
+        listDistinctDates(notes).length >= MINIMUM_DAY_COUNT &&
+        getBinomialPValue(count, totalCount, expectedShare) < SIGNIFICANCE_LEVEL / bins.length,
+    );
 }
 
 function describePeak({ id, bins, getTitle, sampleName }: Distribution, peak: Bin): Pattern {

@@ -10,7 +10,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { InsightsContent } from './insights-content.tsx';
-import { loadInsights } from './queries.ts';
+import { loadInsightRange } from './queries.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
@@ -20,6 +20,7 @@ import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { loadReportData } from '../reports/queries.ts';
 
 function PlanLimitState(): ReactElement {
   const { isOwner, name } = useSelectedChild();
@@ -46,7 +47,9 @@ export function InsightsScreen(): ReactElement {
   const [rangeKey, setRangeKey] = useState(DEFAULT_RANGE_KEY);
   const isInPlan = isRangeInPlan(rangeKey, child.plan);
   const shareAction = useAction(async () => {
-    const data = await loadInsights(database, { child, rangeKey, now: clock.getTime() });
+    const now = clock.getTime();
+    const range = await loadInsightRange(database, { child, rangeKey, now });
+    const data = await loadReportData(database, { child, range, now });
     await services.printing.sharePdf(renderReport(data));
   });
 

@@ -6,7 +6,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { sql } from 'kysely';
 import { useState, type ReactElement } from 'react';
 
-import { usePatterns } from './use-patterns.ts';
+import { useInsights } from './use-insights.ts';
 import { listRecords } from '../../database/records.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
@@ -81,14 +81,14 @@ export function PatternScreen(): ReactElement {
   const rangeKey = RANGE_KEYS.find(
     (key) => key === params.rangeKey && isRangeInPlan(key, child.plan),
   );
-  const patternsQuery = usePatterns(rangeKey ?? DEFAULT_RANGE_KEY);
-  const pattern = patternsQuery.data?.find(({ id }) => id === params.patternId);
+  const insightsQuery = useInsights(rangeKey ?? DEFAULT_RANGE_KEY);
+  const pattern = insightsQuery.data?.patterns.find(({ id }) => id === params.patternId);
 
   if (!canAccess(child, 'insights', 'view') || !canAccess(child, 'notes', 'view'))
     return <NoAccessScreen />;
   return (
     <Screen title="Pattern">
-      <QueryContent query={patternsQuery}>
+      <QueryContent query={insightsQuery}>
         {() =>
           pattern ? (
             <PatternNotes pattern={pattern} />

@@ -37,7 +37,11 @@ interface InsightQuery {
   now: Date;
 }
 
-async function loadRange(
+export interface Insights extends ReportData {
+  patterns: Pattern[];
+}
+
+export async function loadInsightRange(
   database: Database,
   { child, rangeKey, now }: InsightQuery,
 ): Promise<DateRange> {
@@ -45,21 +49,15 @@ async function loadRange(
   return getInsightRange(rangeKey, today, await findFirstRecordDate(database, child));
 }
 
-export async function loadInsights(database: Database, query: InsightQuery): Promise<ReportData> {
-  return loadReportData(database, { ...query, range: await loadRange(database, query) });
-}
-
-export async function loadPatterns(database: Database, query: InsightQuery): Promise<Pattern[]> {
-  const { child } = query;
-  const range = await loadRange(database, query);
+export async function loadInsights(database: Database, query: InsightQuery): Promise<Insights> {
+  const { child, now } = query;
+  const range = await loadInsightRange(database, query);
   const extendedRange = getPatternNoteRange(range);
-  return findPatterns({
-    notes: await listNoteValues(database, child.id, extendedRange),
-    medicationChanges: listDatedChanges(
-      await loadMedicationRecords(database, child),
-      extendedRange,
-    ),
-    range,
-    timeZone: child.timeZone,
-  });
+  const notes = await listNoteValues(database, child.id, extendedRange);
+  const reportData = await loadReportData(database, { child, range, now, notes });
+
+  const medicationRecords = await loadMedicationRecords(database, child);
+  const medicationChanges = listDatedChanges(medicationRecords, extendedRange);
+  const patterns = findPatterns({ notes, medicationChanges, range, timeZone: child.timeZone });
+  return { ...reportData, patterns };
 }

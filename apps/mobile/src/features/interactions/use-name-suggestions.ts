@@ -1,21 +1,16 @@
 import { endpoints } from '@care/domain/api/endpoints';
 import type { NameSuggestions } from '@care/domain/interactions/endpoints';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { useSession } from '../../session/session-context.ts';
+import { useDebouncedText } from '../../ui/use-debounced-text.ts';
 
-const DEBOUNCE_MS = 250;
 const MINIMUM_TEXT_LENGTH = 2;
 
 /** Suggestions are optional, so a failed request returns none. */
 export function useNameSuggestions(text: string): NameSuggestions {
   const { api } = useSession();
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const debouncedText = useDebouncedText(text);
 
   const { data, isPlaceholderData } = useQuery({
     queryKey: ['medicationNameSuggestions', debouncedText],

@@ -57,8 +57,8 @@ async function listDoseLogs(
 }
 
 /**
- * Loads the child's records, with medications in name order. `doseLogs` holds
- * the logs scheduled, or given as needed, in `logRange`, and is empty without one.
+ * Loads the child's records, with medications in name order. `doseLogs` holds the logs scheduled, or
+ * given as needed, in `logRange`, and is empty without one. Earlier school breaks are left out.
  */
 export async function loadMedicationRecords(
   database: Database,
@@ -70,27 +70,36 @@ export async function loadMedicationRecords(
     medications: medications.sort((first, second) => first.name.localeCompare(second.name)),
     schedules: await listRecords(database, 'medicationSchedules', child.id),
     stops: await listRecords(database, 'medicationStops', child.id),
-    schoolBreaks: await listRecords(database, 'schoolBreaks', child.id),
+    schoolBreaks: await listRecords(database, 'schoolBreaks', child.id, (query) =>
+      logRange ? query.where('endDate', '>=', logRange.startDate) : query,
+    ),
     doseLogs: logRange ? await listDoseLogs(database, child, logRange) : [],
   };
 }
 
-/** Lists the medication's last `taken` log, and every one since its inventory was counted. */
-async function listUsageLogs(
+/** Lists the last `taken` log of each medication. */
+function listLastLogs(database: Database, childId: string): Promise<LocalDoseLog[]> {
+  const isLastLog = sql<boolean>`id in (
+    select (
+      select id from doseLogs
+      where childId = ${childId} and medicationId = medications.id and deletedAt is null
+      order by administeredAt desc limit 1
+    ) from medications where childId = ${childId}
+  )`;
+  return listRecords(database, 'doseLogs', childId, (query) => query.where(isLastLog));
+}
+
+/** Lists the medication's `taken` logs since its inventory was counted. */
+async function listInventoryLogs(
   database: Database,
   { id, childId, inventoryCount, inventoryCountedAt, createdAt }: Medication,
 ): Promise<LocalDoseLog[]> {
-  const lastLogs = await listRecords(database, 'doseLogs', childId, (query) =>
-    query.where('medicationId', '=', id).orderBy('administeredAt', 'desc').limit(1),
-  );
-  if (inventoryCount === null) return lastLogs;
-
-  const inventoryLogs = await listRecords(database, 'doseLogs', childId, (query) =>
+  if (inventoryCount === null) return [];
+  return listRecords(database, 'doseLogs', childId, (query) =>
     query
       .where('medicationId', '=', id)
       .where('administeredAt', '>=', inventoryCountedAt ?? createdAt),
   );
-  return [...lastLogs, ...inventoryLogs];
 }
 
 /** Loads the logs within a week of `date`, and those that a last use or an inventory depends on. */
@@ -103,10 +112,10 @@ export async function loadRecordsAroundDate(
     startDate: addDays(date, -RECENT_DAY_COUNT),
     endDate: addDays(date, RECENT_DAY_COUNT),
   });
-  const logsById = new Map(records.doseLogs.map((doseLog) => [doseLog.id, doseLog]));
+  const doseLogs = [...records.doseLogs, ...(await listLastLogs(database, child.id))];
   for (const medication of records.medications) {
-    for (const doseLog of await listUsageLogs(database, medication))
-      logsById.set(doseLog.id, doseLog);
+    doseLogs.push(...(await listInventoryLogs(database, medication)));
   }
+  const logsById = new Map(doseLogs.map((doseLog) => [doseLog.id, doseLog]));
   return { ...records, doseLogs: [...logsById.values()] };
 }

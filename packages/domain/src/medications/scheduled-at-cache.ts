@@ -1,32 +1,17 @@
-import { getScheduledAt, type ScheduledDose } from './scheduled-doses.ts';
-import { DAY_MS } from '../time/durations.ts';
+import type { ScheduledDose } from './scheduled-doses.ts';
 import { getInstant } from '../time/time-zones.ts';
+import { createWeeklyOffsetCache } from '../time/weekly-offset-cache.ts';
 
-const WEEK_MS = 7 * DAY_MS;
-
-/**
- * Returns `getScheduledAt` for `timeZone`, for use on thousands of doses. A zone conversion is slow
- * on Hermes, so a week that starts and ends with the same UTC offset reuses that offset.
- */
+/** Returns `getScheduledAt` for `timeZone`, for use on thousands of doses. */
 export function createCachedGetScheduledAt(timeZone: string): (dose: ScheduledDose) => Date {
-  const offsetsByWeekIndex = new Map<number, number>();
+  const getOffsetMs = createWeeklyOffsetCache((localTimeMs) => {
+    const isoDateTime = new Date(localTimeMs).toISOString();
+    const dateTime = { date: isoDateTime.slice(0, 10), time: isoDateTime.slice(11, 16) };
+    return localTimeMs - getInstant(dateTime, timeZone).getTime();
+  });
 
-  function getOffsetMs(weekIndex: number): number {
-    let offsetMs = offsetsByWeekIndex.get(weekIndex);
-    if (offsetMs === undefined) {
-      const date = new Date(weekIndex * WEEK_MS).toISOString().slice(0, 10);
-      offsetMs = Date.parse(date) - getInstant({ date, time: '00:00' }, timeZone).getTime();
-      offsetsByWeekIndex.set(weekIndex, offsetMs);
-    }
-    return offsetMs;
-  }
-
-  return (dose) => {
-    const localTimeMs = Date.parse(`${dose.scheduledDate}T${dose.scheduledTime}:00Z`);
-    const weekIndex = Math.floor(localTimeMs / WEEK_MS);
-    const offsetMs = getOffsetMs(weekIndex);
-    return offsetMs === getOffsetMs(weekIndex + 1)
-      ? new Date(localTimeMs - offsetMs)
-      : getScheduledAt(dose, timeZone);
+  return ({ scheduledDate, scheduledTime }) => {
+    const localTimeMs = Date.parse(`${scheduledDate}T${scheduledTime}:00Z`);
+    return new Date(localTimeMs - getOffsetMs(localTimeMs));
   };
 }

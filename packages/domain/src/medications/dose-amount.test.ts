@@ -35,8 +35,16 @@ describe('10 mg at 08:00 and 5 mg at 12:00', () => {
     expect(formatDosage(schedule)).toBe('Every day at 8:00 a.m. (10 mg) and 12:00 p.m. (5 mg)');
   });
 
-  test('is a dose change after 10 mg at both times', () => {
+  test('after 10 mg at both times, is a change of the 12:00 dose only', () => {
     const schedules = [buildSchedule(medication, { times }), schedule];
+
+    const [, change] = listMedicationChanges({ medications: [medication], schedules, stops: [] });
+
+    expect(formatMedicationChange(change)).toBe('Ritalin changed from 10 mg to 5 mg at 12:00 p.m.');
+  });
+
+  test('after other times, is a change that quotes both schedules', () => {
+    const schedules = [buildSchedule(medication, { times: ['08:00'] }), schedule];
 
     const [, change] = listMedicationChanges({ medications: [medication], schedules, stops: [] });
 

@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import { migrateDatabase } from '@care/server/database/migrate';
 import { AnthropicAiClient } from '@care/server/features/assistant/anthropic-ai-client';
 import { loadInteractionChecker } from '@care/server/features/interactions/table-interaction-checker';
+import { startJobRunners } from '@care/server/jobs/job-runners';
 import { loadRegionRanges } from '@care/server/region/address-ranges';
 import { createServer } from '@care/server/server';
 import cors from '@fastify/cors';
-import { run as startJobRunner } from 'graphile-worker';
 
 import { getDatabaseUrl, requireDatabase } from './database-url.ts';
 import { DEMO_SIGN_IN_INSTRUCTIONS, seedDemoData } from './demo/seed-demo-data.ts';
@@ -42,13 +42,13 @@ const dependencies = {
 };
 await seedDemoData(dependencies);
 
-const { httpServer, jobRunnerOptions } = await createServer(dependencies);
+const { httpServer, jobs, jobRunnerOptions } = await createServer(dependencies);
 await httpServer.register(cors, {
   origin: PREVIEW_ORIGIN_PATTERN,
   methods: ['GET', 'POST', 'PUT', 'DELETE'],
 });
 registerDevRoutes(httpServer, mailInbox);
-await startJobRunner(jobRunnerOptions);
+startJobRunners(jobs, jobRunnerOptions);
 const serverUrl = await httpServer.listen({ host: HOST, port: Number(PORT) });
 
 console.log(`The dev server is listening at ${serverUrl}\n\n${DEMO_SIGN_IN_INSTRUCTIONS}\n`);

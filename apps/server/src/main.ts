@@ -1,12 +1,12 @@
 import { SECOND_MS } from '@care/domain/time/durations';
 import closeWithGrace from 'close-with-grace';
-import { run as startJobRunner } from 'graphile-worker';
 
 import { configurationSchema, parseEnvironment } from './configuration/configuration.ts';
 import { createDependencies } from './configuration/dependencies.ts';
 import { exitOnStartUpError, StartUpError } from './configuration/start-up-error.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { requireConnection } from './database/require-connection.ts';
+import { startJobRunners } from './jobs/job-runners.ts';
 import { createErrorReporter } from './monitoring/error-reporter.ts';
 import { createServer } from './server.ts';
 
@@ -21,30 +21,27 @@ async function startServer(): Promise<void> {
   const dependencies = await createDependencies(configuration, errorReporter);
   await migrateDatabase(DATABASE_URL);
 
-  const { httpServer, jobRunnerOptions } = await createServer(dependencies);
+  const { httpServer, jobs, jobRunnerOptions } = await createServer(dependencies);
   const logger = httpServer.log;
   const serverUrl = await httpServer
     .listen({ host: HOST, port: Number(PORT) })
     .catch((error: Error) => {
       throw new StartUpError(`Cannot listen on HOST=${HOST} PORT=${PORT}: ${error.message}`);
     });
-  const jobRunner = await startJobRunner(jobRunnerOptions);
+  const jobRunners = startJobRunners(jobs, jobRunnerOptions);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.fatal({ err }, 'Uncaught error');
     logger.info({ signal }, 'Shutting down');
     try {
       // Jobs end first, because closing the server closes the connections that they use.
-      await jobRunner.stop();
+      await jobRunners.stop();
       await httpServer.close();
     } finally {
       await errorReporter.flushEvents();
     }
   });
   logger.info({ serverUrl }, 'Started');
-
-  // If the runner fails, the process exits, so that it never serves requests without reminders.
-  await jobRunner.promise;
 }
 
 await startServer().catch(exitOnStartUpError);

@@ -3,7 +3,7 @@ import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { RunnerOptions } from 'graphile-worker';
 import pg from 'pg';
 
-import type { ServerContext, ServerDependencies } from './context.ts';
+import type { ServerContext, ServerDependencies, ServerJob } from './context.ts';
 import { createDatabase } from './database/database.ts';
 import { createPool } from './database/pool.ts';
 import { features } from './features.ts';
@@ -11,6 +11,7 @@ import { deriveAccessTokenKey } from './http/access-tokens.ts';
 import { registerErrorHandlers, sendErrorResponse } from './http/error-handler.ts';
 import { deleteDeadJobsJob } from './jobs/delete-dead-jobs.ts';
 import { createRunnerOptions } from './jobs/runner-options.ts';
+import { createUnlockJob } from './jobs/unlock-notification-jobs.ts';
 import { ChangePublisher } from './sync/change-publisher.ts';
 import { registerChangeSocket } from './sync/change-socket.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
@@ -21,7 +22,8 @@ export interface Server {
   /** Not yet listening. Closing it also closes the database connections. */
   httpServer: FastifyInstance;
   context: ServerContext;
-  /** The options with which the entry point starts graphile-worker. */
+  jobs: ServerJob<unknown>[];
+  /** graphile-worker's options for `jobs`. The entry point passes both to `startJobRunners`. */
   jobRunnerOptions: RunnerOptions;
 }
 
@@ -73,10 +75,12 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   // graphile-worker needs pg's default type parsers.
   const jobQueuePool = createPool(dependencies.databaseUrl, { types: pg.types });
   httpServer.addHook('onClose', () => jobQueuePool.end());
-  const jobs = [deleteDeadJobsJob, ...features.flatMap((feature) => feature.jobs ?? [])];
+  const featureJobs = features.flatMap((feature) => feature.jobs ?? []);
+  const jobs = [...featureJobs, deleteDeadJobsJob, createUnlockJob(featureJobs)];
   return {
     httpServer,
     context,
+    jobs,
     jobRunnerOptions: createRunnerOptions(jobs, context, jobQueuePool),
   };
 }

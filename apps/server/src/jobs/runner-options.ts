@@ -11,8 +11,7 @@ import type pg from 'pg';
 
 import type { Job } from './job.ts';
 
-const JOB_CONCURRENCY = 8;
-/** Ahead of the default 0, so that a backlog of mail or notifications does not delay reminders. */
+/** Ahead of the default 0, so that a backlog of queued jobs does not delay a scheduled one. */
 const CRON_PRIORITY = -1;
 
 /** Builds graphile-worker's options for `jobs`. */
@@ -45,7 +44,6 @@ export function createRunnerOptions<Context extends { logger: FastifyBaseLogger 
 
   return {
     pgPool: pool,
-    concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     taskList,
     parsedCronItems: parseCronItems(cronItems),

@@ -8,6 +8,7 @@ import type { Job } from '../jobs/job.ts';
 /** Queued by the SQL function enqueue_push_notifications. */
 const notifyDeviceJob: Job<PushContext, DeviceNotification> = {
   name: 'notifyDevice',
+  workerPool: 'notifications',
   async run(context, notification) {
     await notifyDevice(context, notification);
   },

@@ -38,6 +38,7 @@ function listChildAccess(database: Database, childId: string): Promise<ChildAcce
 /** Tells the others who give doses: a closed app keeps its old local reminders until it is opened. */
 export const notifyMedicationChangeJob: ServerJob<MedicationChangePayload> = {
   name: 'notifyMedicationChange',
+  workerPool: 'notifications',
   async run({ database }, { childId, changedBy, kind, medicationId }) {
     await database.transaction().execute(async (transaction) => {
       const userIds = (await listChildAccess(transaction, childId))
@@ -60,6 +61,7 @@ export const notifyMedicationChangeJob: ServerJob<MedicationChangePayload> = {
 /** Alerts the owner and the recorders who still have access, once for each new log involved. */
 export const notifyDuplicateDoseJob: ServerJob<DuplicateDosePayload> = {
   name: 'notifyDuplicateDose',
+  workerPool: 'notifications',
   async run({ database }, { childId, date, doseLogIds, recorderIds }) {
     await database.transaction().execute(async (transaction) => {
       const { rows: newAlerts } = await sql`

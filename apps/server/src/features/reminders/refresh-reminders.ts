@@ -109,5 +109,6 @@ async function refreshNextChild({ database, clock, logger }: ServerContext): Pro
 export const refreshRemindersJob: ServerJob = {
   name: 'refreshReminders',
   cronSchedule: '* * * * *',
+  workerPool: 'reminders',
   run: (context) => repeatUntilNextRun(context.clock, () => refreshNextChild(context)),
 };

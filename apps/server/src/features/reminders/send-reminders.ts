@@ -89,6 +89,7 @@ async function sendBatch({ database, clock, pushSender, logger }: ServerContext)
 export const sendRemindersJob: ServerJob = {
   name: 'sendReminders',
   cronSchedule: '* * * * *',
+  workerPool: 'reminders',
   async run(context) {
     await Promise.all(
       Array.from({ length: BATCH_CONCURRENCY }, () =>

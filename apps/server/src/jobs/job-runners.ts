@@ -1,0 +1,87 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+
+import { SECOND_MS } from '@care/domain/time/durations';
+import { run as startRunner, type RunnerOptions } from 'graphile-worker';
+
+import type { Job, WorkerPoolName } from './job.ts';
+
+const RESTART_DELAY_MS = SECOND_MS;
+
+interface WorkerPool {
+  name: WorkerPoolName;
+  workerCount: number;
+}
+
+export const WORKER_POOLS: WorkerPool[] = [
+  { name: 'reminders', workerCount: 4 },
+  { name: 'notifications', workerCount: 8 },
+  { name: 'default', workerCount: 4 },
+];
+
+function getPoolOptions(
+  { name: poolName, workerCount }: WorkerPool,
+  jobs: Job<never, unknown>[],
+  { taskList = {}, parsedCronItems = [], ...options }: RunnerOptions,
+): RunnerOptions {
+  const jobNames = new Set(
+    jobs.filter(({ workerPool = 'default' }) => workerPool === poolName).map(({ name }) => name),
+  );
+  return {
+    ...options,
+    concurrency: workerCount,
+    taskList: Object.fromEntries(Object.entries(taskList).filter(([name]) => jobNames.has(name))),
+    parsedCronItems: parsedCronItems.filter(({ task }) => jobNames.has(task)),
+    // With batching, a failure to record a job's result stops the runner. Without it, that failure
+    // is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
+}
+
+/** Resolves once a database error or `signal` has stopped the runner, and its jobs have ended. */
+async function runUntilStopped(options: RunnerOptions, signal: AbortSignal): Promise<void> {
+  // graphile-worker caches its state for each options object.
+  const runner = await startRunner({ ...options });
+  // stop() rejects if the runner is already stopping.
+  const stopRunner = (): void => void runner.stop().catch(() => {});
+
+  // A runner whose first query fails repeats that error for ever. The delay lets its LISTEN fail
+  // first: a stop during that failure releases one connection twice, which ends the process.
+  const stopAfterDelay = (): void => void setTimeout(RESTART_DELAY_MS).then(stopRunner);
+  const { events } = runner;
+  events.once('worker:getJob:error', stopAfterDelay);
+  events.once('worker:getJob:empty', () => events.off('worker:getJob:error', stopAfterDelay));
+
+  const abortListener = addAbortListener(signal, stopRunner);
+  await runner.promise.finally(() => abortListener[Symbol.dispose]());
+}
+
+async function superviseRunner(options: RunnerOptions, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await runUntilStopped(options, signal);
+    } catch (error) {
+      options.logger?.error('The runner failed', { error });
+    }
+    if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
+  }
+}
+
+/** Runs one graphile-worker runner for each worker pool, and replaces a runner that stops. */
+export function startJobRunners(
+  jobs: Job<never, unknown>[],
+  options: RunnerOptions,
+): { stop: () => Promise<void> } {
+  const abortController = new AbortController();
+  const exits = WORKER_POOLS.map((workerPool) =>
+    superviseRunner(getPoolOptions(workerPool, jobs, options), abortController.signal),
+  );
+
+  return {
+    /** Waits for the jobs in progress. */
+    async stop() {
+      abortController.abort();
+      await Promise.all(exits);
+    },
+  };
+}

@@ -1,5 +1,9 @@
 import { EMERGENCY_NUMBERS, type EmergencyService } from './emergency-numbers.ts';
-import { emergencyPatternSources } from './emergency-patterns.ts';
+import { normalizeMessage } from './normalize-message.ts';
+import { IMMEDIATE_DANGER_PATTERNS } from './patterns/immediate-danger.ts';
+import { POISONING_PATTERNS } from './patterns/poisoning.ts';
+import { SUICIDE_RISK_PATTERNS } from './patterns/suicide-risk.ts';
+import { WILL_NOT } from './patterns/terms.ts';
 
 const EMERGENCY_KINDS = ['immediateDanger', 'poisoning', 'suicideRisk'] as const;
 
@@ -11,6 +15,12 @@ export interface Emergency {
   /** The services to offer a call button for. Always starts with 911. */
   services: EmergencyService[];
 }
+
+const patternsByKind: Record<EmergencyKind, string[]> = {
+  immediateDanger: IMMEDIATE_DANGER_PATTERNS,
+  poisoning: POISONING_PATTERNS,
+  suicideRisk: SUICIDE_RISK_PATTERNS,
+};
 
 const { emergency, poisonCentre, crisisHelpline } = EMERGENCY_NUMBERS;
 
@@ -31,36 +41,23 @@ const responses: Record<EmergencyKind, { service: EmergencyService; advice: stri
 
 /** Ends the text before a denied match: "no seizures", "hasn't had a seizure", "not choking". */
 const DENIAL_PREFIX_PATTERN =
-  /\b(?:no|zero|without|not|never|(?:has|have|had|did|does|is|was)nt|pas de|aucune?) (?:(?:had|have|been|a|an|any|more|new|signs? of) ){0,3}$/;
-const DENIAL_SUFFIX_PATTERN = /^ (?:free|(?:action |safety )?plan|protocol|training|prevention)\b/;
+  /\b(?:(?<!\b(?:oh|god|omg|no) )no|zero|without|not|never|(?:has|have|had|did|does|is|was)nt|pas de|aucune?) (?:(?:had|have|been|a|an|any|more|new|signs? of) ){0,3}$/;
+/** A phrase that is itself negative cannot be denied: "no not breathing". */
+const NEGATIVE_PHRASE_PATTERN = new RegExp(`^(?:no|dont|didnt|${WILL_NOT}) `);
 /** Cancels a denial: "no seizures for a year until today", "never had a seizure this long". */
 const RECURRENCE_PATTERN =
   /\b(?:until|till|except|before|again|now|happening|started|ended|like (?:this|that)|(?:this|that) (?:long|bad)|(?:having|had|has) (?:one|another))\b/;
 
-function normalizeText(text: string): string {
+function isDenied(text: string, { 0: phrase, index }: RegExpExecArray): boolean {
   return (
-    text
-      .replace(/['‘’ʼ`´]/g, '')
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200d]/g, '')
-      // Joins the digits of "2.5" and "8:30", so that neither reads as a count.
-      .replace(/(\d)[.,:](?=\d)/g, '$1_')
-      .replace(/[.,;:!?\n]+/g, ' , ')
-      .replace(/[^\w,]+/g, ' ')
-      .trim()
+    DENIAL_PREFIX_PATTERN.test(text.slice(0, index)) &&
+    !NEGATIVE_PHRASE_PATTERN.test(phrase) &&
+    !RECURRENCE_PATTERN.test(text.slice(index + phrase.length))
   );
 }
 
-function isDenied(text: string, match: RegExpExecArray): boolean {
-  const prefix = text.slice(0, match.index);
-  const suffix = text.slice(match.index + match[0].length);
-  const hasDenial = DENIAL_PREFIX_PATTERN.test(prefix) || DENIAL_SUFFIX_PATTERN.test(suffix);
-  return hasDenial && !prefix.endsWith('oh no ') && !RECURRENCE_PATTERN.test(suffix);
-}
-
 function mentionsKind(text: string, kind: EmergencyKind): boolean {
-  return emergencyPatternSources[kind].some((source) =>
+  return patternsByKind[kind].some((source) =>
     [...text.matchAll(new RegExp(`\\b(?:${source})\\b`, 'g'))].some(
       (match) => !isDenied(text, match),
     ),
@@ -72,7 +69,7 @@ function mentionsKind(text: string, kind: EmergencyKind): boolean {
  * A false negative is the greater harm, so only an explicit denial suppresses a match.
  */
 export function detectEmergency(message: string): Emergency | null {
-  const text = normalizeText(message);
+  const text = normalizeMessage(message);
   const mentionedKinds = EMERGENCY_KINDS.filter((kind) => mentionsKind(text, kind));
   if (mentionedKinds.length === 0) return null;
 

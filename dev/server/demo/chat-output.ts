@@ -1,5 +1,7 @@
 import type { NoteCategory } from '@care/domain/notes/care-note';
+import { addDays } from '@care/domain/time/dates';
 import { formatDate } from '@care/domain/time/format';
+import type { LocalDateTime } from '@care/domain/time/time-zones';
 import type { AiRequest } from '@care/server/features/assistant/ai-client';
 
 const DEMO_NOTICE = '(Demo reply, chosen by keyword and not by AI.)';
@@ -14,6 +16,7 @@ const CATEGORY_KEYWORDS: [NoteCategory, RegExp][] = [
 type DemoNote = Record<'id' | 'date' | 'text', string>;
 
 interface DemoExcerpt {
+  currentTime: [LocalDateTime];
   medications?: Record<'id' | 'name', string>[];
   matchingNotes?: DemoNote[];
   periodNotes?: DemoNote[];
@@ -30,10 +33,22 @@ function listDemoNotes(message: string): object[] {
   }));
 }
 
+/** Reads "at 8" or "at 7:30" as the latest such time on a 12-hour clock. */
+function findStatedTime(message: string, now: LocalDateTime): LocalDateTime | null {
+  const [, hour, minute = '00'] = /\bat (\d\d?)(?::([0-5]\d))?/i.exec(message) ?? [];
+  if (!hour) return null;
+
+  const formatHour = (offset: number): string =>
+    `${String((Number(hour) % 12) + offset).padStart(2, '0')}:${minute}`;
+  const time = [formatHour(12), formatHour(0)].find((candidate) => candidate <= now.time);
+  return time ? { date: now.date, time } : { date: addDays(now.date, -1), time: formatHour(12) };
+}
+
 /** Picks a chat output by keyword: a cited note for a question, a dose, or notes. */
 export function createDemoChatOutput({ data, messages }: AiRequest): object {
   const message = messages.at(-1)?.content ?? '';
   const {
+    currentTime: [currentTime],
     medications = [],
     matchingNotes = [],
     periodNotes = [],
@@ -64,6 +79,7 @@ export function createDemoChatOutput({ data, messages }: AiRequest): object {
     .map(({ id }) => ({
       medicationId: id,
       status: /skipped/i.test(message) ? 'skipped' : 'taken',
+      occurredAt: findStatedTime(message, currentTime),
     }));
   if (doses.length > 0) return createOutput('Check this dose, then save it.', { doses });
 

@@ -64,6 +64,33 @@ test("a late dose is never the next day's", () => {
   );
 });
 
+test("a dose given at 03:00 is not the coming evening's", () => {
+  expect(proposeDose({ time: '03:00', schedule: { times: ['19:30'] } }).scheduledDate).toBe(
+    '2027-02-01',
+  );
+});
+
+test("a midnight dose given at 23:45 is the next date's", () => {
+  expect(proposeDose({ time: '23:45', schedule: { times: ['00:00', '12:00'] } })).toMatchObject({
+    scheduledDate: '2027-02-03',
+    scheduledTime: '00:00',
+  });
+});
+
+test.each([
+  [5, expect.objectContaining({ scheduledTime: '16:00' })],
+  [10, 'higherAmount'],
+  [2.5, 'lowerAmount'],
+])('compares a stated %d mg with the amount for that time', (statedDose, expected) => {
+  const schedule = {
+    dose: 10,
+    times: ['08:00', '16:00'],
+    doseOverrides: [{ time: '16:00', dose: 5 }],
+  };
+
+  expect(proposeDose({ time: '16:10', statedDose, schedule })).toEqual(expected);
+});
+
 test('an as-needed dose has no scheduled time', () => {
   expect(proposeDose({ time: '20:00', schedule: { frequency: 'asNeeded' } })).toMatchObject({
     scheduledDate: null,
@@ -79,7 +106,7 @@ test.each([
     { stops: [buildStop(medication)], schedule: { frequency: 'asNeeded' } },
   ],
   ['a skipped as-needed dose', { status: 'skipped', schedule: { frequency: 'asNeeded' } }],
-  ["an amount other than the schedule's", { statedDose: 15, schedule: { dose: 10 } }],
+  ['a skipped dose of another amount', { status: 'skipped', statedDose: 15 }],
 ])('proposes nothing for %s', (_, fields) => {
-  expect(proposeDose({ time: '08:00', ...fields })).toBeNull();
+  expect(proposeDose({ time: '08:00', ...fields })).toBe('notScheduled');
 });

@@ -13,8 +13,13 @@ import { addDays } from '../time/dates.ts';
 import { HOUR_MS } from '../time/durations.ts';
 import { getLocalDate } from '../time/time-zones.ts';
 
-/** A dose given after midnight can belong to the previous date, if it is at most this late. */
-const MAXIMUM_OVERNIGHT_DELAY_MS = 6 * HOUR_MS;
+/** Around midnight, a dose can belong to the next date if it is at most this early. */
+const MAXIMUM_OVERNIGHT_ADVANCE_MS = 2 * HOUR_MS;
+/** Bounds how late the previous date's dose can be, and how early the same date's. */
+const HALF_DAY_MS = 12 * HOUR_MS;
+
+/** Why a reported dose has no proposal. */
+export type DoseMismatch = 'notScheduled' | 'lowerAmount' | 'higherAmount';
 
 interface DoseSearch {
   records: MedicationRecords;
@@ -25,21 +30,26 @@ interface DoseSearch {
 
 type MatchedDose = Pick<DoseProposal, 'scheduledDate' | 'scheduledTime'> & { dose: number };
 
-/** Never returns a later date's dose: recording it would hide a dose that is still to be given. */
+/** Never returns a dose far ahead: recording it would hide a dose that is still to be given. */
 function findNearestScheduledDose(
   { records, medication, occurredAt, timeZone }: DoseSearch,
   scheduledTime: string | null,
 ): MatchedDose | undefined {
   const date = getLocalDate(occurredAt, timeZone);
-  const getDistanceMs = (dose: ScheduledDose): number =>
-    Math.abs(getScheduledAt(dose, timeZone).getTime() - occurredAt.getTime());
+  const range = { startDate: addDays(date, -1), endDate: addDays(date, 1) };
+  const getDelayMs = (dose: ScheduledDose): number =>
+    occurredAt.getTime() - getScheduledAt(dose, timeZone).getTime();
 
-  return listScheduledDoses({ ...records, medication, startDate: addDays(date, -1), endDate: date })
-    .filter(
-      (dose) => dose.scheduledDate === date || getDistanceMs(dose) <= MAXIMUM_OVERNIGHT_DELAY_MS,
-    )
-    .filter((dose) => scheduledTime === null || dose.scheduledTime === scheduledTime)
-    .sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0];
+  function isCandidate(dose: ScheduledDose): boolean {
+    if (scheduledTime !== null && dose.scheduledTime !== scheduledTime) return false;
+    if (dose.scheduledDate < date) return getDelayMs(dose) <= HALF_DAY_MS;
+    const advanceMs = -getDelayMs(dose);
+    return advanceMs <= (dose.scheduledDate > date ? MAXIMUM_OVERNIGHT_ADVANCE_MS : HALF_DAY_MS);
+  }
+
+  return listScheduledDoses({ ...records, medication, ...range })
+    .filter(isCandidate)
+    .sort((first, second) => Math.abs(getDelayMs(first)) - Math.abs(getDelayMs(second)))[0];
 }
 
 function findAsNeededDose({
@@ -55,21 +65,25 @@ function findAsNeededDose({
   return { scheduledDate: null, scheduledTime: null, dose: schedule.dose };
 }
 
-/** Returns null unless the medication's schedule has such a dose, in the amount that was stated. */
+/** A log records the schedule's amount for its time, so any other stated amount is a mismatch. */
 export function createDoseProposal(
   { medicationId, status, scheduledTime, statedDose, ...extractedDose }: ExtractedDose,
   { records, timeZone }: Pick<DoseSearch, 'records' | 'timeZone'>,
   { now, generateId }: MessageContext,
-): DoseProposal | null {
+): DoseProposal | DoseMismatch {
   const medication = records.medications.find(({ id }) => id === medicationId);
-  if (!medication) return null;
+  if (!medication) return 'notScheduled';
 
   const occurredAt = resolveOccurredAt(extractedDose.occurredAt, timeZone, now);
   const search = { records, medication, occurredAt, timeZone };
   const matchedDose =
     findNearestScheduledDose(search, scheduledTime) ??
     (status === 'taken' ? findAsNeededDose(search) : undefined);
-  if (!matchedDose || (statedDose !== null && statedDose !== matchedDose.dose)) return null;
+  if (!matchedDose) return 'notScheduled';
+  if (statedDose !== null && statedDose !== matchedDose.dose) {
+    if (status === 'skipped') return 'notScheduled';
+    return statedDose > matchedDose.dose ? 'higherAmount' : 'lowerAmount';
+  }
 
   return {
     id: generateId(),

@@ -109,6 +109,12 @@ describe('dose proposals', () => {
     ]);
   });
 
+  test('the card shows an existing log of its dose before any tap', async () => {
+    await proposeDose([buildDoseLog(medication, { scheduledTime: '19:30' })]);
+
+    expect(await screen.findByText('Already given')).toBeVisible();
+  });
+
   test('Save asks first if the dose is already recorded', async () => {
     const { device, child } = await proposeDose([
       buildDoseLog(medication, { scheduledTime: '19:30' }),

@@ -57,6 +57,8 @@ create table ai_usage (
   user_id uuid not null references users on delete cascade,
   month text not null,
   requests integer not null check (requests >= 0),
+  -- The requests in progress: each reservation's id, and the instant at which it expires.
+  reservations jsonb not null default '{}',
   primary key (user_id, month)
 );
 
@@ -70,17 +72,34 @@ create policy member_select on ai_usage for select to care_request
     )
   );
 
--- Counts one request against the child's owner. Returns false if that would exceed maximum_count.
-create function reserve_ai_request(target_child_id uuid, quota_month text, maximum_count integer)
-returns boolean language plpgsql security definer set search_path = public, pg_temp as $$
+-- Reserves one request of the owner's quota. Returns false if the counted requests and the
+-- unexpired reservations have reached maximum_count. The expiry frees the reservation of a process
+-- that crashed, and is far longer than the timeout of an AI call.
+create function reserve_ai_request(
+  target_child_id uuid, quota_month text, reservation_id text, reserved_at timestamptz,
+  maximum_count integer
+) returns boolean language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  insert into ai_usage
-    select owner_id, quota_month, 1 from get_child_access(target_child_id)
-    where has_right(rights, 'assistant', 'use')
-  on conflict (user_id, month) do update set requests = ai_usage.requests + 1
-    where ai_usage.requests < maximum_count;
+  insert into ai_usage (user_id, month, requests, reservations)
+    select owner_id, quota_month, 0,
+      jsonb_build_object(reservation_id, reserved_at + interval '5 minutes')
+    from get_child_access(target_child_id) where has_right(rights, 'assistant', 'use')
+  on conflict (user_id, month) do update
+    set reservations = ai_usage.reservations || excluded.reservations
+    where maximum_count > ai_usage.requests + (
+      select count(*) from jsonb_each_text(ai_usage.reservations) as reservation (id, expires_at)
+      where expires_at::timestamptz > reserved_at
+    );
   return found;
 end $$;
+
+-- Turns a reservation into a counted request.
+create function count_ai_request(target_child_id uuid, quota_month text, reservation_id text)
+returns void language sql security definer set search_path = public, pg_temp as $$
+  update ai_usage set requests = requests + 1, reservations = reservations - reservation_id
+  where user_id in (select owner_id from get_child_access(target_child_id))
+    and month = quota_month and reservations ? reservation_id
+$$;
 
 -- AI output that a user reported, for the operator to review.
 create table ai_reports (

@@ -8,7 +8,12 @@ export interface AssistantTables {
   chatMessages: Omit<ChatMessage, JsonField> & {
     [Field in JsonField]: JSONColumnType<ChatMessage[Field]>;
   } & { childId: string; userId: Generated<string>; sequence: Generated<number> };
-  aiUsage: { userId: string; month: string; requests: number };
+  aiUsage: {
+    userId: string;
+    month: string;
+    requests: number;
+    reservations: Generated<Record<string, string>>;
+  };
   aiReports: AiReport & {
     id: Generated<number>;
     childId: string;

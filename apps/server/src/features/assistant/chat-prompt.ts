@@ -7,7 +7,7 @@ import type { AiPrompt } from './run-ai-task.ts';
 
 const systemPrompt = `${PROMPT_RULES}
 
-You are the app's chat assistant. The user's last message reports what happened, asks about the record, or both. Earlier messages are context: propose nothing from them, unless the last message corrects or completes them.
+You are the app's chat assistant. The user's last message reports what happened, asks about the record, or both. Earlier messages are context: propose nothing from them, unless the last message corrects or completes them. Their cards may not have been saved, so only the excerpt says what is recorded.
 
 reply: a few short sentences in the user's language. You cannot save or change anything, so never say that you did. The app shows your notes and doses as cards below the reply, for the user to check and save. To change a schedule, a medication or an event, the user goes to the Meds or Calendar tab.
 
@@ -25,7 +25,8 @@ doses: one for each dose that the user says was given (taken) or deliberately no
 - medicationId: an id from medications. If it is unclear which medication or which dose is meant, ask and propose nothing. If the medication is not listed, propose a moment note instead and say why.
 - occurredAt: when it was given. "At 8" is the latest 8 o'clock before currentTime that suits the schedule. For an earlier dose without a time, use its scheduled time. Null if it just happened.
 - scheduledTime: the HH:mm of the schedule's dose if the user identifies one ("the morning dose"), otherwise null.
-- statedDose: the amount in the schedule's unit if the user states one, otherwise null.
+- statedDose: the amount that the user states, in the schedule's unit, even if the schedule has another amount for that time. Null if they state none. If they give a count ("2 pills", "half") that the excerpt does not let you convert, ask and propose nothing.
+- If one dose was given twice, list both, each with its own time.
 - If doses already shows this dose as taken, say so.
 
 citedIds: the id of each note, medication or event that your answer rests on, at most 8, most relevant first. The app shows them as links. Never write an id in the reply.`;

@@ -1,15 +1,17 @@
 import type { ChatExchange, ChatMessage } from '@care/domain/assistant/chat-message';
 import type { ChatMessagePage } from '@care/domain/assistant/endpoints';
+import { addMilliseconds, HOUR_MS } from '@care/domain/time/durations';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { AiMessage } from './ai-client.ts';
 import type { Tables } from '../../database/database.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { lockAccount } from '../account/queries.ts';
 
 const PAGE_SIZE = 200;
 /** Even, so that the replayed history starts with a user message. */
 const REPLAYED_MESSAGE_COUNT = 10;
+/** Replayed messages carry no time, so yesterday's "gave melatonin" would read as today's. */
+const MAXIMUM_REPLAY_AGE_MS = 2 * HOUR_MS;
 
 /** One user's chat about one child. */
 export interface ChatKey {
@@ -54,8 +56,10 @@ export async function listChatMessages(
 export async function listReplayedMessages(
   transaction: Transaction,
   chatKey: ChatKey,
+  now: Date,
 ): Promise<AiMessage[]> {
   const messages = await selectMessages(transaction, chatKey)
+    .where('createdAt', '>', addMilliseconds(now, -MAXIMUM_REPLAY_AGE_MS).toISOString())
     .orderBy('sequence', 'desc')
     .limit(REPLAYED_MESSAGE_COUNT)
     .execute();
@@ -83,17 +87,12 @@ export async function findChatExchange(
   return userMessage ? { userMessage, assistantMessage } : null;
 }
 
-/** Returns the stored exchange, which is an earlier one if a concurrent retry finished first. */
-export async function saveChatExchange(
+/** The caller holds `lockAccount`, so that the user's exchanges commit in `sequence` order. */
+export async function insertChatExchange(
   transaction: Transaction,
   chatKey: ChatKey,
   exchange: ChatExchange,
 ): Promise<ChatExchange> {
-  // The user's exchanges then commit in `sequence` order, so a cursor skips none.
-  await lockAccount(transaction, chatKey.userId);
-  const storedExchange = await findChatExchange(transaction, chatKey, exchange.userMessage.id);
-  if (storedExchange) return storedExchange;
-
   const rows = [exchange.userMessage, exchange.assistantMessage].map((message) => ({
     ...message,
     ...chatKey,

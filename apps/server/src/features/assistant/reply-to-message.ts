@@ -5,8 +5,8 @@ import { createEmergencyExchange } from '@care/domain/assistant/emergency-exchan
 import { chatPrompt } from './chat-prompt.ts';
 import {
   findChatExchange,
+  insertChatExchange,
   listReplayedMessages,
-  saveChatExchange,
   type ChatKey,
 } from './chat-queries.ts';
 import { buildExcerpt } from './excerpt/build-excerpt.ts';
@@ -15,6 +15,7 @@ import type { ServerContext } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { UserScope } from '../../http/register-endpoint.ts';
 import { requireAccess } from '../../http/require-access.ts';
+import { lockAccount } from '../account/queries.ts';
 import { getChild } from '../children/queries.ts';
 import { loadMedicationRecords } from '../medications/queries.ts';
 
@@ -26,12 +27,13 @@ async function replyWithoutAi(
 ): Promise<ChatExchange | null> {
   await requireAccess(transaction, { childId: chatKey.childId, area: 'assistant', level: 'use' });
 
+  await lockAccount(transaction, chatKey.userId);
   const storedExchange = await findChatExchange(transaction, chatKey, message.messageId);
   if (storedExchange) return storedExchange;
 
   const child = await getChild(transaction, chatKey.childId, message.now);
   const emergencyExchange = createEmergencyExchange(child, message);
-  return emergencyExchange && saveChatExchange(transaction, chatKey, emergencyExchange);
+  return emergencyExchange && insertChatExchange(transaction, chatKey, emergencyExchange);
 }
 
 export async function replyToMessage(
@@ -52,14 +54,19 @@ export async function replyToMessage(
     loadInput: async (transaction, child) => ({
       excerpt: await buildExcerpt(transaction, { child, now: message.now, question: message.text }),
       messages: [
-        ...(await listReplayedMessages(transaction, chatKey)),
+        ...(await listReplayedMessages(transaction, chatKey, message.now)),
         { role: 'user' as const, content: message.text },
       ],
     }),
+    findStoredResult: (transaction) => findChatExchange(transaction, chatKey, message.messageId),
     handleOutput: async (transaction, { child, input, output }) => {
       const medicationRecords = await loadMedicationRecords(transaction, child);
       const sources = { child, medicationRecords, citations: input.excerpt.citations };
-      return saveChatExchange(transaction, chatKey, createAnswerExchange(output, sources, message));
+      return insertChatExchange(
+        transaction,
+        chatKey,
+        createAnswerExchange(output, sources, message),
+      );
     },
   });
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@care/domain/api/endpoints';
 import { buildMedication, buildSchedule } from '@care/domain/test/build-medication';
 import { buildNote } from '@care/domain/test/build-note';
+import { DAY_MS } from '@care/domain/time/durations';
 import { describe, expect, test } from 'vitest';
 
 import { buildChatResult, createChatContext } from '../../../test/chat.ts';
@@ -176,6 +177,16 @@ describe('history', () => {
       { role: 'assistant', content: 'Nine hours.' },
       { role: 'user', content: 'And before that?' },
     ]);
+  });
+
+  test("yesterday's messages are not replayed to the AI", async () => {
+    const { aiClient, sendMessage, clock } = await createChatContext();
+    await sendMessage('Gave melatonin at 8');
+    clock.advanceTime(DAY_MS);
+
+    await sendMessage('Did she get it?');
+
+    expect(aiClient.requests[1].messages).toEqual([{ role: 'user', content: 'Did she get it?' }]);
   });
 
   test('a retry with the same messageId returns the stored reply and is counted once', async () => {

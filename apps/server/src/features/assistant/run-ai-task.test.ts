@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
+import { MINUTE_MS } from '@care/domain/time/durations';
 import { describe, expect, test, vi } from 'vitest';
 
+import { reserveAiRequest } from './usage-queries.ts';
 import { buildChatResult, createChatContext } from '../../../test/chat.ts';
+import { runUserTransaction } from '../../database/transaction.ts';
 
 const INVALID_RESULT = buildChatResult({ notes: [{ category: 'weather', text: 'Rain' }] });
 
@@ -43,6 +48,41 @@ describe('quota', () => {
 
     expect(responses.filter(({ body }) => body.errorCode === 'AI_QUOTA_EXCEEDED')).toHaveLength(9);
     expect(aiClient.requests).toHaveLength(3);
+  });
+
+  test('a retry that arrives during the first call is counted once', async () => {
+    const { aiClient, sendMessage, getUsage } = await createChatContext();
+    const messageId = randomUUID();
+    vi.spyOn(aiClient, 'generateOutput').mockImplementationOnce(async () => {
+      await sendMessage('slept badly', { messageId });
+      return buildChatResult();
+    });
+
+    await sendMessage('slept badly', { messageId });
+
+    expect((await getUsage()).requestCount).toBe(1);
+  });
+
+  test('a failed call frees the last request of the quota at once', async () => {
+    const { aiClient, sendMessage, setRequestCount } = await createChatContext();
+    await setRequestCount('2027-02', 29);
+    aiClient.queueResults({ status: 'unavailable', reason: 'statusCode=429' });
+    await sendMessage('slept badly');
+
+    expect((await sendMessage('slept badly')).statusCode).toBe(200);
+  });
+
+  test('the reservation of a crashed process expires', async () => {
+    const { sendMessage, setRequestCount, database, owner, child, clock } =
+      await createChatContext();
+    await setRequestCount('2027-02', 29);
+    await runUserTransaction(database, owner, (transaction) =>
+      reserveAiRequest(transaction, child, clock.getTime()),
+    );
+
+    clock.advanceTime(6 * MINUTE_MS);
+
+    expect((await sendMessage('slept badly')).statusCode).toBe(200);
   });
 
   test("a member uses the owner's plan and quota", async () => {
@@ -102,7 +142,7 @@ describe('failures', () => {
     expect((await getUsage()).requestCount).toBe(1);
   });
 
-  test('a member who loses an area during the call gets no reply, and the owner is refunded', async () => {
+  test('a member who loses an area during the call gets no reply, and it is not counted', async () => {
     const { aiClient, sendMessage, getUsage, createChatMember, executeSql } =
       await createChatContext();
     const user = await createChatMember({ notes: 'view' });

@@ -8,18 +8,18 @@ import { sql } from 'kysely';
 import type { Schema } from 'yup';
 
 import type { AiClient, AiMessage, AiRequest, AiResult, JsonSchema } from './ai-client.ts';
-import { refundAiRequest, reserveAiRequest } from './usage-queries.ts';
+import { countAiRequest, releaseAiReservation, reserveAiRequest } from './usage-queries.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import type { UserScope } from '../../http/register-endpoint.ts';
 import { requireAccess } from '../../http/require-access.ts';
-import { getAccount } from '../account/queries.ts';
+import { getAccount, lockAccount } from '../account/queries.ts';
 import { recordAuditEvent } from '../audit/queries.ts';
 import { getChild } from '../children/queries.ts';
 
-/** Failed calls are refunded, so the quota alone does not bound the calls to the provider. */
+/** Failed calls are not counted, so the quota alone does not bound the calls to the provider. */
 const AI_RATE_LIMIT: RateLimit = { name: 'aiRequest', maximumCount: 120, windowMs: HOUR_MS };
 
 /** The constant part of a task. Both schemas describe `Output`. */
@@ -40,6 +40,8 @@ export interface AiTask<Input extends AiInput, Output, Result> {
   prompt: AiPrompt<Output>;
   /** Runs before the call. It may throw, for example for a plan limit, at no cost to the quota. */
   loadInput: (transaction: Transaction, child: Child) => Promise<Input>;
+  /** Runs after the call. If a concurrent retry has stored a result, this call is not counted. */
+  findStoredResult?: (transaction: Transaction) => Promise<Result | null | undefined>;
   /** Runs after the call, if the user still has both consents and every area of the input. */
   handleOutput: (
     transaction: Transaction,
@@ -95,23 +97,26 @@ async function generateValidOutput<Output>(
 /**
  * The only caller of `AiClient`. Checks access and both consents, reserves one request of the
  * owner's quota, records the audit event, calls the provider outside any transaction, and validates
- * the output. Any failure after the reservation refunds it.
+ * the output. The request is counted in the transaction that stores its result.
  */
 export async function runAiTask<Input extends AiInput, Output, Result>(
   context: ServerContext,
   { userId, runTransaction }: UserScope,
-  { childId, prompt, loadInput, handleOutput }: AiTask<Input, Output, Result>,
+  { childId, prompt, loadInput, findStoredResult, handleOutput }: AiTask<Input, Output, Result>,
 ): Promise<Result> {
   const now = context.clock.getTime();
   await consumeRateLimit(context, AI_RATE_LIMIT, userId);
 
-  const { initialChild, input } = await runTransaction(async (transaction) => {
+  const { initialChild, input, reservation } = await runTransaction(async (transaction) => {
     const child = await requireAiAccess(transaction, { childId, userId, now });
     const loadedInput = await loadInput(transaction, child);
     await recordAuditEvent(transaction, { childId, action: 'aiRequested' });
-    // Last, because it locks the owner's usage row until the commit.
-    await reserveAiRequest(transaction, child, now);
-    return { initialChild: child, input: loadedInput };
+    return {
+      initialChild: child,
+      input: loadedInput,
+      // Last, because it locks the owner's usage row until the commit.
+      reservation: await reserveAiRequest(transaction, child, now),
+    };
   });
 
   try {
@@ -124,14 +129,19 @@ export async function runAiTask<Input extends AiInput, Output, Result>(
 
     return await runTransaction(async (transaction) => {
       await sql`select lock_own_membership(${childId})`.execute(transaction);
+      // Concurrent retries then store and count one result.
+      await lockAccount(transaction, userId);
       const child = await requireAiAccess(transaction, { childId, userId, now });
       if (hasLostArea(initialChild.rights, child.rights)) {
         throw new ApiError('FORBIDDEN', `userId=${userId} lost an area of childId=${childId}`);
       }
+      const storedResult = await findStoredResult?.(transaction);
+      if (storedResult) return storedResult;
+
+      await countAiRequest(transaction, reservation);
       return handleOutput(transaction, { child, input, output: result.output });
     });
-  } catch (error) {
-    await refundAiRequest(context.database, initialChild.ownerId, now);
-    throw error;
+  } finally {
+    await releaseAiReservation(context.database, reservation);
   }
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getQuotaMonth, getQuotaResetDate, type AiUsage } from '@care/domain/assistant/ai-usage';
 import type { Child } from '@care/domain/children/child';
 import { planLimits } from '@care/domain/plans/plan';
@@ -6,6 +8,14 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
+
+/** One request of an owner's quota, held while the AI call is in progress. */
+export interface AiReservation {
+  id: string;
+  childId: string;
+  ownerId: string;
+  month: string;
+}
 
 /** `plan` is the owner's plan in effect. */
 export async function getAiUsage(
@@ -29,31 +39,44 @@ export async function getAiUsage(
 /** Throws AI_QUOTA_EXCEEDED if the owner's quota for the month of `now` is used up. */
 export async function reserveAiRequest(
   transaction: Transaction,
-  child: Child,
+  { id: childId, ownerId, plan }: Child,
   now: Date,
-): Promise<void> {
-  const { monthlyAiRequestCount } = planLimits[child.plan];
+): Promise<AiReservation> {
+  const id = randomUUID();
+  const month = getQuotaMonth(now);
+  const { monthlyAiRequestCount } = planLimits[plan];
   const { rows } = await sql<{ isReserved: boolean }>`
-    select reserve_ai_request(${child.id}, ${getQuotaMonth(now)}, ${monthlyAiRequestCount}) as is_reserved
+    select reserve_ai_request(${childId}, ${month}, ${id}, ${now}, ${monthlyAiRequestCount}) as is_reserved
   `.execute(transaction);
   if (!rows[0]?.isReserved) {
     throw new ApiError(
       'AI_QUOTA_EXCEEDED',
-      `plan=${child.plan} allows monthlyAiRequestCount=${monthlyAiRequestCount}`,
+      `plan=${plan} allows monthlyAiRequestCount=${monthlyAiRequestCount}`,
     );
   }
+  return { id, childId, ownerId, month };
 }
 
-/** Runs outside row-level security: the caller may have lost access since `reservedAt`. */
-export async function refundAiRequest(
+export async function countAiRequest(
+  transaction: Transaction,
+  { id, childId, month }: AiReservation,
+): Promise<void> {
+  await sql`select count_ai_request(${childId}, ${month}, ${id})`.execute(transaction);
+}
+
+/**
+ * Does nothing after `countAiRequest`. Runs outside row-level security: the caller may have lost
+ * access during the call.
+ */
+export async function releaseAiReservation(
   database: Database,
-  ownerId: string,
-  reservedAt: Date,
+  { id, ownerId, month }: AiReservation,
 ): Promise<void> {
   await database
     .updateTable('aiUsage')
-    .set((expression) => ({ requests: expression('requests', '-', 1) }))
+    .set({ reservations: sql`reservations - ${id}::text` })
     .where('userId', '=', ownerId)
-    .where('month', '=', getQuotaMonth(reservedAt))
+    .where('month', '=', month)
+    .where(sql<boolean>`reservations ? ${id}`)
     .execute();
 }

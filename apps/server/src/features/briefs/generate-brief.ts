@@ -80,6 +80,7 @@ export async function generateBrief(
         messages: [{ role: 'user' as const, content: 'Draft the brief.' }],
       };
     },
+    findStoredResult: (transaction) => findBrief(transaction, { ...scope, briefId }),
     handleOutput: (transaction, { input: { appointment, endDate }, output }) =>
       insertBrief(transaction, scope, {
         id: briefId,

@@ -47,7 +47,6 @@ export function findBrief(transaction: Transaction, key: BriefKey): Promise<Brie
   return selectBriefs(transaction, key).where('id', '=', key.briefId).executeTakeFirst();
 }
 
-/** Returns the stored brief, which is an earlier one if a concurrent retry finished first. */
 export async function insertBrief(
   transaction: Transaction,
   scope: BriefScope,
@@ -56,7 +55,6 @@ export async function insertBrief(
   await transaction
     .insertInto('briefs')
     .values({ ...brief, ...scope, content: JSON.stringify(brief.content) })
-    .onConflict((conflict) => conflict.doNothing())
     .execute();
   return selectBriefs(transaction, scope).where('id', '=', brief.id).executeTakeFirstOrThrow();
 }

@@ -85,6 +85,15 @@ describe('what reaches AiClient', () => {
     expect(getSentText()).not.toContain('@');
   });
 
+  test("a member's request holds neither the owner's name nor their e-mail address", async () => {
+    const { sendMessage, createChatMember, getSentText } = await createRecordContext();
+
+    await sendMessage('Who owns this record?', { user: await createChatMember(OWNER_RIGHTS) });
+
+    expect(getSentText()).toContain(AREA_MARKERS.profile);
+    expect(getSentText()).not.toMatch(/Dana|@/);
+  });
+
   test("holds none of a sibling's records or chat", async () => {
     const { sendMessage, aiClient, owner } = await createRecordContext();
     await sendMessage('A question about the first child');
@@ -140,6 +149,25 @@ describe('figures', () => {
     });
 
     expect(getLastExcerpt().patterns.length > 0).toBe(expected);
+  });
+
+  test('gives the amount of each time of a schedule', async () => {
+    const { sendMessage, getLastExcerpt, owner, child } = await createChatContext();
+    const medication = buildMedication({ startDate: '2027-02-01' });
+    await owner.seedRecords('medications', child.id, [medication]);
+    await owner.seedRecords('medicationSchedules', child.id, [
+      buildSchedule(medication, {
+        times: ['08:00', '16:00'],
+        doseOverrides: [{ time: '16:00', dose: 5 }],
+      }),
+    ]);
+
+    await sendMessage('What does she take?');
+
+    expect(getLastExcerpt()).toMatchObject({
+      medications: [{ dosage: expect.stringMatching(/8:00.*10 mg.*4:00.*5 mg/) }],
+      doses: [{ amount: '5 mg' }, { amount: '10 mg' }],
+    });
   });
 
   test('gives recent doses and their adherence', async () => {

@@ -25,7 +25,7 @@ export interface ExcerptRequest {
   /** As the transaction's user sees the child. */
   child: Child;
   now: Date;
-  /** Adds the notes that match its words and dates, and the figures of those dates. */
+  /** Adds the notes that match its words and dates, those dates' figures, and upcoming events. */
   question?: string;
   /** Without it, the excerpt covers the whole record. */
   range?: DateRange;
@@ -76,7 +76,8 @@ export async function buildExcerpt(
   const sections = listProfileSections(scope);
   if (appointment) sections.push(createAppointmentSection(appointment));
   if (medicationHistory) sections.push(...listMedicationSections(medicationHistory, scope));
-  if (hasRight(child.rights, 'calendar', 'view'))
+  // A brief is handed to one professional, so it must not mention the family's other appointments.
+  if (question !== undefined && hasRight(child.rights, 'calendar', 'view'))
     sections.push(await loadEventSection(transaction, scope));
   if (canViewNotes) sections.push(...(await loadNoteSections(transaction, scope)));
   sections.push(...listStatisticsSections({ notes, medicationHistory }, scope));

@@ -34,12 +34,12 @@ export function AiConsentSheet({ onAllow, onDismiss }: Props): ReactElement {
         <ListRow
           icon="arrow-top-right"
           title="Sent each time you ask"
-          description="Your messages, and this child's age, diagnoses, notes, measurements, medications, doses and upcoming events. A brief adds its appointment's notes."
+          description="Your recent messages, and this child's age, diagnoses, “Good to know” text, notes, measurements, medications, doses and upcoming events. A brief adds its appointment's notes."
         />
         <ListRow
           icon="lock-outline"
           title="Left out"
-          description="E-mail addresses, vault files, and the name and school in the profile. A name typed in a note or message is sent with it."
+          description="E-mail addresses, vault files, the emergency card, and the name and school in the profile. A name typed in a note, title or message is sent with it."
         />
       </ListCard>
       <Text variant="secondary">

@@ -142,6 +142,15 @@ describe('an emergency', () => {
     expect(await screen.findByRole('button', { name: 'Call 911' })).toBeVisible();
   });
 
+  test('in wording that no rule matches still gets 911 when the assistant is busy', async () => {
+    const { server } = await openChat();
+    await server.evaluate('aiClient.queueResults', { status: 'unavailable', reason: 'timeout' });
+
+    await sendMessage('mi hijo no respira');
+
+    expect(await screen.findByText('In an emergency, call 911')).toBeVisible();
+  });
+
   test('can be saved as a note', async () => {
     const { device, child } = await openChat();
     const text = 'had a seizure this morning, fine now';

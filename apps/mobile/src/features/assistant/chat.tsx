@@ -56,11 +56,12 @@ export function Chat({ initialDraft }: { initialDraft: MessageDraft | null }): R
     await sendChatMessage(session, child, sentDraft).finally(() => void serverQuery.refetch());
   });
   const pendingText = sendAction.isRunning ? draft?.text : undefined;
+  const errorNotice = draft?.messageId === sentMessageId && sendAction.errorNotice;
 
   const footer = (
     <>
       {isOnline ? (
-        draft?.messageId === sentMessageId && sendAction.errorNotice
+        errorNotice
       ) : (
         <Notice icon="cloud-off-outline" message="Assistant needs a connection" />
       )}
@@ -72,7 +73,8 @@ export function Chat({ initialDraft }: { initialDraft: MessageDraft | null }): R
         onSend={() => draft && sendAction.run(draft)}
       />
       {isOnline && serverQuery.data && <QuotaStatus usage={serverQuery.data.usage} />}
-      {!isOnline && (
+      {/* No model has read the draft, and `detectEmergency` can miss indirect wording. */}
+      {(!isOnline || errorNotice) && (
         <Text variant="secondary" isCentered>
           In an emergency, call 911
         </Text>

@@ -1,7 +1,9 @@
-import { subtle, type webcrypto } from 'node:crypto';
+// jsonwebtoken is synchronous. jose would send each request's token through the thread pool, where
+// it costs more and waits behind file and DNS calls.
+import { createSecretKey, type KeyObject } from 'node:crypto';
 
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@care/domain/time/durations';
-import { jwtVerify, SignJWT } from 'jose';
+import { MINUTE_MS, SECOND_MS } from '@care/domain/time/durations';
+import jwt from 'jsonwebtoken';
 
 import { ApiError } from './api-error.ts';
 import { computeKeyedHash } from './keyed-hash.ts';
@@ -9,49 +11,43 @@ import type { Identity } from '../database/transaction.ts';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
-export type AccessTokenKey = webcrypto.CryptoKey;
+export type AccessTokenKey = KeyObject;
 
 export interface AccessTokenClaims extends Identity {
   expiresAt: Date;
 }
 
-export function deriveAccessTokenKey(serverSecret: string): Promise<AccessTokenKey> {
-  const keyBytes = Buffer.from(computeKeyedHash(serverSecret, 'accessTokenKey', ''), 'base64url');
-  return subtle.importKey('raw', keyBytes, { name: 'HMAC', hash: 'SHA-256' }, false, [
-    'sign',
-    'verify',
-  ]);
+function getEpochSeconds(time: Date): number {
+  return Math.floor(time.getTime() / SECOND_MS);
+}
+
+export function deriveAccessTokenKey(serverSecret: string): AccessTokenKey {
+  return createSecretKey(computeKeyedHash(serverSecret, 'accessTokenKey', ''), 'base64url');
 }
 
 export function signAccessToken(
   key: AccessTokenKey,
   { userId, deviceId }: Identity,
   now: Date,
-): Promise<string> {
-  return new SignJWT({ deviceId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(userId)
-    .setIssuedAt(now)
-    .setExpirationTime(addMilliseconds(now, ACCESS_TOKEN_LIFETIME_MS))
-    .sign(key);
+): string {
+  return jwt.sign({ deviceId, iat: getEpochSeconds(now) }, key, {
+    algorithm: 'HS256',
+    subject: userId,
+    expiresIn: ACCESS_TOKEN_LIFETIME_MS / SECOND_MS,
+  });
 }
 
-export async function verifyAccessToken(
+export function verifyAccessToken(
   key: AccessTokenKey,
   accessToken: string,
   now: Date,
-): Promise<AccessTokenClaims> {
+): AccessTokenClaims {
   try {
-    const { payload } = await jwtVerify<{ sub: string; exp: number; deviceId: string }>(
-      accessToken,
-      key,
-      { algorithms: ['HS256'], currentDate: now },
-    );
-    return {
-      userId: payload.sub,
-      deviceId: payload.deviceId,
-      expiresAt: new Date(payload.exp * SECOND_MS),
-    };
+    const { sub, exp, deviceId } = jwt.verify(accessToken, key, {
+      algorithms: ['HS256'],
+      clockTimestamp: getEpochSeconds(now),
+    }) as { sub: string; exp: number; deviceId: string };
+    return { userId: sub, deviceId, expiresAt: new Date(exp * SECOND_MS) };
   } catch (error) {
     throw new ApiError('UNAUTHENTICATED', 'accessToken is missing, invalid or expired', {
       cause: error,

@@ -41,7 +41,7 @@ test('an empty page keeps the cursor', async () => {
 });
 
 test('a pulled record equals the row that a query returns, in every collection', async () => {
-  const context = await createTestContext({ owner: { hasAiConsent: true } });
+  const context = await createTestContext({ owner: { plan: 'core', hasAiConsent: true } });
   const { owner, child, database } = context;
   await populateAccount(context, owner, child.id);
   await owner.seedRecords('notes', child.id, [

@@ -36,7 +36,7 @@ export async function createAccount(
     .execute();
 
   const tokens = await createSession(context, userId, 'Pixel 9');
-  const { deviceId } = await verifyAccessToken(context.accessTokenKey, tokens.accessToken, now);
+  const { deviceId } = verifyAccessToken(context.accessTokenKey, tokens.accessToken, now);
   return { ...tokens, email, deviceId };
 }
 

@@ -45,7 +45,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     ...dependencies,
     pool,
     database,
-    accessTokenKey: await deriveAccessTokenKey(dependencies.serverSecret),
+    accessTokenKey: deriveAccessTokenKey(dependencies.serverSecret),
     changePublisher: new ChangePublisher(database, httpServer.log),
     logger: httpServer.log,
   };

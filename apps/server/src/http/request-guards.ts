@@ -81,5 +81,5 @@ export async function authenticateRequest(
   await requireAllowedRegionOrReviewer(request, () =>
     findUserEmail(database, getClaimedUserId(accessToken)),
   );
-  request.identity = await verifyAccessToken(accessTokenKey, accessToken, clock.getTime());
+  request.identity = verifyAccessToken(accessTokenKey, accessToken, clock.getTime());
 }

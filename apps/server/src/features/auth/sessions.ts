@@ -44,7 +44,7 @@ export async function createSession(
 
   return {
     userId,
-    accessToken: await signAccessToken(accessTokenKey, identity, now),
+    accessToken: signAccessToken(accessTokenKey, identity, now),
     refreshToken,
   };
 }
@@ -99,6 +99,6 @@ export async function refreshSession(
     throw new ApiError(errorCode, 'refreshToken is unknown or expired');
   }
 
-  const accessToken = await signAccessToken(accessTokenKey, identity, now);
+  const accessToken = signAccessToken(accessTokenKey, identity, now);
   return { userId: identity.userId, accessToken, refreshToken: nextRefreshToken };
 }

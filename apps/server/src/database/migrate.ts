@@ -37,7 +37,9 @@ async function applyMigrations(database: Database): Promise<void> {
 
 /** Applies the pending migrations. Processes that start together run one after another. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  await using database = createDatabase(createPool(databaseUrl, { statement_timeout: false }));
+  await using database = createDatabase(
+    createPool(databaseUrl, { statement_timeout: false, idle_in_transaction_session_timeout: 0 }),
+  );
 
   // Kysely locks its own migrations, but graphile-worker does not. This transaction only holds the
   // lock: each migrator uses another connection.

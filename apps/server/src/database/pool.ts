@@ -24,6 +24,8 @@ export function createPool(databaseUrl: string, overrides: pg.PoolConfig = {}): 
     // A new connection has to plan every statement again.
     idleTimeoutMillis: 5 * MINUTE_MS,
     statement_timeout: 60 * SECOND_MS,
+    // Releases the locks of a server that froze or lost power in a transaction.
+    idle_in_transaction_session_timeout: 30 * SECOND_MS,
     // Detects a database host that has disappeared. The system's default delay is 2 hours.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND_MS,

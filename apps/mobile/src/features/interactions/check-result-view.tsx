@@ -64,7 +64,7 @@ export function CheckResultView({ result, pendingNotice }: Props): ReactElement 
         <Notice
           icon="stethoscope"
           title="Confirm with a pharmacist or doctor"
-          message="Some medications are prescribed together on purpose. Ask before you stop or change one."
+          message="Ask before you start, stop or change a medication. Some are prescribed together on purpose."
         />
       )}
       {[...interactionsByOtherName].map(([otherName, interaction]) => (

@@ -31,6 +31,19 @@ describe('flags', () => {
     ['Frisium', 'CBD oil', 'serious', 'active form of clobazam'],
     ['lithium', 'Advil', 'serious', 'raise lithium'],
     ['MMR', 'methotrexate', 'serious', 'live vaccine'],
+    ['Ritalin', 'pms-Methylphenidate', 'serious', 'Both contain methylphenidate'],
+    ['Ritalin booster', 'methylphenidate IR', 'serious', 'Both contain short-acting'],
+    ['Concerta', 'Focalin', 'serious', 'the same medication'],
+    ['Risperdal', 'Invega', 'serious', 'the same medication'],
+    ['Benadryl', 'Gravol', 'serious', 'the amounts add up'],
+    ['Epival', 'CBD oil', 'serious', 'liver damage'],
+    ['Lamictal', 'Alesse', 'serious', 'halve the level of lamotrigine'],
+    ['Varivax', 'Pepto-Bismol', 'serious', "Reye's syndrome"],
+    ['phenobarbital', 'Diastat', 'serious', 'not a reason to hold it back'],
+    ['Frisium', 'buccal midazolam', 'caution', 'not a reason to hold it back'],
+    ['Concerta', 'Ritalin 10 mg booster', 'caution', 'top-up'],
+    ['Vyvanse', 'Dexedrine 5 mg booster', 'caution', 'top-up'],
+    ['Risperdal', 'Prozac', 'caution', 'level of risperidone'],
     ['Concerta', 'Advil Cold & Sinus', 'caution', 'pulse and blood pressure'],
     ['clonidine', 'Benadryl', 'caution', 'drowsiness'],
     ['Ditropan', 'Gravol', 'caution', 'dry mouth'],
@@ -57,6 +70,7 @@ describe('flags', () => {
     ['sertraline', 'Reactine'],
     ['Epival', 'Keppra'],
     ['Intuniv XR', 'ketoconazole 2% shampoo'],
+    ['Intuniv XR', 'Cipro ear drops'],
   ])('%s with %s is recognized and not flagged', (firstName, secondName) => {
     expect(checkNames(firstName, secondName)).toEqual({ pairs: [], unrecognizedMedications: [] });
   });

@@ -51,14 +51,17 @@ async function loadRules(ingredients: Ingredient[]): Promise<Rule[]> {
     'except',
     'severity',
     'summary',
-    'source',
+    'source from memory',
+    'excerpt read',
   ]);
   return rows.map((row) => {
     const severity = SEVERITIES.find((value) => value === row.severity);
     if (!severity) throw new Error(`rules.csv has the unknown severity "${row.severity}"`);
     return {
-      ...row,
+      effect: row.effect,
       severity,
+      summary: row.summary,
+      source: row['source from memory'],
       first: splitCell(row.first).map(requireProperty),
       second: splitCell(row.second).map(requireProperty),
       except: splitCell(row.except).map(requireProperty),

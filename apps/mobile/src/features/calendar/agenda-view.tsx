@@ -46,7 +46,7 @@ export function AgendaView({
   async function listEntries(database: Database): Promise<AgendaEntry[]> {
     const startAt = getInstant({ date: today, time: '00:00' }, timeZone);
     const overdueTasks = await listOverdueTasks(database, childId, startAt);
-    const events = await listEventsFrom(database, childId, { startAt, limit, includesDone: true });
+    const events = await listEventsFrom(database, childId, { startAt, limit });
     return [
       ...overdueTasks.map((event) => ({ event, heading: 'Still to do' })),
       ...events.map((event) => {

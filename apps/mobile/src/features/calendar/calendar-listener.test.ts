@@ -1,4 +1,6 @@
+import { endpoints } from '@care/domain/api/endpoints';
 import { buildEvent } from '@care/domain/test/build-event';
+import { waitFor } from '@testing-library/react-native';
 
 import { setSyncCalendarId } from './event-copies.ts';
 import { createTestContext } from '../../../test/test-context.ts';
@@ -156,6 +158,23 @@ test.each([
   await applyChange(context);
 
   expect(context.calendar.copies).toEqual([]);
+});
+
+test('the copy is deleted when another device ends the session', async () => {
+  const { server, owner, chooseCalendar } = await createCalendarContext();
+  const ownerDevice = await createDevice(server, owner);
+  const { deviceId, services, sessionManager } = ownerDevice;
+  await chooseCalendar('personal', ownerDevice);
+  expect(services.calendar.copies).toHaveLength(1);
+  ownerDevice.setOnline(false);
+
+  await owner.sendRequest(endpoints.signOutDevice, { params: { deviceId } });
+  ownerDevice.setOnline(true);
+
+  await waitFor(() =>
+    expect(sessionManager.state.getState()).toMatchObject({ status: 'ready', session: null }),
+  );
+  expect(services.calendar.copies).toEqual([]);
 });
 
 test('restoring a deleted event restores its copy', async () => {

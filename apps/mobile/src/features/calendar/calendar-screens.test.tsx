@@ -92,6 +92,17 @@ test('an end before the start is refused until the start is corrected', async ()
   await waitFor(() => expect(screen.queryByText(/can't be before/)).not.toBeOnTheScreen());
 });
 
+test('a new start time keeps the duration', async () => {
+  const event = buildEvent({ startAt: '2027-03-09T21:00:00Z', endAt: '2027-03-09T21:45:00Z' });
+  const { waitForEvents } = await openScreen(`/event?eventId=${event.id}`, { events: [event] });
+
+  await pressButton('Edit event');
+  await pickDateOrTime('Start time', '10:00');
+  await pressButton('Save');
+
+  await waitForEvents([{ startAt: '2027-03-09T15:00:00.000Z', endAt: '2027-03-09T15:45:00.000Z' }]);
+});
+
 test('a repeat without an end date is refused', async () => {
   await openScreen('/event-editor');
   await typeText('Title', 'Speech therapy');
@@ -167,6 +178,19 @@ test('a task left from an earlier day is marked done from the agenda', async () 
   await pressButton('Mark as done: Renew SSAH');
 
   await waitForEvents([{ done: true }]);
+});
+
+test('of the events from earlier today, Home shows only the tasks', async () => {
+  const startAt = '2027-03-08T14:00:00Z';
+  const events = [
+    buildEvent({ type: 'task', title: 'Renew SSAH', startAt }),
+    buildEvent({ type: 'appointment', title: 'Dentist', startAt }),
+  ];
+
+  await openScreen('/', { events });
+
+  expect(await screen.findByText('Renew SSAH')).toBeVisible();
+  expect(screen.queryByText('Dentist')).not.toBeOnTheScreen();
 });
 
 test('Home shows the next three events', async () => {

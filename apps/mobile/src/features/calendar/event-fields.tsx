@@ -9,10 +9,9 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { CalendarSyncToggle } from './calendar-sync-toggle.tsx';
 import { getRecurrence, type EventFormValues } from './event-form.ts';
 import { eventTypeIcons } from './event-icons.ts';
-import { useTimeZoneHint } from './use-time-zone-hint.ts';
+import { TimeFields } from './time-fields.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
-import { FieldRow } from '../../ui/form/field-row.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 
 const SUGGESTED_REPEAT_MONTH_COUNT = 3;
@@ -31,49 +30,6 @@ const REPEAT_CHOICES = [
 
 interface Props {
   control: Control<EventFormValues>;
-}
-
-function TimeFields({ control }: Props): ReactElement {
-  const timeZoneHint = useTimeZoneHint();
-  const [startDate, startTime, endTime] = useWatch({
-    control,
-    name: ['startDate', 'startTime', 'endTime'],
-  });
-
-  return (
-    <>
-      <FieldRow>
-        <DateTimeField control={control} name="startDate" label="Date" mode="date" />
-        <DateTimeField
-          control={control}
-          name="startTime"
-          label="Start time"
-          mode="time"
-          hint={timeZoneHint}
-        />
-      </FieldRow>
-      <DateTimeField
-        control={control}
-        name="endTime"
-        label="End time"
-        mode="time"
-        initialValue={startTime}
-        isOptional
-      />
-      {endTime !== null && (
-        <DateTimeField
-          control={control}
-          name="endDate"
-          label="End date"
-          hint="Only if it ends on a later day"
-          mode="date"
-          initialValue={startDate}
-          minimumDate={startDate}
-          isOptional
-        />
-      )}
-    </>
-  );
 }
 
 function RepeatFields({ control }: Props): ReactElement {

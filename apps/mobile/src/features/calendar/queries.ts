@@ -36,11 +36,31 @@ export function listEvents(
 export function listEventsFrom(
   database: Database,
   childId: string,
-  { startAt, limit, includesDone }: { startAt: Date; limit: number; includesDone: boolean },
+  { startAt, limit }: { startAt: Date; limit: number },
 ): Promise<LocalEvent[]> {
   return listRecords(database, 'events', childId, (query) =>
-    (includesDone ? query : query.where(isNotDone))
+    query
       .where(eventEndAt, '>=', startAt.toISOString())
+      .orderBy('startAt')
+      .orderBy('id')
+      .limit(limit),
+  );
+}
+
+/**
+ * Lists the first `limit` events that are not done and have not ended, earliest first. A task is
+ * due on its date, so it stays listed for all of that date.
+ */
+export function listUpcomingEvents(
+  database: Database,
+  childId: string,
+  { now, startOfToday, limit }: { now: Date; startOfToday: Date; limit: number },
+): Promise<LocalEvent[]> {
+  return listRecords(database, 'events', childId, (query) =>
+    query
+      .where(isNotDone)
+      .where(eventEndAt, '>=', startOfToday.toISOString())
+      .where((where) => where(eventEndAt, '>=', now.toISOString()).or(isTask))
       .orderBy('startAt')
       .orderBy('id')
       .limit(limit),

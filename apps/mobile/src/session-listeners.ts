@@ -1,4 +1,5 @@
 import { assistantListener } from './features/assistant/assistant-listener.ts';
+import { avatarListener } from './features/avatars/avatar-listener.ts';
 import { briefListener } from './features/briefs/brief-listener.ts';
 import { calendarListener } from './features/calendar/calendar-listener.ts';
 import { documentListener } from './features/documents/document-listener.ts';
@@ -12,6 +13,7 @@ import type { SessionListener } from './session/session.ts';
 export const sessionListeners: SessionListener[] = [
   backgroundSyncListener,
   assistantListener,
+  avatarListener,
   briefListener,
   calendarListener,
   documentListener,

@@ -61,6 +61,15 @@ test('a failed avatar upload still adds the child, and says so', async () => {
   expect(await screen.findByRole('button', { name: 'Noor. Switch child' })).toBeVisible();
 });
 
+test("a member's device caches the avatar before any screen shows it", async () => {
+  const { server, owner, child, createMember } = await createTestContext();
+  await uploadAvatar(owner, child.id, PHOTO_FILE.content);
+
+  const device = await createDevice(server, await createMember({ profile: 'view' }));
+
+  await waitForCachedImages(device, [PHOTO_FILE.content]);
+});
+
 test('a new photo replaces the cached avatar', async () => {
   const device = await openProfileWithAvatar();
   device.services.media.fileToPick = PHOTO_FILE;

@@ -38,7 +38,7 @@ export const privacyPolicy: LegalDocument = {
       heading: 'AI features',
       paragraphs: [
         'The assistant, summaries and briefs are written by Claude, from Anthropic, which processes data outside Canada. Nothing is sent until both you and the record’s owner allow it.',
-        'Each request sends your messages and the parts of the record that you can see: age, diagnoses, the profile’s “Good to know” text, notes, measurements, medications, doses and events. It leaves out e-mail addresses, vault files, and the name and school in the profile. A name typed in a note or message is sent with it.',
+        'Each request sends your recent messages and the parts of the record that you can see: age, diagnoses, the profile’s “Good to know” text, notes, measurements, medications, doses and upcoming events. A brief adds its appointment’s notes. Requests leave out e-mail addresses, vault files, the emergency card, and the name and school in the profile. A name typed in a note, title or message is sent with it.',
         'You can turn AI features off in Settings. The app’s dictation runs on your phone, and we never receive audio.',
       ],
     },

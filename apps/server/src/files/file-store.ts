@@ -72,6 +72,10 @@ export class FileStore {
     }
   }
 
+  async hasFile(storageKey: string): Promise<boolean> {
+    return (await stat(this.#getPath(storageKey)).catch(ignoreMissingFile)) !== null;
+  }
+
   /** Atomically replaces any file at `targetKey`. */
   async moveFile(sourceKey: string, targetKey: string): Promise<void> {
     const targetPath = await this.#createParentDirectory(targetKey);

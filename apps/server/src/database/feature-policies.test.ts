@@ -48,7 +48,7 @@ const casesBySubject = {
     ['select from ai_usage where user_id = :ownerId', EDITORS],
     ['update ai_usage set requests = 0 returning month', []],
     ['delete from ai_usage returning month', []],
-    ["select where reserve_ai_request(:childId, '2027-02', 30)", EDITORS],
+    ["select where reserve_ai_request(:childId, '2027-02', 'id', now(), 30)", EDITORS],
     ['select from ai_reports', []],
     [
       buildInsert(

@@ -2,7 +2,7 @@
 import type { BehaviourStatistics } from './behaviour-statistics.ts';
 import type { NoteStatistics } from './note-statistics.ts';
 import type { Adherence } from '../medications/adherence.ts';
-import { formatCount } from '../text/format-count.ts';
+import { formatCount, formatNumber } from '../text/format-count.ts';
 
 export interface FigureText {
   headline: string;
@@ -68,9 +68,9 @@ export function describeAdherence(adherence: Adherence, dueCount = 0): FigureTex
     };
 
   const counts = [
-    `${takenCount.toLocaleString('en-CA')} of ${formatCount(totalCount, 'dose')} taken`,
-    skippedCount > 0 && `${skippedCount} skipped`,
-    missedCount > 0 && `${missedCount} missed`,
+    `${formatNumber(takenCount)} of ${formatCount(totalCount, 'dose')} taken`,
+    skippedCount > 0 && `${formatNumber(skippedCount)} skipped`,
+    missedCount > 0 && `${formatNumber(missedCount)} missed`,
   ];
   return { headline: `${roundPercentage(percentage)}%`, detail: counts.filter(Boolean).join(', ') };
 }

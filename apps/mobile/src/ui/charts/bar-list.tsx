@@ -1,3 +1,4 @@
+import { formatNumber } from '@care/domain/text/format-count';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +25,7 @@ export function BarList({ bars }: { bars: Bar[] }): ReactElement {
             <Text variant="secondary" isFlexible>
               {label}
             </Text>
-            <Text variant="label">{value.toLocaleString('en-CA')}</Text>
+            <Text variant="label">{formatNumber(value)}</Text>
           </Row>
           <View style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}>
             <View

@@ -1,5 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withInfoPlist,
+  withMainActivity,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 /** Expo resolves it from the project root, which is apps/mobile or dev/mobile. */
 const ASSET_DIRECTORY = '../../apps/mobile/assets';
@@ -111,10 +118,37 @@ export const baseConfig: ExpoConfig = {
   extra: { eas: { projectId: environment.EAS_PROJECT_ID } },
 };
 
-// Expo runs the plugin of every installed package, including dev/mobile's expo-dev-client, which
-// this project does not link.
-export default withInfoPlist({ ...baseConfig }, (config) => {
-  delete config.modResults.NSBonjourServices;
-  delete config.modResults.NSLocalNetworkUsageDescription;
-  return config;
-});
+/** Android takes that image before the app lock can cover the screen. The call needs Android 13. */
+const withoutAppSwitcherImage: ConfigPlugin = (expoConfig) =>
+  withMainActivity(expoConfig, (config) => {
+    config.modResults.contents = CodeGenerator.mergeContents({
+      src: config.modResults.contents,
+      newSrc: '    if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)',
+      anchor: /super\.onCreate\(/,
+      offset: 1,
+      tag: 'app-switcher-image',
+      comment: '//',
+    }).contents;
+    return config;
+  });
+
+/** These bypass `beforeSend`, and no JavaScript option turns them off on Android 11 and later. */
+const withoutSentryAnrReports: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (config) => {
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(config.modResults);
+    addMetaDataItemToMainApplication(application, 'io.sentry.anr.enable', 'false');
+    return config;
+  });
+
+/** Expo runs the plugin of dev/mobile's expo-dev-client, which this project does not link. */
+const withoutDevClientPermissions: ConfigPlugin = (expoConfig) =>
+  withInfoPlist(expoConfig, (config) => {
+    delete config.modResults.NSBonjourServices;
+    delete config.modResults.NSLocalNetworkUsageDescription;
+    return config;
+  });
+
+export default withoutAppSwitcherImage(
+  withoutSentryAnrReports(withoutDevClientPermissions({ ...baseConfig })),
+);

@@ -110,6 +110,16 @@ test('Android excludes the app from backups', () => {
   expect(readAndroidManifest()).toContain('android:allowBackup="false"');
 });
 
+test("Android's app switcher keeps no image of the app", () => {
+  expect(readOutput('android/app/src/main/java/**/MainActivity.kt')).toMatch(
+    /super\.onCreate\([^}]+setRecentsScreenshotEnabled\(false\)/,
+  );
+});
+
+test("Sentry's Android SDK sends no ANR reports", () => {
+  expect(readAndroidManifest()).toContain('"io.sentry.anr.enable" android:value="false"');
+});
+
 test('both platforms build SQLite with SQLCipher', () => {
   expect(readOutput('ios/Podfile.properties.json')).toContain('"expo.sqlite.useSQLCipher": "true"');
   expect(readOutput('android/gradle.properties')).toContain('expo.sqlite.useSQLCipher=true');

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ChildDeletionCard } from './child-deletion-card.tsx';
 import { DeletionScreen } from './deletion-screen.tsx';
 import { useAccountState } from '../../session/account-context.ts';
-import { useSessionManager } from '../../session/session-context.ts';
+import { useSession, useSessionManager } from '../../session/session-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -13,10 +13,13 @@ import { showToast } from '../../ui/toast.tsx';
 
 export function DeleteAccountScreen(): ReactElement {
   const sessionManager = useSessionManager();
+  const { syncEngine } = useSession();
   const { account, children } = useAccountState();
   const ownedChildren = children.filter(({ isOwner }) => isOwner);
 
   async function deleteAccount(): Promise<void> {
+    // A pending write to another family's record must outlast the account.
+    await syncEngine.requestSync();
     await sessionManager.deleteAccount();
     showToast('Your account was deleted');
   }

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { buildNote } from '@care/domain/test/build-note';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, typeText } from '../../../test/interactions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
@@ -47,6 +48,26 @@ test("the device's database is deleted even if the deletion's response is lost",
   await syncEngine.requestSync();
 
   await waitFor(() => expect(databaseStorage.databasesByUserId.size).toBe(0));
+});
+
+test("a pending note reaches another family's record before the account is deleted", async () => {
+  const { server, owner, child, createMember } = await createTestContext();
+  const device = await createDevice(server, await createMember({ notes: 'edit' }));
+  const { network } = device.services;
+  await renderApp(device, '/delete-account');
+  await pressButton('Continue to delete');
+  await typeText('Type DELETE to confirm', 'DELETE');
+  network.interceptRequest = () => Promise.reject(new TypeError('Network request failed'));
+  await act(async () => {
+    await device.session.writeRecords(child.id, { notes: [buildNote()] });
+    await device.session.syncEngine.requestSync();
+  });
+  network.interceptRequest = (_request, sendRequest) => sendRequest();
+
+  await pressButton('Delete for good');
+  await screen.findByText('Your account was deleted');
+
+  expect((await owner.pullRecords('notes', child.id)).body.records).toHaveLength(1);
 });
 
 test('deleting the only child returns to Child setup', async () => {

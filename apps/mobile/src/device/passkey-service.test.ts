@@ -40,5 +40,8 @@ test.each([
 test('an unexpected failure is an Error that names its code', async () => {
   Passkey.get.mockRejectedValue({ error: 'BadConfiguration', message: '' });
 
-  await expect(createPasskeyService().getAssertion(options)).rejects.toThrow('BadConfiguration');
+  await expect(createPasskeyService().getAssertion(options)).rejects.toHaveProperty(
+    'errorCode',
+    'BadConfiguration',
+  );
 });

@@ -22,7 +22,8 @@ async function runCeremony<Credential>(
     const errorCode = (error as PasskeyError).error;
     const status = failuresByErrorCode[errorCode];
     if (status) return { status };
-    throw new Error(`Passkey request failed: errorCode=${errorCode}`, { cause: error });
+    // An error report keeps `errorCode`, but not the message.
+    throw Object.assign(new Error('Passkey request failed', { cause: error }), { errorCode });
   }
 }
 

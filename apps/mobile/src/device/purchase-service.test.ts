@@ -120,9 +120,9 @@ test.each([
 test('a request that fails without an event rejects, and removes both listeners', async () => {
   iap.requestPurchase.mockRejectedValue({ code: 'network-error' });
 
-  await expect(createService('ios').purchaseProduct('core_monthly', 'user-1')).rejects.toThrow(
-    'code=network-error',
-  );
+  await expect(
+    createService('ios').purchaseProduct('core_monthly', 'user-1'),
+  ).rejects.toHaveProperty('code', 'network-error');
   expect(removeListener).toHaveBeenCalledTimes(2);
 });
 

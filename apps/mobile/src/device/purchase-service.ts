@@ -132,7 +132,7 @@ export function createPurchaseService(): PurchaseService {
         const { code = 'unknown' } = error as { code?: string };
         const result = resultsByErrorCode[code];
         if (result) return result;
-        throw new Error(`Purchase failed: code=${code}`, { cause: error });
+        throw Object.assign(new Error('Purchase failed', { cause: error }), { code });
       }
     },
 

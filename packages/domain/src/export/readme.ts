@@ -15,3 +15,7 @@ Each child has a folder with the parts of their record that you can see:
 
 These files are not encrypted. Keep them somewhere private.
 `;
+
+export const MISSING_FILE_NOTICE = `We couldn't find this document's file, so it is not in this export.
+Export again later. If it is still missing, contact us before you delete anything.
+`;

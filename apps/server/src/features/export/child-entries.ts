@@ -9,6 +9,7 @@ import {
   type CsvContext,
 } from '@care/domain/export/csv-tables';
 import { getDocumentPath } from '@care/domain/export/file-names';
+import { MISSING_FILE_NOTICE } from '@care/domain/export/readme';
 import { hasRight } from '@care/domain/memberships/rights';
 import { canViewCollection, COLLECTION_NAMES } from '@care/domain/sync/collections';
 
@@ -72,6 +73,25 @@ async function createAvatarEntry(fileStore: FileStore, avatarKey: string): Promi
   return { path: getDocumentFileName({ title: 'photo', mimeType }), openContent: () => [content] };
 }
 
+/** A notice replaces a missing file, which would otherwise make every export of the child fail. */
+async function createFileEntry(
+  { child, runTransaction }: ChildScope,
+  fileStore: FileStore,
+  { path, storageKey }: { path: string; storageKey: string },
+): Promise<ZipEntry> {
+  if (!(await fileStore.hasFile(storageKey))) {
+    return { path: `${path} is missing.txt`, openContent: () => [MISSING_FILE_NOTICE] };
+  }
+  return {
+    path,
+    isCompressed: true,
+    async openContent() {
+      await runTransaction((transaction) => requireUnreducedRights(transaction, child));
+      return fileStore.readFile(storageKey);
+    },
+  };
+}
+
 /** Lists the files that the user may see, with paths relative to the child's directory. */
 export async function listChildEntries(
   scope: ChildScope,
@@ -81,15 +101,15 @@ export async function listChildEntries(
   const medications = await collectRows(readRecordPages(scope, 'medications', 'id'));
   const documents = await collectRows(readRecordPages(scope, 'documents', 'title'));
 
-  const documentEntries = documents.map((document, index) => ({
-    documentId: document.id,
-    path: getDocumentPath(document, index),
-    isCompressed: true,
-    async openContent() {
-      await scope.runTransaction((transaction) => requireUnreducedRights(transaction, child));
-      return fileStore.readFile(getDocumentKey(child.id, document.id));
-    },
-  }));
+  const documentEntries = await Promise.all(
+    documents.map(async (document, index) => ({
+      documentId: document.id,
+      ...(await createFileEntry(scope, fileStore, {
+        path: getDocumentPath(document, index),
+        storageKey: getDocumentKey(child.id, document.id),
+      })),
+    })),
+  );
   const csvContext: CsvContext = {
     child,
     medicationNamesById: new Map(medications.map(({ id, name }) => [id, name])),
@@ -98,9 +118,10 @@ export async function listChildEntries(
   const csvEntries = CSV_COLLECTION_NAMES.filter((name) =>
     canViewCollection(child.rights, name),
   ).map((name) => createCsvEntry(scope, name, csvContext));
-  const avatarEntries = child.avatarKey
-    ? [await createAvatarEntry(fileStore, child.avatarKey)]
-    : [];
+  const avatarEntries =
+    child.avatarKey && (await fileStore.hasFile(child.avatarKey))
+      ? [await createAvatarEntry(fileStore, child.avatarKey)]
+      : [];
 
   return [...csvEntries, ...listJsonEntries(scope), ...avatarEntries, ...documentEntries];
 }

@@ -107,6 +107,17 @@ describe('content', () => {
     expect(jsonRows.map((row) => row.text).sort()).toEqual(texts);
   });
 
+  test('holds a notice in place of a document whose file is missing', async () => {
+    const { owner, child, fileStore } = await createTestContext();
+    await uploadDocument(owner, child.id, { title: 'IEP', content: buildFileContent('pdf') });
+    await uploadAvatar(owner, child.id, buildFileContent('png'));
+    await fileStore.deleteChildDirectory(child.id);
+
+    const paths = Object.keys(await exportFiles(owner));
+
+    expect(paths).toContain('1 Maya/vault/1 IEP.pdf is missing.txt');
+  });
+
   test('omits a deleted note', async () => {
     const { csvRows, jsonRows } = await exportNotes([buildNote({ deletedAt: DELETED_AT })]);
 
@@ -283,6 +294,16 @@ describe('transfer', () => {
     );
 
     await expect(downloadArchive(member)).rejects.toThrow('terminated');
+  });
+
+  test('logs a failure that occurs after the first byte', async () => {
+    const context = await createTestContext();
+    const logError = vi.spyOn(context.logger, 'error');
+    await interceptFirstDocument(context, () => Promise.reject(new Error('EIO')));
+
+    await expect(downloadArchive(context.owner)).rejects.toThrow('terminated');
+
+    expect(logError).toHaveBeenCalledWith(expect.anything(), 'Export failed');
   });
 
   test('fails at the next page when the member loses an area', async () => {

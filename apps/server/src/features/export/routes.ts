@@ -34,6 +34,9 @@ export function registerExportRoutes(server: FastifyInstance, context: ServerCon
 
     const entries = await listExportEntries(context, userScope);
     input.reply.headers({ 'content-type': EXPORT_MIME_TYPE, 'content-disposition': 'attachment' });
-    return createZipStream(entries, context.clock.getTime());
+    // With request logging off, Fastify does not log a stream that fails after its first byte.
+    return createZipStream(entries, context.clock.getTime()).on('error', (error) =>
+      context.logger.error({ err: error, userId: userScope.userId }, 'Export failed'),
+    );
   });
 }

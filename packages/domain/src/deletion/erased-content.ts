@@ -96,15 +96,15 @@ export const erasedContent: {
   interactionFlags: { severity: 'info', summary: ERASED_TEXT, checkedAt: ERASED_INSTANT },
 };
 
-/** Unlike a deleted medication, a deleted record of these is never shown again. */
-const REDACTED_COLLECTION_NAMES = ['notes', 'measurements', 'doseLogs', 'events'] as const;
+/** The rules of the other collections still read the content of a deleted record. */
+const IMMEDIATELY_ERASED_NAMES = ['notes', 'measurements', 'events'] as const;
 
-/** Keeps deleted content that awaits its erasure from devices, such as a later member's. */
-export function redactTombstone<Row extends BaseRecord>(
+/** Every member pulls tombstones, including a member who joins after the deletion. */
+export function eraseTombstoneContent(
   collectionName: CollectionName,
-  record: Row,
-): Row {
-  const redactedName = REDACTED_COLLECTION_NAMES.find((name) => name === collectionName);
-  if (!redactedName || record.deletedAt === null) return record;
-  return { ...record, ...erasedContent[redactedName] };
+  record: BaseRecord,
+): BaseRecord {
+  const erasedName = IMMEDIATELY_ERASED_NAMES.find((name) => name === collectionName);
+  if (!erasedName || record.deletedAt === null) return record;
+  return { ...record, ...erasedContent[erasedName] };
 }

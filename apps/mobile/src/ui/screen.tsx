@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button.tsx';
@@ -11,10 +15,19 @@ import { MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
 /** Lets the end of the content scroll clear of a FloatingButton. */
 export const CONTENT_BOTTOM_PADDING = 2 * MINIMUM_TARGET_SIZE;
 
+/** The distance from the caret to the keyboard: a footer, and the hint below a field. */
+const CARET_OFFSET = 2.5 * MINIMUM_TARGET_SIZE;
+
 /** A screen that a notification or a link opened has nothing below it, so it returns to Home. */
 export function closeScreen(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** A bar that stays below scrolling content. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useAppTheme();
+  return <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{children}</View>;
 }
 
 interface Props {
@@ -62,7 +75,7 @@ export function Screen({
           )}
           <View style={styles.flexible}>
             {title ? (
-              <Text variant="heading" role="heading">
+              <Text variant="header" role="heading">
                 {title}
               </Text>
             ) : null}
@@ -70,9 +83,7 @@ export function Screen({
           {headerActions}
         </View>
         <View style={styles.flexible}>{children}</View>
-        {footer ? (
-          <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -80,10 +91,18 @@ export function Screen({
 
 /** Padded content of a bounded length. Content that grows belongs in a List. */
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <KeyboardAwareScrollView
+      bottomOffset={CARET_OFFSET}
+      // Screen already ends above the keyboard, so the content needs no inset.
+      extraKeyboardSpace={-keyboardHeight}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

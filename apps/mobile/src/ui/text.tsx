@@ -1,19 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as PaperText } from 'react-native-paper';
 
 import { useAppTheme } from './theme.ts';
 
-const paperVariants = {
-  headline: 'headlineMedium',
-  heading: 'titleLarge',
-  title: 'titleMedium',
-  body: 'bodyLarge',
-  label: 'labelLarge',
-  secondary: 'bodyMedium',
+/** Text that starts large scales less, so that a long word still fits a 320-point screen. */
+const propsByVariant = {
+  headline: { variant: 'headlineMedium', maxFontSizeMultiplier: 1.4 },
+  heading: { variant: 'titleLarge', maxFontSizeMultiplier: 1.8 },
+  /** The title of a header, which does not scroll away. */
+  header: { variant: 'titleLarge', maxFontSizeMultiplier: 1.3 },
+  title: { variant: 'titleMedium' },
+  body: { variant: 'bodyLarge' },
+  label: { variant: 'labelLarge' },
+  secondary: { variant: 'bodyMedium' },
 } as const;
 
 interface Props {
-  variant?: keyof typeof paperVariants;
+  variant?: keyof typeof propsByVariant;
   /** A colour of the theme. */
   color?: string;
   role?: 'heading' | 'alert';
@@ -25,11 +28,19 @@ interface Props {
   children: ReactNode;
 }
 
+/** Keeps "20 mg" and "7:45 a.m." on one line. */
+function insertNonBreakingSpaces(node: ReactNode): ReactNode {
+  return typeof node === 'string'
+    ? node.replace(/(\d) (mg|mcg|mL|[ap]\.m\.)/g, '$1\u00A0$2')
+    : node;
+}
+
 export function Text({
   variant = 'body',
   color,
   isCentered,
   isFlexible,
+  children,
   ...textProps
 }: Props): ReactElement {
   const { colors } = useAppTheme();
@@ -37,13 +48,15 @@ export function Text({
 
   return (
     <PaperText
-      variant={paperVariants[variant]}
+      {...propsByVariant[variant]}
       style={[
         { color: color ?? defaultColor, flexShrink: 1 },
         isCentered && { textAlign: 'center' },
         isFlexible && { flex: 1 },
       ]}
       {...textProps}
-    />
+    >
+      {Children.map(children, insertNonBreakingSpaces)}
+    </PaperText>
   );
 }

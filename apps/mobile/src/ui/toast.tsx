@@ -1,11 +1,15 @@
 import { SECOND_MS } from '@care/domain/time/durations';
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 
 import { Button } from './button.tsx';
 import { Text } from './text.tsx';
 import { CORNER_RADIUS, MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 interface ToastAction {
   label: string;
@@ -20,9 +24,12 @@ function ToastContent({
   action?: ToastAction;
 }): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.toast, { backgroundColor: colors.onSurface }]}>
-      <Text color={colors.surface} isFlexible>
+    <View
+      style={[styles.toast, isLargeText && styles.stacked, { backgroundColor: colors.onSurface }]}
+    >
+      <Text color={colors.surface} isFlexible={!isLargeText}>
         {message}
       </Text>
       {action && <Button variant="tonal" {...action} />}
@@ -44,11 +51,36 @@ export function showToast(message: string, action?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Clears the tab bar, a floating button and an editor's Save button. */
-const BOTTOM_OFFSET = 144;
+export function dismissToasts(): void {
+  toast.dismiss();
+}
+
+/** Clears the tab bar and, above it, a floating button or the quick-log row. */
+const TAB_BAR_OFFSET = 176;
+/** Clears an editor's Save button. */
+const FOOTER_OFFSET = 80;
+
+/** The library's own overlay on iOS is modal, which confines VoiceOver to the toast. */
+function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 export function ToastHost(): ReactElement {
-  return <Toaster position="bottom-center" offset={BOTTOM_OFFSET} visibleToasts={1} />;
+  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardState();
+
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={keyboard.isVisible ? keyboard.height + FOOTER_OFFSET : bottom + TAB_BAR_OFFSET}
+      visibleToasts={1}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -62,4 +94,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.medium,
     borderRadius: CORNER_RADIUS,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingRight: spacing.medium },
 });

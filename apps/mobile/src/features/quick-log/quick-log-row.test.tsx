@@ -25,6 +25,19 @@ test('Undo removes the note', async () => {
   await waitFor(async () => expect(await listNotes()).toEqual([]));
 });
 
+test("opening a sheet dismisses the previous note's Undo", async () => {
+  await openHome();
+  await pressButton('Log mood');
+  await pressButton('Good');
+  await screen.findByRole('button', { name: 'Undo' });
+
+  await pressButton('Log food');
+
+  await screen.findByText('Which meal?');
+  await pressControl('radio', 'Snack');
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
 test('a double tap saves one note', async () => {
   const { listNotes } = await openHome();
   await pressButton('Log mood');

@@ -1,6 +1,18 @@
-import { test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { openPreview } from './preview-page.ts';
+
+test('the quick-log row is in view without scrolling', async () => {
+  // A 390 by 844 screen, less its status bar and home indicator.
+  const viewport = { width: 390, height: 763 };
+  const { page } = await openPreview({ email: 'dana@example.com', viewport });
+  await page.getByText('As needed').waitFor();
+
+  const button = await page.getByRole('button', { name: 'Log mood' }).boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+
+  expect(button.y + button.height).toBeLessThan(tabBar.y);
+});
 
 test('each quick-log sheet opens, and a mood is logged and undone', async () => {
   const preview = await openPreview({ email: 'dana@example.com' });

@@ -52,6 +52,16 @@ test('a user without a child gets the numbers', async () => {
   expect(await screen.findByRole('button', { name: /Call 911/ })).toBeVisible();
 });
 
+test('children with the same name are told apart by their owner', async () => {
+  const { server, createMember } = await createTestContext();
+  const member = await createMember({ profile: 'view' });
+  await member.createChild({ name: 'Maya' });
+
+  await renderApp(await createDevice(server, member), '/help');
+
+  expect(await screen.findByRole('radio', { name: 'Maya · Shared by Dana' })).toBeVisible();
+});
+
 test('a member without profile:view gets no card', async () => {
   const { server, createMember } = await createTestContext();
 

@@ -1,3 +1,5 @@
+import type { Child } from '@care/domain/children/child';
+import { getSharedByLabel, listSameNamedChildren } from '@care/domain/memberships/labels';
 import { hasRight } from '@care/domain/memberships/rights';
 import { useState, type ReactElement } from 'react';
 
@@ -8,11 +10,23 @@ import { ChipBar } from '../../ui/chip-bar.tsx';
 import { Chip } from '../../ui/chip.tsx';
 import { Section } from '../../ui/section.tsx';
 
+function getChildLabel(child: Child, children: Child[]): string {
+  const isNameAmbiguous = listSameNamedChildren(child, children).length > 0;
+  const sharedByLabel = isNameAmbiguous && getSharedByLabel(child, children);
+  return sharedByLabel ? `${child.name} · ${sharedByLabel}` : child.name;
+}
+
 /** The emergency numbers and the selected child's card. Another child's card is one tap away. */
 export function HelpScreen(): ReactElement {
   const { children, selectedChildId } = useAccountState();
   const [childId, setChildId] = useState(selectedChildId);
-  const permittedChildren = children.filter(({ rights }) => hasRight(rights, 'profile', 'view'));
+  // The selected child comes first, so that its chip is in view among a dozen.
+  const permittedChildren = children
+    .filter(({ rights }) => hasRight(rights, 'profile', 'view'))
+    .sort(
+      (first, second) =>
+        Number(second.id === selectedChildId) - Number(first.id === selectedChildId),
+    );
   const child = permittedChildren.find(({ id }) => id === childId);
 
   return (
@@ -21,12 +35,12 @@ export function HelpScreen(): ReactElement {
         <Section title="Emergency card">
           {permittedChildren.some(({ id }) => id !== childId) && (
             <ChipBar>
-              {permittedChildren.map(({ id, name }) => (
+              {permittedChildren.map((permittedChild) => (
                 <Chip
-                  key={id}
-                  label={name}
-                  isSelected={id === childId}
-                  onPress={() => setChildId(id)}
+                  key={permittedChild.id}
+                  label={getChildLabel(permittedChild, children)}
+                  isSelected={permittedChild.id === childId}
+                  onPress={() => setChildId(permittedChild.id)}
                 />
               ))}
             </ChipBar>

@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './icon.tsx';
 import { Text } from './text.tsx';
 import { CORNER_RADIUS, MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 export interface ButtonProps {
   label: string;
@@ -32,6 +33,7 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const { backgroundColor, color } = {
     filled: { backgroundColor: colors.primary, color: colors.onPrimary },
     tonal: { backgroundColor: colors.primaryContainer, color: colors.onPrimaryContainer },
@@ -56,7 +58,7 @@ export function Button({
     >
       <View style={styles.content}>
         {isLoading && <ActivityIndicator aria-hidden color={color} />}
-        {icon && !isLoading && <Icon name={icon} color={color} />}
+        {icon && !isLoading && !isLargeText && <Icon name={icon} color={color} />}
         <Text variant="label" color={color} isCentered>
           {label}
         </Text>

@@ -28,7 +28,8 @@ export function Chip({
 }: Props): ReactElement {
   const { colors } = useAppTheme();
   const textColor = isSelected ? colors.onPrimaryContainer : colors.onSurface;
-  const iconName = isSelected ? 'check' : icon;
+  // A check mark would widen a radio chip, and move the other choices under the thumb.
+  const iconName = isSelected && (icon || role === 'checkbox') ? 'check' : icon;
 
   return (
     <TouchableRipple
@@ -39,6 +40,7 @@ export function Chip({
       borderless
       style={[
         styles.chip,
+        isSelected && styles.selected,
         {
           backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
           borderColor: isSelected ? colors.primary : colors.outlineVariant,
@@ -64,14 +66,16 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: MINIMUM_TARGET_SIZE / 2,
     borderWidth: 1,
+    padding: 1,
     justifyContent: 'center',
   },
+  selected: { borderWidth: 2, padding: 0 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.small,
-    paddingHorizontal: spacing.medium,
+    paddingHorizontal: spacing.small + spacing.tiny,
     paddingVertical: spacing.tiny,
   },
 });

@@ -8,8 +8,11 @@ import { IconButton } from './button.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { CORNER_RADIUS, MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
+import { CORNER_RADIUS, spacing, useAppTheme } from './theme.ts';
 import { useServices } from '../services/services.ts';
+
+/** Paper's TextInput without its border. */
+const TEXT_INPUT_INNER_HEIGHT = 54;
 
 export interface DateTimeInputProps {
   label: string;
@@ -93,7 +96,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    minHeight: MINIMUM_TARGET_SIZE,
+    minHeight: TEXT_INPUT_INNER_HEIGHT,
     paddingHorizontal: spacing.medium,
   },
 });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTint, iconSizes, spacing, useAppTheme } from './theme.ts';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -48,6 +49,11 @@ export function IconBadge({ name, color, size = 'medium' }: Props): ReactElement
       <Icon name={name} color={iconColor} size={size} />
     </View>
   );
+}
+
+/** An IconBadge at the start of a row. Large text takes its width. */
+export function LeadingIcon(props: Props): ReactElement | null {
+  return useIsLargeText() ? null : <IconBadge {...props} />;
 }
 
 const styles = StyleSheet.create({ badge: { alignItems: 'center', justifyContent: 'center' } });

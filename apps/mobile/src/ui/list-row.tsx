@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { Icon, IconBadge, type IconName } from './icon.tsx';
+import { Icon, LeadingIcon, type IconName } from './icon.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
 import { MINIMUM_TARGET_SIZE, spacing } from './theme.ts';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 interface Props {
   title: string;
@@ -31,9 +32,10 @@ export function ListRow({
   onPress,
   children,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
-    <View style={styles.row}>
-      {leading ?? (icon && <IconBadge name={icon} color={iconColor} />)}
+    <View style={[styles.row, isLargeText && styles.largeTextRow]}>
+      {leading ?? (icon && <LeadingIcon name={icon} color={iconColor} />)}
       <Column gap="none" isFlexible>
         <Text variant="title">{title}</Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
@@ -60,4 +62,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.small + spacing.tiny,
   },
+  largeTextRow: { gap: spacing.tiny, paddingRight: spacing.tiny },
 });

@@ -9,6 +9,11 @@ function ItemSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }
 
+/** The `ItemSeparatorComponent` of a List whose items are Sections. */
+export function SectionSeparator(): ReactElement {
+  return <View style={styles.sectionSeparator} />;
+}
+
 /** A virtualized list with the screen's margins. */
 export function List<Item>(props: FlashListProps<Item>): ReactElement {
   return (
@@ -32,5 +37,6 @@ const styles = StyleSheet.create({
     paddingBottom: CONTENT_BOTTOM_PADDING,
   },
   header: { paddingBottom: spacing.medium },
+  sectionSeparator: { height: spacing.medium },
   separator: { height: spacing.small },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from './screen.tsx';
+import { Screen, ScrollContent } from './screen.tsx';
 import { EmptyState } from './states.tsx';
 import { errorMessages } from '../api/error-messages.ts';
 
@@ -8,11 +8,13 @@ import { errorMessages } from '../api/error-messages.ts';
 export function NoAccessScreen(): ReactElement {
   return (
     <Screen>
-      <EmptyState
-        icon="lock-outline"
-        title={errorMessages.FORBIDDEN}
-        message="The record's owner decides what you can see and do."
-      />
+      <ScrollContent>
+        <EmptyState
+          icon="lock-outline"
+          title={errorMessages.FORBIDDEN}
+          message="The record's owner decides what you can see and do."
+        />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { CORNER_RADIUS, spacing } from './theme.ts';
 import { useToneColors, type Tone } from './tone.ts';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 interface Props {
   tone?: Tone;
@@ -25,10 +26,11 @@ export function Notice({
   children,
 }: Props): ReactElement {
   const { backgroundColor, color } = useToneColors(tone);
+  const isLargeText = useIsLargeText();
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor }]}>
       <Row align="flex-start">
-        <Icon name={icon} color={color} />
+        {!isLargeText && <Icon name={icon} color={color} />}
         <Column gap="tiny" isFlexible>
           {title ? (
             <Text variant="title" color={color}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button.tsx';
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
+import { spacing } from './theme.ts';
 
 interface Props {
   title: string;
@@ -14,7 +15,7 @@ interface Props {
 export function Section({ title, action, children }: Props): ReactElement {
   return (
     <Column>
-      <View style={styles.header}>
+      <View style={[styles.header, action && styles.headerWithAction]}>
         <Text variant="title" role="heading">
           {title}
         </Text>
@@ -32,4 +33,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  // The button's target is taller than the title.
+  headerWithAction: { marginVertical: -spacing.small },
 });

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.medium,
-    padding: spacing.large,
+    paddingVertical: spacing.large,
+    paddingHorizontal: spacing.medium,
   },
 });

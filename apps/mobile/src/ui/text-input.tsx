@@ -37,6 +37,8 @@ export function TextInput({ label, isCompact, ...inputProps }: TextInputProps): 
     <PaperTextInput
       mode="outlined"
       aria-label={label}
+      // Paper's default is 1.5.
+      maxFontSizeMultiplier={2}
       outlineStyle={styles.outline}
       style={{ backgroundColor: colors.surface }}
       contentStyle={inputProps.multiline && !isCompact && styles.multiline}

@@ -100,7 +100,7 @@ export const darkTheme: AppTheme = {
   },
 };
 
-export const BACKDROP_COLOR = '#0B1212A0';
+export const BACKDROP_COLOR = '#00000099';
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();

@@ -42,5 +42,5 @@ export function TileRow({ tiles }: { tiles: Tile[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.tiny },
-  tile: { flexGrow: 1, minWidth: '17.5%', paddingVertical: spacing.small + spacing.tiny },
+  tile: { flexGrow: 1, minWidth: '17.5%', paddingVertical: spacing.small },
 });

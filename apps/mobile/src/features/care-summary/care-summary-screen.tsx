@@ -19,7 +19,7 @@ import { useLocalQuery } from '../../session/use-local-query.ts';
 import { useNow, useToday } from '../../session/use-now.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
-import { List } from '../../ui/list.tsx';
+import { List, SectionSeparator } from '../../ui/list.tsx';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -79,6 +79,7 @@ export function CareSummaryScreen(): ReactElement {
               data={summary.sections}
               keyExtractor={({ title }) => title}
               renderItem={({ item }) => <SummarySectionCard section={item} today={today} />}
+              ItemSeparatorComponent={SectionSeparator}
               ListEmptyComponent={
                 <EmptyState icon="swap-horizontal" title="Choose what to include" />
               }

@@ -11,11 +11,14 @@ import { ListCard } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 
 function EmergencyNumberRow({ service }: { service: EmergencyService }): ReactElement {
   const { colors } = useAppTheme();
   const { name, description, displayNumber, callUrl, textUrl } = EMERGENCY_NUMBERS[service];
   const dialAction = useDialAction(displayNumber);
+  // With large text, the descriptions would push the emergency card three screens down.
+  const isLargeText = useIsLargeText();
 
   return (
     <Row gap="none">
@@ -24,7 +27,7 @@ function EmergencyNumberRow({ service }: { service: EmergencyService }): ReactEl
           icon="phone"
           iconColor={service === 'healthAdvice' ? colors.primary : colors.error}
           title={`Call ${displayNumber}`}
-          description={`${name}. ${description}.`}
+          description={isLargeText ? name : `${name}. ${description}.`}
           trailing={false}
           onPress={() => dialAction.run(callUrl)}
         />

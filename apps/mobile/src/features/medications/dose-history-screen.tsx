@@ -32,7 +32,7 @@ import { useNow, useToday } from '../../session/use-now.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { Card, ListCard } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { List } from '../../ui/list.tsx';
+import { List, SectionSeparator } from '../../ui/list.tsx';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -147,6 +147,7 @@ function MonthHistory({
             data={days}
             keyExtractor={({ date }) => date}
             renderItem={({ item }) => <DaySection day={item} records={records} />}
+            ItemSeparatorComponent={SectionSeparator}
             ListHeaderComponent={
               <Column gap="medium">
                 <SyncNotices />

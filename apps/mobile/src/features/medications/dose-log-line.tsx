@@ -44,7 +44,9 @@ export function DoseLogLine({
         <Icon name="minus-circle-outline" />
       )}
       <Column gap="tiny" isFlexible>
-        <Text>{description}</Text>
+        <Text variant="secondary" color={colors.onSurface}>
+          {description}
+        </Text>
         {doseLog.sameDoseAsLogId && <Text variant="secondary">The same dose, recorded twice</Text>}
         {doseLog.comment ? <Text variant="secondary">{doseLog.comment}</Text> : null}
         {/* A badge shown during every sync would move the next dose's buttons under the thumb. */}
@@ -56,7 +58,7 @@ export function DoseLogLine({
         <IconButton
           icon="pencil-outline"
           label={`Change or undo ${medicationName}: ${description}`}
-          onPress={() => router.push(`/dose-log-editor?doseLogId=${doseLog.id}`)}
+          onPress={() => router.navigate(`/dose-log-editor?doseLogId=${doseLog.id}`)}
         />
       )}
     </Row>

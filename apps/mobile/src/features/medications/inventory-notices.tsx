@@ -32,7 +32,7 @@ export function InventoryNotices({ records }: { records: MedicationRecords }): R
           <Button
             label="Update supply"
             accessibilityLabel={`Update supply of ${medication.name}`}
-            onPress={() => router.push(`/inventory-editor?medicationId=${medication.id}`)}
+            onPress={() => router.navigate(`/inventory-editor?medicationId=${medication.id}`)}
           />
         )}
       </Notice>

@@ -77,13 +77,15 @@ export function MedicationActions({ medication, records }: LoadedMedication): Re
         <Button
           icon="play-outline"
           label="Restart medication"
-          onPress={() => router.push(`/medication-restart-editor?medicationId=${medication.id}`)}
+          onPress={() =>
+            router.navigate(`/medication-restart-editor?medicationId=${medication.id}`)
+          }
         />
       ) : (
         <Button
           icon="stop-circle-outline"
           label="Stop medication"
-          onPress={() => router.push(`/medication-stop-editor?medicationId=${medication.id}`)}
+          onPress={() => router.navigate(`/medication-stop-editor?medicationId=${medication.id}`)}
         />
       )}
       {plannedSchedules.map((schedule) => (

@@ -24,7 +24,7 @@ import { MedicationLoader, type LoadedMedication } from './medication-loader.tsx
 import { MedicationStatusBadge } from './medication-status-badge.tsx';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useNow, useToday } from '../../session/use-now.ts';
-import { Button } from '../../ui/button.tsx';
+import { IconButton } from '../../ui/button.tsx';
 import { Card, ListCard } from '../../ui/card.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
@@ -90,7 +90,7 @@ function MedicationLinks({ medication, records }: LoadedMedication): ReactElemen
       <ListRow
         icon="history"
         title="Dose history"
-        onPress={() => router.push(`/dose-history?medicationId=${medication.id}`)}
+        onPress={() => router.navigate(`/dose-history?medicationId=${medication.id}`)}
       />
       {(canEdit || remainingCount !== null) && (
         <ListRow
@@ -103,7 +103,7 @@ function MedicationLinks({ medication, records }: LoadedMedication): ReactElemen
           }
           onPress={
             canEdit
-              ? () => router.push(`/inventory-editor?medicationId=${medication.id}`)
+              ? () => router.navigate(`/inventory-editor?medicationId=${medication.id}`)
               : undefined
           }
         />
@@ -153,11 +153,10 @@ function MedicationDetails(props: LoadedMedication): ReactElement {
   const canEdit = canAccess(child, 'meds', 'edit');
   const status = getMedicationStatus(medication, records.stops, today);
   const editButton = (
-    <Button
-      variant="text"
-      label="Edit"
-      accessibilityLabel="Edit medication"
-      onPress={() => router.push(`/medication-editor?medicationId=${medication.id}`)}
+    <IconButton
+      icon="pencil-outline"
+      label="Edit medication"
+      onPress={() => router.navigate(`/medication-editor?medicationId=${medication.id}`)}
     />
   );
 

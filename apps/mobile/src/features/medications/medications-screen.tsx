@@ -37,7 +37,7 @@ function MedicationCard({ medication, records }: Props & { medication: Medicatio
       <ListRow
         icon="pill"
         title={medication.name}
-        onPress={() => router.push(`/medication?medicationId=${medication.id}`)}
+        onPress={() => router.navigate(`/medication?medicationId=${medication.id}`)}
       >
         <Column gap="tiny">
           <Text variant="secondary">{schedule ? formatDosage(schedule) : 'No schedule yet'}</Text>
@@ -53,19 +53,23 @@ function RelatedLinks({ records }: Props): ReactElement {
   return (
     <ListCard>
       {records.medications.length > 0 && (
-        <ListRow icon="history" title="Dose history" onPress={() => router.push('/dose-history')} />
+        <ListRow
+          icon="history"
+          title="Dose history"
+          onPress={() => router.navigate('/dose-history')}
+        />
       )}
       {records.schedules.some(({ frequency }) => frequency === 'schoolDays') && (
         <ListRow
           icon="school-outline"
           title="School breaks and holidays"
-          onPress={() => router.push('/school-breaks')}
+          onPress={() => router.navigate('/school-breaks')}
         />
       )}
       <ListRow
         icon="magnify"
         title="Check another medicine"
-        onPress={() => router.push('/check-medicine')}
+        onPress={() => router.navigate('/check-medicine')}
       />
     </ListCard>
   );
@@ -125,7 +129,10 @@ export function MedicationsScreen(): ReactElement {
         {(records) => <MedicationList records={records} />}
       </QueryContent>
       {canAccess(child, 'meds', 'edit') && (
-        <FloatingButton label="Add medication" onPress={() => router.push('/medication-editor')} />
+        <FloatingButton
+          label="Add medication"
+          onPress={() => router.navigate('/medication-editor')}
+        />
       )}
     </>
   );

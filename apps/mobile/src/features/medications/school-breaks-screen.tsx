@@ -125,7 +125,10 @@ export function SchoolBreaksScreen(): ReactElement {
         )}
       </QueryContent>
       {canEdit && (
-        <FloatingButton label="Add a break" onPress={() => router.push('/school-break-editor')} />
+        <FloatingButton
+          label="Add a break"
+          onPress={() => router.navigate('/school-break-editor')}
+        />
       )}
     </Screen>
   );

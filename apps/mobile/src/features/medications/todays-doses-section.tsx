@@ -34,7 +34,7 @@ function TodaysDoses({ records }: { records: LocalMedicationRecords }): ReactEle
           action={{
             label: 'History',
             accessibilityLabel: 'Dose history',
-            onPress: () => router.push('/dose-history'),
+            onPress: () => router.navigate('/dose-history'),
           }}
         >
           <CurrentDosesCard records={records} />

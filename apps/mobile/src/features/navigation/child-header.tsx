@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MINIMUM_TARGET_SIZE, spacing, useAppTheme } from '../../ui/theme.ts';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { ChildAvatar } from '../avatars/child-avatar.tsx';
 import { ChildSwitcher } from '../children/child-switcher.tsx';
 
@@ -20,6 +21,7 @@ export function ChildHeader(): ReactElement {
   const isNameAmbiguous = listSameNamedChildren(child, children).length > 0;
   const sharedByLabel = isNameAmbiguous ? getSharedByLabel(child, children) : null;
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const { top } = useSafeAreaInsets();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
 
@@ -40,7 +42,7 @@ export function ChildHeader(): ReactElement {
         <Row>
           <ChildAvatar child={child} />
           <View style={styles.names}>
-            <Text variant="heading" numberOfLines={1}>
+            <Text variant="header" numberOfLines={1}>
               {child.name}
             </Text>
             {sharedByLabel ? <Text variant="secondary">{sharedByLabel}</Text> : null}
@@ -51,8 +53,9 @@ export function ChildHeader(): ReactElement {
       <Button
         variant="destructive"
         icon="lifebuoy"
-        label="Get help"
-        onPress={() => router.push('/help')}
+        label={isLargeText ? 'Help' : 'Get help'}
+        accessibilityLabel="Get help"
+        onPress={() => router.navigate('/help')}
       />
       {isSwitcherOpen && <ChildSwitcher onDismiss={() => setIsSwitcherOpen(false)} />}
     </View>
@@ -62,7 +65,6 @@ export function ChildHeader(): ReactElement {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.small,

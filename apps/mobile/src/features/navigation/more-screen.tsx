@@ -138,7 +138,7 @@ export function MoreScreen(): ReactElement {
                 title={title}
                 description={description}
                 icon={icon}
-                onPress={() => router.push(route)}
+                onPress={() => router.navigate(route)}
               />
             ))}
           </ListCard>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { SelectedChildContext, useAccountState } from '../../session/account-context.ts';
 import { useSession, useSyncStatus } from '../../session/session-context.ts';
-import { Screen } from '../../ui/screen.tsx';
+import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { VpnBlockedScreen } from '../auth/vpn-blocked-screen.tsx';
 
@@ -35,11 +35,13 @@ function ChildGate({ routeName, children }: Props): ReactElement {
   if (routeName === TABS_ROUTE_NAME) return <Redirect href="/get-started" />;
   return (
     <Screen>
-      <EmptyState
-        icon="lock-outline"
-        title="Access removed"
-        message="This record is no longer on your phone."
-      />
+      <ScrollContent>
+        <EmptyState
+          icon="lock-outline"
+          title="Access removed"
+          message="This record is no longer on your phone."
+        />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ServerDependencies } from '@care/server/context';
 import { FileStore } from '@care/server/files/file-store';
 import { createSmtpSender } from '@care/server/mail/mailer';
 import { createLoggerOptions } from '@care/server/monitoring/logger-options';
-import type { RegionRanges } from '@care/server/region/address-ranges';
+import type { RegionRanges } from '@care/server/region/load-region-ranges';
 import { createRegionCheck } from '@care/server/region/region-check';
 
 import { FakeAiClient } from './fake-ai-client.ts';

@@ -4,7 +4,7 @@ import { migrateDatabase } from '@care/server/database/migrate';
 import { AnthropicAiClient } from '@care/server/features/assistant/anthropic-ai-client';
 import { loadInteractionChecker } from '@care/server/features/interactions/table-interaction-checker';
 import { startJobRunners } from '@care/server/jobs/job-runners';
-import { loadRegionRanges } from '@care/server/region/address-ranges';
+import { loadRegionRanges } from '@care/server/region/load-region-ranges';
 import { createServer } from '@care/server/server';
 import cors from '@fastify/cors';
 

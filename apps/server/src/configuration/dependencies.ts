@@ -17,7 +17,7 @@ import type { ErrorReporter } from '../monitoring/error-reporter.ts';
 import { createLoggerOptions } from '../monitoring/logger-options.ts';
 import { createPushSender } from '../notifications/create-push-sender.ts';
 import type { PushSender } from '../notifications/push-sender.ts';
-import { loadRegionRanges } from '../region/address-ranges.ts';
+import { loadRegionRanges } from '../region/load-region-ranges.ts';
 import { createRegionCheck, type CheckRegion } from '../region/region-check.ts';
 
 function configurePushSender(configuration: Configuration): PushSender {

@@ -1,7 +1,7 @@
 // These tests only look addresses up in the bundled files. They open no connection.
 import { expect, test } from 'vitest';
 
-import { loadRegionRanges } from './address-ranges.ts';
+import { loadRegionRanges } from './load-region-ranges.ts';
 import { createRegionCheck } from './region-check.ts';
 
 const ranges = await loadRegionRanges();

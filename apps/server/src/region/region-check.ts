@@ -1,7 +1,8 @@
 import type { RegionBlockReason } from '@care/domain/api/errors';
 import ipaddr from 'ipaddr.js';
 
-import { hasOverlap, type RegionRanges } from './address-ranges.ts';
+import { hasOverlap } from './address-ranges.ts';
+import type { RegionRanges } from './load-region-ranges.ts';
 
 export type CheckRegion = (address: string) => 'allowed' | RegionBlockReason;
 

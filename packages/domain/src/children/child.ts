@@ -15,16 +15,14 @@ import {
 
 export const childParamsSchema = object({ childId: idField });
 
-export const childProfileFields = {
+export const childProfileSchema = object({
   name: createRequiredTextField(100, "Enter your child's name"),
   timeZone: timeZoneField,
   birthDate: dateField.nullable(),
   diagnoses: createArrayField(createRequiredTextField(100), 20),
   school: createTextField(200).nullable(),
   notes: createTextField(5000).nullable(),
-};
-
-export const childProfileSchema = object(childProfileFields);
+});
 
 export type ChildProfile = InferType<typeof childProfileSchema>;
 
@@ -35,7 +33,7 @@ export interface ArchivedPeriod {
 }
 
 /** The owner, or a current or past member whose account still exists. */
-export interface Contributor {
+interface Contributor {
   userId: string;
   displayName: string | null;
   canRecordDoses: boolean;

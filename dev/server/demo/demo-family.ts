@@ -1,4 +1,5 @@
 import type { Child } from '@care/domain/children/child';
+import { presetRights } from '@care/domain/memberships/presets';
 import { OWNER_RIGHTS, type Rights } from '@care/domain/memberships/rights';
 import type { BaseRecord } from '@care/domain/sync/record';
 import { addDays } from '@care/domain/time/dates';
@@ -62,12 +63,7 @@ export async function createDemoFamily(
 
   await addMember(child, otherParent, OWNER_RIGHTS);
   await addMember(sibling, otherParent, OWNER_RIGHTS);
-  await addMember(child, caregiver, {
-    notes: 'edit',
-    meds: 'log',
-    calendar: 'view',
-    profile: 'view',
-  });
+  await addMember(child, caregiver, presetRights.caregiver);
 
   const faker = new Faker({ locale: en, seed: 2027 });
   return { context, faker, now, today, owner, otherParent, caregiver, child, sibling };

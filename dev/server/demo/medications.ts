@@ -1,10 +1,9 @@
 import { listDoses, type Dose } from '@care/domain/medications/doses';
 import { listPublicHolidays } from '@care/domain/medications/public-holidays';
-import { isDateInPeriod } from '@care/domain/medications/scheduled-doses';
 import type { PushedRecord } from '@care/domain/sync/collections';
-import { addDays, listDates } from '@care/domain/time/dates';
+import { addDays, isDateInRange, listDates } from '@care/domain/time/dates';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@care/domain/time/durations';
-import { getInstant } from '@care/domain/time/time-zones';
+import { getInstant, getStartOfDay } from '@care/domain/time/time-zones';
 import { loadMedicationRecords } from '@care/server/features/medications/queries';
 
 import { createRecordFields, type DemoFamily } from './demo-family.ts';
@@ -58,8 +57,7 @@ async function seedMedication(
 ): Promise<string> {
   const { today, owner, child } = family;
   const startDate = addDays(today, -steps[0].daysAgo);
-  const getStartOfDay = (date: string): string =>
-    getInstant({ date, time: '00:00' }, child.timeZone).toISOString();
+  const countedAt = getStartOfDay(addDays(today, -10), child.timeZone);
 
   const medication: Medication = {
     ...createRecordFields(family),
@@ -67,9 +65,9 @@ async function seedMedication(
     endDate: null,
     prescriber: 'Dr. Okafor',
     reminders: true,
-    createdAt: getStartOfDay(startDate),
+    createdAt: getStartOfDay(startDate, child.timeZone).toISOString(),
     inventoryCount: null,
-    inventoryCountedAt: details.inventoryCount ? getStartOfDay(addDays(today, -10)) : null,
+    inventoryCountedAt: details.inventoryCount ? countedAt.toISOString() : null,
     ...details,
   };
   const schedules = steps.map(({ daysAgo, dose }) => ({
@@ -99,7 +97,7 @@ async function seedSchoolBreaks(family: DemoFamily): Promise<void> {
     { startDate: `${year}-12-22`, endDate: `${year}-12-31` },
   ]);
   const holidays = listPublicHolidays({ startDate, endDate: today })
-    .filter(({ date }) => !vacations.some((vacation) => isDateInPeriod(date, vacation)))
+    .filter(({ date }) => !vacations.some((vacation) => isDateInRange(date, vacation)))
     .map(({ date }) => ({ startDate: date, endDate: date }));
 
   const schoolBreaks = [...vacations, ...holidays]

@@ -9,7 +9,7 @@ export interface SyncManifest {
   children: Child[];
   account: Account;
   invitations: Invitation[];
-  /** The children whose circle the user left by choice, which need no "Access removed" notice. */
+  /** The children whose membership the user ended, which need no "Access removed" notice. */
   leftChildIds: string[];
   syncEpoch: string;
   serverTime: string;

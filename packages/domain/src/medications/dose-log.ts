@@ -42,10 +42,10 @@ export interface DoseLog extends InferType<typeof doseLogSchema>, ServerFields {
   recordedBy: string | null;
 }
 
+export type DoseIdentity = Pick<DoseLog, 'medicationId' | 'scheduledDate' | 'scheduledTime'>;
+
 /** Identifies a scheduled dose. A dose and its logs have the same key. */
-export function getDoseKey(
-  dose: Pick<DoseLog, 'medicationId' | 'scheduledDate' | 'scheduledTime'>,
-): string {
+export function getDoseKey(dose: DoseIdentity): string {
   return [dose.medicationId, dose.scheduledDate, dose.scheduledTime].join('/');
 }
 

@@ -1,14 +1,15 @@
-import { getDoseLogInstant, listAdministrations, type DoseLog } from './dose-log.ts';
+import {
+  getDoseLogInstant,
+  listAdministrations,
+  type DoseIdentity,
+  type DoseLog,
+} from './dose-log.ts';
 import type { DoseQuery } from './doses.ts';
 import { getDuplicateWindowMs } from './duplicate-doses.ts';
 import { getCurrentSchedule } from './effective-schedules.ts';
 import { filterByMedication, type MedicationRecords } from './medication-records.ts';
-import {
-  getDistanceMs,
-  listScheduledDoseWarnings,
-  type ScheduledDoseWarning,
-} from './scheduled-dose-warnings.ts';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time/durations.ts';
+import { listScheduledDoseWarnings, type ScheduledDoseWarning } from './scheduled-dose-warnings.ts';
+import { addMilliseconds, DAY_MS, getDistanceMs, MINUTE_MS } from '../time/durations.ts';
 import { getLocalDate } from '../time/time-zones.ts';
 
 /** A reason to ask before recording a dose as taken. No warning prevents the recording. */
@@ -16,8 +17,6 @@ export type DoseWarning =
   | ScheduledDoseWarning
   | { kind: 'minimumInterval'; doseLog: DoseLog; intervalEndAt: Date }
   | { kind: 'maximumDoses'; doseCount: number; maximumCount: number };
-
-type DoseIdentity = Pick<DoseLog, 'medicationId' | 'scheduledDate' | 'scheduledTime'>;
 
 /** Returns the greatest count of `doseLogs` in any 24 hours that include `instant`. */
 function countDosesIn24Hours(doseLogs: DoseLog[], instant: Date): number {

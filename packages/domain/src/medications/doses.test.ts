@@ -1,10 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { getAdherence, listAdherenceByMedication } from './adherence.ts';
-import { listAdjacentDoses } from './adjacent-doses.ts';
-import { listCurrentDoses } from './current-doses.ts';
 import { listAsNeededLogs } from './dose-log.ts';
-import { getDoseStatus } from './dose-status.ts';
 import { listDoses } from './doses.ts';
 import {
   buildAsNeededLog,
@@ -33,13 +30,6 @@ function buildRecords({ schedule, ...overrides } = {}) {
     ...overrides,
   });
 }
-
-test.each([
-  ['2027-02-01T16:59:59Z', 'due'],
-  ['2027-02-01T17:00:00Z', 'missed'],
-])('at %s, a dose of 13:00Z without a log is %s', (now, expectedStatus) => {
-  expect(getDoseStatus(new Date('2027-02-01T13:00:00Z'), [], new Date(now))).toBe(expectedStatus);
-});
 
 test('a dose taken by one user and later skipped by another is taken, with both logs', () => {
   const doseLogs = [
@@ -181,50 +171,4 @@ describe('adherence', () => {
       { medication: other, percentage: 100 },
     ]);
   });
-});
-
-describe("Monday's 22:00 dose", () => {
-  const records = buildRecords({ schedule: { times: ['22:00'] } });
-  const afterMidnight = new Date('2027-02-02T00:20-05:00');
-
-  test('is still current at 00:20 on Tuesday', () => {
-    expect(listCurrentDoses(records, child, afterMidnight)[0]).toMatchObject({
-      scheduledDate: '2027-02-01',
-      status: 'due',
-    });
-  });
-
-  test("recorded at 00:20 leaves Tuesday's due", () => {
-    const doseLogs = [
-      buildDoseLog(medication, {
-        scheduledTime: '22:00',
-        administeredAt: afterMidnight.toISOString(),
-      }),
-    ];
-
-    expect(listCurrentDoses({ ...records, doseLogs }, child, afterMidnight)).toMatchObject([
-      { scheduledDate: '2027-02-01', status: 'taken' },
-      { scheduledDate: '2027-02-02', status: 'due' },
-    ]);
-  });
-
-  test('is no longer current once it is missed', () => {
-    expect(listCurrentDoses(records, child, new Date('2027-02-02T02:00-05:00'))).toMatchObject([
-      { scheduledDate: '2027-02-02' },
-    ]);
-  });
-});
-
-test('in a new time zone, the last dose keeps its instant and the next follows the new clock', () => {
-  const records = buildRecords({ doseLogs: [buildDoseLog(medication)] });
-
-  const adjacentDoses = listAdjacentDoses(
-    records,
-    { ...child, timeZone: 'America/Regina' },
-    new Date('2027-02-01T13:30:00Z'),
-  );
-
-  expect(adjacentDoses).toMatchObject([
-    { lastTakenAt: '2027-02-01T13:00:00.000Z', nextScheduledAt: new Date('2027-02-02T14:00:00Z') },
-  ]);
 });

@@ -4,9 +4,9 @@ import { filterByMedication, type MedicationRecords } from './medication-records
 import type { MedicationStop } from './medication-stop.ts';
 import type { Medication } from './medication.ts';
 import { createCachedGetScheduledAt } from './scheduled-at-cache.ts';
-import { isDateInPeriod, listScheduledDoses, type ScheduledDose } from './scheduled-doses.ts';
+import { listScheduledDoses, type ScheduledDose } from './scheduled-doses.ts';
 import type { Child } from '../children/child.ts';
-import type { DateRange } from '../time/dates.ts';
+import { isDateInRange, type DateRange } from '../time/dates.ts';
 
 /** A scheduled dose with what was recorded. Once taken, `dose` and `unit` are the log's. */
 export interface Dose<Log extends DoseLog = DoseLog> extends ScheduledDose {
@@ -37,7 +37,7 @@ function joinDoseLogs<Log extends DoseLog>(
 
   for (const doseLog of sortDoseLogs(doseLogs)) {
     const { medicationId, scheduledDate, scheduledTime } = doseLog;
-    if (!scheduledDate || !scheduledTime || !isDateInPeriod(scheduledDate, dateRange)) continue;
+    if (!scheduledDate || !scheduledTime || !isDateInRange(scheduledDate, dateRange)) continue;
 
     const key = getDoseKey(doseLog);
     const knownDose = dosesByKey.get(key);
@@ -93,7 +93,7 @@ export function listAllDoses<Log extends DoseLog>(
 }
 
 /**
- * Lists every medication's doses in the date range, in time order. A dose without a log is left out
+ * Lists every medication's doses in the date range, in time order. A dose without a log is omitted
  * if nobody could have recorded it. As-needed logs are not doses: see `listAsNeededLogs`.
  */
 export function listDoses<Log extends DoseLog>(

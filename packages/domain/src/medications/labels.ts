@@ -4,7 +4,7 @@ import type { DoseStatus } from './dose-status.ts';
 import type { Dosage, Frequency } from './medication-schedule.ts';
 import { getContributorName, type Child } from '../children/child.ts';
 import { formatCount } from '../text/format-count.ts';
-import { formatMonthAndDay, formatTime, getWeekdayName } from '../time/format.ts';
+import { formatMonthAndDay, formatTime, getShortWeekdayName } from '../time/format.ts';
 import { getLocalDateTime } from '../time/time-zones.ts';
 
 export const frequencyLabels: Record<Frequency, string> = {
@@ -59,7 +59,7 @@ export function formatSchedule(dosage: Dosage): string {
 
   const days =
     frequency === 'selectedDays'
-      ? joinWithAnd([...daysOfWeek].sort().map((day) => getWeekdayName(day).slice(0, 3)))
+      ? joinWithAnd([...daysOfWeek].sort().map(getShortWeekdayName))
       : frequencyLabels[frequency];
   const timeTexts = [...times].sort().map((time) => formatScheduledTime(dosage, time));
   return `${days} at ${joinWithAnd(timeTexts)}`;

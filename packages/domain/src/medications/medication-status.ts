@@ -1,8 +1,7 @@
 import { filterByMedication } from './medication-records.ts';
 import type { MedicationStop } from './medication-stop.ts';
 import type { Medication } from './medication.ts';
-import { isDateInPeriod } from './scheduled-doses.ts';
-import { addDays } from '../time/dates.ts';
+import { addDays, isDateInRange } from '../time/dates.ts';
 
 /** An `upcoming` medication starts or restarts on a later date. */
 export type MedicationStatus = 'active' | 'upcoming' | 'stopped';
@@ -15,10 +14,10 @@ export function getNextActiveDate(
 ): string | null {
   if (date < medication.startDate)
     return getNextActiveDate(medication, stops, medication.startDate);
-  if (medication.deletedAt || !isDateInPeriod(date, medication)) return null;
+  if (medication.deletedAt || !isDateInRange(date, medication)) return null;
 
   const stop = filterByMedication(stops, medication.id).find((period) =>
-    isDateInPeriod(date, period),
+    isDateInRange(date, period),
   );
   if (!stop) return date;
   return stop.endDate ? getNextActiveDate(medication, stops, addDays(stop.endDate, 1)) : null;

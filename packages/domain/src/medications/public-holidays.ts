@@ -1,4 +1,4 @@
-import { addDays, getDayOfWeek, type DateRange } from '../time/dates.ts';
+import { addDays, getDayOfWeek, isDateInRange, type DateRange } from '../time/dates.ts';
 
 export interface PublicHoliday {
   name: string;
@@ -42,5 +42,5 @@ export function listPublicHolidays({ startDate, endDate }: DateRange): PublicHol
   for (let year = Number(startDate.slice(0, 4)); year <= Number(endDate.slice(0, 4)); year += 1) {
     holidays.push(...listHolidaysOfYear(year));
   }
-  return holidays.filter(({ date }) => startDate <= date && date <= endDate);
+  return holidays.filter(({ date }) => isDateInRange(date, { startDate, endDate }));
 }

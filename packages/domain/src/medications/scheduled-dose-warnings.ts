@@ -13,7 +13,7 @@ import {
 } from './medication-records.ts';
 import { getScheduledAt, listScheduledDoses, type ScheduledDose } from './scheduled-doses.ts';
 import { addDays, isDateInRange } from '../time/dates.ts';
-import { HOUR_MS } from '../time/durations.ts';
+import { getDistanceMs, HOUR_MS } from '../time/durations.ts';
 import { getLocalDate } from '../time/time-zones.ts';
 
 /** Detects a tap on the wrong dose. It is not a dosing limit, and is never shown. */
@@ -31,10 +31,6 @@ export type ScheduledDoseWarning =
   | { kind: 'scheduledLater'; scheduledAt: Date };
 
 type ScheduledDoseIdentity = Omit<ScheduledDose, 'dose' | 'unit'>;
-
-export function getDistanceMs(first: Date | string, second: Date): number {
-  return Math.abs(new Date(first).getTime() - second.getTime());
-}
 
 /** Lists the medication's `taken` logs on the date of `dose` that belong to no scheduled dose. */
 function listOffScheduleLogs(

@@ -1,7 +1,7 @@
 import { areaLevels, hasRight, type Area, type Rights } from './rights.ts';
 import { addDays } from '../time/dates.ts';
 import { addMilliseconds } from '../time/durations.ts';
-import { getInstant, getLocalDate } from '../time/time-zones.ts';
+import { getLocalDate, getStartOfDay } from '../time/time-zones.ts';
 
 export const AREAS = Object.keys(areaLevels) as Area[];
 
@@ -12,20 +12,22 @@ export interface AccessGrant {
   expiresAt: string | null;
 }
 
+export type MembershipStatus = 'pending' | 'active' | 'revoked';
+
 export interface Membership extends AccessGrant {
   id: string;
   childId: string;
   /** Null until the invitation is accepted. */
   userId: string | null;
   inviteEmail: string;
-  status: 'pending' | 'active' | 'revoked';
+  status: MembershipStatus;
   /** When the invitation was last sent. */
   invitedAt: string;
 }
 
 /** Returns the end of `endDate`, the last date with access. */
 export function getExpiresAt(endDate: string, timeZone: string): string {
-  return getInstant({ date: addDays(endDate, 1), time: '00:00' }, timeZone).toISOString();
+  return getStartOfDay(addDays(endDate, 1), timeZone).toISOString();
 }
 
 /** Returns the last date with access. */

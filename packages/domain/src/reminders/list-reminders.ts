@@ -52,7 +52,7 @@ function buildReminders(child: ReminderQuery['child'], doses: DoseGroup): Remind
     doses,
   });
 
-  // Nobody can record an archived child's doses, so every follow-up would sound.
+  // An archived child's doses cannot be recorded, so every follow-up would be sent.
   if (child.archived) return [buildReminder('initial', scheduledAt, missedAt)];
   return [
     buildReminder('initial', scheduledAt, followUpAt),

@@ -31,7 +31,7 @@ export interface LocalReminders {
 }
 
 /** A closed app cannot cancel a follow-up for a dose that another user records. */
-function isLeftToServer({ kind, child }: ChildReminder, device: DeviceState): boolean {
+function isPushedByServer({ kind, child }: ChildReminder, device: DeviceState): boolean {
   const canOthersRecord = child.contributors.some(
     ({ userId, canRecordDoses }) => canRecordDoses && userId !== device.userId,
   );
@@ -54,7 +54,7 @@ export function selectLocalReminders(
 
   return {
     upcoming: dueReminders
-      .filter((reminder) => reminder.remindAt > cutoffAt && !isLeftToServer(reminder, device))
+      .filter((reminder) => reminder.remindAt > cutoffAt && !isPushedByServer(reminder, device))
       .slice(0, MAXIMUM_SCHEDULED_COUNT),
     elapsed: dueReminders
       .filter(({ id, remindAt }) => remindAt <= cutoffAt && device.previousIds.includes(id))

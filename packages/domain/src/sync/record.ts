@@ -20,3 +20,11 @@ export interface ServerFields {
 export interface Authored {
   authorId: string | null;
 }
+
+/** Whether `record` replaces `storedRecord` under last write wins. A retry does not. */
+export function isNewerRecord(
+  record: Pick<BaseRecord, 'updatedAt'>,
+  storedRecord: Pick<BaseRecord, 'updatedAt'>,
+): boolean {
+  return Date.parse(record.updatedAt) > Date.parse(storedRecord.updatedAt);
+}

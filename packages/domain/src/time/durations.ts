@@ -6,3 +6,7 @@ export const DAY_MS = 24 * HOUR_MS;
 export function addMilliseconds(instant: Date | string, durationMs: number): Date {
   return new Date(new Date(instant).getTime() + durationMs);
 }
+
+export function getDistanceMs(first: Date | string, second: Date): number {
+  return Math.abs(new Date(first).getTime() - second.getTime());
+}

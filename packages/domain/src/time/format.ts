@@ -1,6 +1,7 @@
 // Canadian English date text. Intl's en-CA output differs between iOS, Android and Node.
 import { countDaysBetween, getAge, getDayOfWeek, type DateRange } from './dates.ts';
 import { getLocalDate, getLocalDateTime } from './time-zones.ts';
+import { formatCount } from '../text/format-count.ts';
 
 const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(
@@ -22,6 +23,11 @@ export function getWeekdayName(dayOfWeek: number): string {
   return WEEKDAY_NAMES[dayOfWeek - 1] ?? '';
 }
 
+/** Returns "Mon" for 1 through "Sun" for 7. */
+export function getShortWeekdayName(dayOfWeek: number): string {
+  return getWeekdayName(dayOfWeek).slice(0, 3);
+}
+
 /** Formats "19:05" as "7:05 p.m." */
 export function formatTime(time: string): string {
   const hour = Number(time.slice(0, 2));
@@ -31,6 +37,11 @@ export function formatTime(time: string): string {
 /** Formats "2027-02-01" as "Feb 1". */
 export function formatMonthAndDay(date: string): string {
   return `${getMonthName(date).slice(0, 3)} ${Number(date.slice(8, 10))}`;
+}
+
+/** Formats "2027-02-01" as "Mon, Feb 1". */
+export function formatWeekdayAndDate(date: string): string {
+  return `${getShortWeekdayName(getDayOfWeek(date))}, ${formatMonthAndDay(date)}`;
 }
 
 /** Formats "2027-02-01" as "Feb 1, 2027". */
@@ -51,7 +62,7 @@ export function formatRelativeDate(date: string, today: string): string {
   const relativeName = RELATIVE_DAY_NAMES.get(countDaysBetween(today, date));
   if (relativeName) return relativeName;
   if (date.slice(0, 4) !== today.slice(0, 4)) return formatDate(date);
-  return `${getWeekdayName(getDayOfWeek(date)).slice(0, 3)}, ${formatMonthAndDay(date)}`;
+  return formatWeekdayAndDate(date);
 }
 
 /** Returns, for example, "Today, 7:05 p.m." */
@@ -64,8 +75,7 @@ export function formatInstant(instant: Date | string, timeZone: string, now: Dat
 export function formatAge(birthDate: string, date: string): string {
   const { years, months } = getAge(birthDate, date);
   if (years >= 2) return `${years} years old`;
-  const monthCount = years * 12 + months;
-  return monthCount === 1 ? '1 month old' : `${monthCount} months old`;
+  return `${formatCount(years * 12 + months, 'month')} old`;
 }
 
 /** Formats "America/Thunder_Bay" as "Thunder Bay time". */

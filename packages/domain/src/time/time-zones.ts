@@ -29,6 +29,10 @@ export function getInstant({ date, time }: LocalDateTime, timeZone: string): Dat
   return new Date(zonedDateTime.epochMilliseconds);
 }
 
+export function getStartOfDay(date: string, timeZone: string): Date {
+  return getInstant({ date, time: '00:00' }, timeZone);
+}
+
 /** Accepts IANA names only: a fixed offset such as "-05:00" does not follow daylight saving. */
 export function isTimeZone(name: string): boolean {
   if (!/^[A-Za-z][\w+/-]*$/.test(name)) return false;

@@ -6,11 +6,11 @@ import type { MedicationStop } from '@care/domain/medications/medication-stop';
 import type { SchoolBreak } from '@care/domain/medications/school-break';
 import { LOCAL_LOOKAHEAD_MS } from '@care/domain/reminders/local-reminders';
 import type { PushedRecord } from '@care/domain/sync/collections';
+import { isNewerRecord } from '@care/domain/sync/record';
 import { addDays } from '@care/domain/time/dates';
 import { addMilliseconds } from '@care/domain/time/durations';
 import { getLocalDate } from '@care/domain/time/time-zones';
 
-import { isNewerRecord } from './is-newer-record.ts';
 import {
   notifyDuplicateDoseJob,
   notifyMedicationChangeJob,

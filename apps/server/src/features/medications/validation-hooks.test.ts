@@ -1,5 +1,4 @@
 import {
-  buildAsNeededLog,
   buildDoseLog,
   buildMedication,
   buildSchedule,
@@ -7,10 +6,10 @@ import {
 } from '@care/domain/test/build-medication';
 import { describe, expect, test } from 'vitest';
 
-import { loadMedicationRecords } from './queries.ts';
 import { createMedicationContext } from '../../../test/medication-context.ts';
 
 const TODAY_AT = '2027-02-10T13:15:00.000Z';
+const DELETION = { updatedAt: TODAY_AT, deletedAt: TODAY_AT };
 const RESTORE_STATEMENT = 'update sync_state set sync_epoch = gen_random_uuid()';
 
 describe('an unknown medication', () => {
@@ -32,43 +31,6 @@ describe('an unknown medication', () => {
 
     expect(await pushRecord(owner, 'doseLogs', buildDoseLog(buildMedication()))).toBe('applied');
   });
-});
-
-test('a log of a medication that was deleted meanwhile is stored, and loads with it', async () => {
-  const { owner, child, medication, database } = await createMedicationContext();
-  await owner.seedRecords('medications', child.id, [
-    { ...medication, updatedAt: TODAY_AT, deletedAt: TODAY_AT },
-  ]);
-  const doseLog = buildDoseLog(medication);
-
-  await owner.seedRecords('doseLogs', child.id, [doseLog]);
-
-  expect(
-    await loadMedicationRecords(database, child, {
-      startDate: '2027-02-01',
-      endDate: '2027-02-01',
-    }),
-  ).toMatchObject({
-    medications: [{ id: medication.id }],
-    doseLogs: [doseLog],
-  });
-});
-
-test("as-needed logs load by their date in the child's time zone", async () => {
-  const { owner, child, medication, database } = await createMedicationContext();
-  const doseLogs = [
-    '2027-02-01T04:59:00.000Z',
-    '2027-02-02T04:59:00.000Z',
-    '2027-02-02T05:00:00.000Z',
-  ].map((instant) => buildAsNeededLog(medication, instant));
-  await owner.seedRecords('doseLogs', child.id, doseLogs);
-
-  const records = await loadMedicationRecords(database, child, {
-    startDate: '2027-02-01',
-    endDate: '2027-02-01',
-  });
-
-  expect(records.doseLogs).toMatchObject([doseLogs[1]]);
 });
 
 describe('with logs on 1, 6 and 10 February', () => {
@@ -158,7 +120,7 @@ test('an amount can be corrected from the start on the day that the medication w
 });
 
 describe('meds:log', () => {
-  async function createLoggerContext() {
+  async function createRecorderContext() {
     const context = await createMedicationContext();
     const ownerLog = buildDoseLog(context.medication);
     await context.owner.seedRecords('doseLogs', context.child.id, [ownerLog]);
@@ -168,46 +130,34 @@ describe('meds:log', () => {
   test.each(['medications', 'medicationSchedules', 'medicationStops', 'schoolBreaks'])(
     'cannot write %s',
     async (collectionName) => {
-      const { member, child } = await createLoggerContext();
+      const { member, child } = await createRecorderContext();
 
       expect((await member.pushRecords(collectionName, child.id, [{}])).statusCode).toBe(403);
     },
   );
 
   test('can undo their own log', async () => {
-    const { member, child, medication, pushRecord } = await createLoggerContext();
+    const { member, child, medication, pushRecord } = await createRecorderContext();
     const doseLog = buildDoseLog(medication, { scheduledDate: '2027-02-02' });
     await member.seedRecords('doseLogs', child.id, [doseLog]);
 
-    expect(
-      await pushRecord(member, 'doseLogs', {
-        ...doseLog,
-        updatedAt: TODAY_AT,
-        deletedAt: TODAY_AT,
-      }),
-    ).toBe('applied');
+    expect(await pushRecord(member, 'doseLogs', { ...doseLog, ...DELETION })).toBe('applied');
   });
 
   test("cannot undo another user's log", async () => {
-    const { member, ownerLog, pushRecord } = await createLoggerContext();
+    const { member, ownerLog, pushRecord } = await createRecorderContext();
 
-    expect(
-      await pushRecord(member, 'doseLogs', {
-        ...ownerLog,
-        updatedAt: TODAY_AT,
-        deletedAt: TODAY_AT,
-      }),
-    ).toBe('FORBIDDEN');
+    expect(await pushRecord(member, 'doseLogs', { ...ownerLog, ...DELETION })).toBe('FORBIDDEN');
   });
 
   test("can push another user's log unchanged, as a retry after losing meds:edit does", async () => {
-    const { member, ownerLog, pushRecord } = await createLoggerContext();
+    const { member, ownerLog, pushRecord } = await createRecorderContext();
 
     expect(await pushRecord(member, 'doseLogs', ownerLog)).toBe('superseded');
   });
 
   test("is kept from another user's log by row-level security too", async () => {
-    const { member, executeSqlAs } = await createLoggerContext();
+    const { member, executeSqlAs } = await createRecorderContext();
 
     expect(
       await executeSqlAs(

@@ -3,10 +3,10 @@
 import { canChangeDoseLog } from '@care/domain/medications/dose-log';
 import { getEarliestEffectiveDate } from '@care/domain/medications/effective-date';
 import type { PushedRecord } from '@care/domain/sync/collections';
+import { isNewerRecord } from '@care/domain/sync/record';
 import { getLocalDate } from '@care/domain/time/time-zones';
 import { sql } from 'kysely';
 
-import { isNewerRecord } from './is-newer-record.ts';
 import type { AnyPushHook, PushScope, RecordRejection } from '../../sync/push-hook.ts';
 
 type PushedSchedule = PushedRecord<'medicationSchedules'>;

@@ -1,7 +1,6 @@
 import { createAccessRoles } from './access-roles.ts';
 import { createTestContext } from './test-context.ts';
-
-const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
+import { INSUFFICIENT_PRIVILEGE_SQLSTATE } from '../src/http/error-handler.ts';
 
 /** Adds `roles`, and functions that run plain SQL under the request role, to a test context. */
 export async function createPolicyTestContext(options) {

@@ -3,7 +3,7 @@ import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from
 
 import { ApiError } from './api-error.ts';
 
-const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
+export const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
 
 // Only an ApiError's message is returned: Fastify's and PostgreSQL's can quote the request.
 function getErrorResponse(error: FastifyError | ApiError): ErrorResponse {

@@ -22,6 +22,10 @@ type HandlerInput<Definition extends Endpoint> = EndpointInput<Definition> &
     reply: FastifyReply;
   };
 
+type HandleRequest<Definition extends Endpoint> = (
+  input: HandlerInput<Definition>,
+) => EndpointResponse<Definition> | Promise<EndpointResponse<Definition>>;
+
 interface EndpointOptions<Definition extends Endpoint> {
   /**
    * Opens an anonymous endpoint to the store reviewers, by naming the account on which the handler
@@ -43,7 +47,7 @@ function getBearerToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
 }
 
-async function checkAnonymousRegion(endpoint: Endpoint, request: FastifyRequest): Promise<void> {
+async function requireAnonymousRegion(endpoint: Endpoint, request: FastifyRequest): Promise<void> {
   if (endpoint.query !== signedQuerySchema) return requireAllowedRegion(request);
 
   const { userId } = request.query as { userId?: unknown };
@@ -56,7 +60,7 @@ async function checkAnonymousRegion(endpoint: Endpoint, request: FastifyRequest)
 export function registerEndpoint<Definition extends Endpoint>(
   server: FastifyInstance,
   endpoint: Definition,
-  handleRequest: (input: HandlerInput<Definition>) => Promise<EndpointResponse<Definition>>,
+  handleRequest: HandleRequest<Definition>,
   { getClaimedEmail }: EndpointOptions<Definition> = {},
 ): void {
   server.route({
@@ -65,7 +69,7 @@ export function registerEndpoint<Definition extends Endpoint>(
     bodyLimit: endpoint.maximumBodyBytes,
     onRequest: async (request) => {
       if (endpoint.access === 'anonymous' && !getClaimedEmail) {
-        await checkAnonymousRegion(endpoint, request);
+        await requireAnonymousRegion(endpoint, request);
       }
       if (endpoint.access === 'user') await authenticateRequest(request, getBearerToken(request));
     },

@@ -5,7 +5,7 @@ import {
   GATEWAY_TIMEOUT_MS,
   PushGatewayError,
   type PushMessage,
-  type PushResult,
+  type DeliveryResult,
   type PushSender,
 } from './push-sender.ts';
 
@@ -58,7 +58,7 @@ export class ApnsPushSender implements PushSender {
     this.#provider = createProvider(options);
   }
 
-  async sendNotification(message: PushMessage): Promise<PushResult> {
+  async sendNotification(message: PushMessage): Promise<DeliveryResult> {
     const provider = this.#provider;
     const notification = buildNotification(message, this.#options.bundleId);
     const [failure] = (await provider.send(notification, message.pushToken)).failed;

@@ -6,7 +6,7 @@ import {
   GATEWAY_TIMEOUT_MS,
   PushGatewayError,
   type PushMessage,
-  type PushResult,
+  type DeliveryResult,
   type PushSender,
 } from './push-sender.ts';
 
@@ -72,7 +72,7 @@ export class FcmPushSender implements PushSender {
     });
   }
 
-  async sendNotification(message: PushMessage): Promise<PushResult> {
+  async sendNotification(message: PushMessage): Promise<DeliveryResult> {
     const { projectId, clock } = this.#options;
     try {
       await this.#client.projects.messages.send({

@@ -1,9 +1,9 @@
 import type { NotificationContent } from '@care/domain/notifications/notification-content';
 
-import type { PushResult, PushSender } from './push-sender.ts';
+import type { DeliveryResult, PushSender } from './push-sender.ts';
 import type { Database } from '../database/database.ts';
 
-export interface PushContext {
+export interface NotificationContext {
   database: Database;
   pushSender: PushSender;
 }
@@ -22,11 +22,11 @@ export async function deletePushTokens(database: Database, pushTokens: string[])
     .execute();
 }
 
-/** Sends at once. A device that has signed out or has no token gives `invalidToken` too. */
+/** Bypasses the job queue. A device that has signed out or has no token gives `invalidToken` too. */
 export async function notifyDevice(
-  { database, pushSender }: PushContext,
+  { database, pushSender }: NotificationContext,
   { deviceId, content }: DeviceNotification,
-): Promise<PushResult> {
+): Promise<DeliveryResult> {
   const device = await database
     .selectFrom('devices')
     .select(['pushToken', 'pushPlatform'])

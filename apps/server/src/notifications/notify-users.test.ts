@@ -11,13 +11,13 @@ const content = {
   target: { route: '/invitations', childId: null },
 };
 
-/** Queues `content` for an owner whose devices have the tokens "phone" and "tablet". */
+/** Queues `content` for an owner whose devices have the tokens "first-device" and "second-device". */
 async function queueNotification() {
   const context = await createTestContext();
   const { owner, createUser, database } = context;
-  await registerPushToken(owner, 'phone');
-  await registerPushToken(await createUser({ email: owner.email }), 'tablet');
-  await registerPushToken(await createUser(), 'stranger');
+  await registerPushToken(owner, 'first-device');
+  await registerPushToken(await createUser({ email: owner.email }), 'second-device');
+  await registerPushToken(await createUser(), 'other-user');
   await notifyUsers(database, [owner.userId], content);
   return context;
 }
@@ -27,13 +27,13 @@ test('sends the content to each device of the user', async () => {
 
   await runQueuedJobs();
 
-  expect(listPushTokens(pushSender.sentMessages)).toEqual(['phone', 'tablet']);
+  expect(listPushTokens(pushSender.sentMessages)).toEqual(['first-device', 'second-device']);
   expect(pushSender.sentMessages).toMatchObject([content, content]);
 });
 
 test('a retry sends only to the device that failed', async () => {
   const { runQueuedJobs, pushSender, executeSql } = await queueNotification();
-  pushSender.failingTokens.add('tablet');
+  pushSender.failingTokens.add('second-device');
   await runQueuedJobs();
 
   pushSender.failingTokens.clear();
@@ -42,25 +42,25 @@ test('a retry sends only to the device that failed', async () => {
   );
   await runQueuedJobs();
 
-  expect(listPushTokens(pushSender.sentMessages)).toEqual(['phone', 'tablet']);
+  expect(listPushTokens(pushSender.sentMessages)).toEqual(['first-device', 'second-device']);
 });
 
 test('removes a token that the gateway rejects', async () => {
   const { runQueuedJobs, pushSender, executeSql } = await queueNotification();
-  pushSender.invalidTokens.add('tablet');
+  pushSender.invalidTokens.add('second-device');
 
   await runQueuedJobs();
 
-  expect(await executeSql("select from devices where push_token = 'tablet'")).toEqual([]);
+  expect(await executeSql("select from devices where push_token = 'second-device'")).toEqual([]);
 });
 
 test('a queued notification does not follow a token to another user', async () => {
   const { runQueuedJobs, pushSender, createUser } = await queueNotification();
-  await registerPushToken(await createUser(), 'tablet');
+  await registerPushToken(await createUser(), 'second-device');
 
   await runQueuedJobs();
 
-  expect(listPushTokens(pushSender.sentMessages)).toEqual(['phone']);
+  expect(listPushTokens(pushSender.sentMessages)).toEqual(['first-device']);
 });
 
 test('deletes a notification whose last attempt has failed', async () => {

@@ -1,12 +1,16 @@
 import type { NotificationContent } from '@care/domain/notifications/notification-content';
 import { sql } from 'kysely';
 
-import { notifyDevice, type DeviceNotification, type PushContext } from './notify-device.ts';
+import {
+  notifyDevice,
+  type DeviceNotification,
+  type NotificationContext,
+} from './notify-device.ts';
 import type { Database } from '../database/database.ts';
 import type { Job } from '../jobs/job.ts';
 
 /** Queued by the SQL function enqueue_push_notifications. */
-const notifyDeviceJob: Job<PushContext, DeviceNotification> = {
+const notifyDeviceJob: Job<NotificationContext, DeviceNotification> = {
   name: 'notifyDevice',
   workerPool: 'notifications',
   async run(context, notification) {
@@ -15,7 +19,7 @@ const notifyDeviceJob: Job<PushContext, DeviceNotification> = {
 };
 
 /** The queue keeps a job after its last attempt, and a notification's text can name a child. */
-const deleteFailedNotificationsJob: Job<PushContext> = {
+const deleteFailedNotificationsJob: Job<NotificationContext> = {
   name: 'deleteFailedNotifications',
   cronSchedule: '43 * * * *',
   async run({ database }) {

@@ -35,7 +35,7 @@ function listChildAccess(database: Database, childId: string): Promise<ChildAcce
   return database.selectFrom('childAccess').selectAll().where('childId', '=', childId).execute();
 }
 
-/** Tells the others who give doses: a closed app keeps its old local reminders until it is opened. */
+/** Notifies the other users with meds:log, because a closed app keeps its stale local reminders. */
 export const notifyMedicationChangeJob: ServerJob<MedicationChangePayload> = {
   name: 'notifyMedicationChange',
   workerPool: 'notifications',

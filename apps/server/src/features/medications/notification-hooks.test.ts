@@ -8,16 +8,16 @@ import {
 import { describe, expect, test } from 'vitest';
 
 import { createMedicationContext } from '../../../test/medication-context.ts';
-import { registerPushToken } from '../../../test/push-tokens.ts';
+import { listPushTokens, registerPushToken } from '../../../test/push-tokens.ts';
 
 const updatedAt = '2027-02-10T16:00:00.000Z';
 
 /** Each user's push token is their key in `users`. */
-async function createCircleContext() {
+async function createMembersContext() {
   const context = await createMedicationContext();
   const users = {
     owner: context.owner,
-    sitter: await context.createMember({ meds: 'log' }),
+    recorder: await context.createMember({ meds: 'log' }),
     editor: await context.createMember({ meds: 'edit' }),
     viewer: await context.createMember({ meds: 'view' }),
   };
@@ -25,7 +25,7 @@ async function createCircleContext() {
 
   async function listRecipients() {
     await context.runQueuedJobs();
-    return context.pushSender.sentMessages.map(({ pushToken }) => pushToken).sort();
+    return listPushTokens(context.pushSender.sentMessages);
   }
   return { ...context, ...users, listRecipients };
 }
@@ -52,19 +52,19 @@ describe('a change', () => {
   ])(
     'of %s notifies the others who give doses, once despite a retry',
     async (_, collectionName, buildRecord) => {
-      const { owner, medication, pushRecord, listRecipients } = await createCircleContext();
+      const { owner, medication, pushRecord, listRecipients } = await createMembersContext();
       const record = buildRecord(medication);
 
       await pushRecord(owner, collectionName, record);
       await pushRecord(owner, collectionName, record);
 
-      expect(await listRecipients()).toEqual(['editor', 'sitter']);
+      expect(await listRecipients()).toEqual(['editor', 'recorder']);
     },
   );
 
   test('opens the medication without naming it', async () => {
     const { owner, child, medication, pushRecord, runQueuedJobs, pushSender } =
-      await createCircleContext();
+      await createMembersContext();
 
     await pushRecord(owner, 'medicationStops', buildStop(medication));
     await runQueuedJobs();
@@ -78,7 +78,7 @@ describe('a change', () => {
 });
 
 test('a new medication notifies nobody', async () => {
-  const { owner, pushRecord, listRecipients } = await createCircleContext();
+  const { owner, pushRecord, listRecipients } = await createMembersContext();
   const medication = buildMedication();
 
   await pushRecord(owner, 'medications', medication);
@@ -88,7 +88,7 @@ test('a new medication notifies nobody', async () => {
 });
 
 test('a school break next month notifies nobody', async () => {
-  const { owner, pushRecord, listRecipients } = await createCircleContext();
+  const { owner, pushRecord, listRecipients } = await createMembersContext();
 
   await pushRecord(owner, 'schoolBreaks', buildSchoolBreak('2027-03-15', '2027-03-19'));
 
@@ -97,28 +97,35 @@ test('a school break next month notifies nobody', async () => {
 
 describe('two taken logs of one dose, pushed at the same time', () => {
   async function createDuplicateContext() {
-    const context = await createCircleContext();
-    const { sitter, editor, medication, pushRecord } = context;
-    const sitterLog = buildDoseLog(medication);
+    const context = await createMembersContext();
+    const { recorder, editor, medication, pushRecord } = context;
+    const recorderLog = buildDoseLog(medication);
     await Promise.all([
-      pushRecord(sitter, 'doseLogs', sitterLog),
+      pushRecord(recorder, 'doseLogs', recorderLog),
       pushRecord(editor, 'doseLogs', buildDoseLog(medication)),
     ]);
-    return { ...context, sitterLog };
+    return { ...context, recorderLog };
   }
 
-  test("alert both recorders and the owner, with the poison centre's number", async () => {
-    const { listRecipients, pushSender } = await createDuplicateContext();
+  test('alert both recorders and the owner', async () => {
+    const { listRecipients } = await createDuplicateContext();
 
-    expect(await listRecipients()).toEqual(['editor', 'owner', 'sitter']);
+    expect(await listRecipients()).toEqual(['editor', 'owner', 'recorder']);
+  });
+
+  test("cause an alert with the poison centre's number", async () => {
+    const { runQueuedJobs, pushSender } = await createDuplicateContext();
+
+    await runQueuedJobs();
+
     expect(pushSender.sentMessages[0].body).toContain('1-844-764-7669');
   });
 
   test('do not alert again when a log is edited', async () => {
-    const { sitter, sitterLog, pushRecord, listRecipients } = await createDuplicateContext();
+    const { recorder, recorderLog, pushRecord, listRecipients } = await createDuplicateContext();
 
-    await pushRecord(sitter, 'doseLogs', {
-      ...sitterLog,
+    await pushRecord(recorder, 'doseLogs', {
+      ...recorderLog,
       updatedAt,
       comment: 'Called the pharmacy',
     });
@@ -127,10 +134,10 @@ describe('two taken logs of one dose, pushed at the same time', () => {
   });
 
   test('do not alert a recorder whose access has ended', async () => {
-    const { sitter, executeSql, listRecipients } = await createDuplicateContext();
+    const { recorder, executeSql, listRecipients } = await createDuplicateContext();
 
     await executeSql("update memberships set status = 'revoked' where id = $1", [
-      sitter.membershipId,
+      recorder.membershipId,
     ]);
 
     expect(await listRecipients()).toEqual(['editor', 'owner']);

@@ -1,3 +1,4 @@
+import type { Child } from '@care/domain/children/child';
 import type { DoseLog } from '@care/domain/medications/dose-log';
 import { getAdministeredAtRange } from '@care/domain/medications/dose-log-range';
 import type { Medication } from '@care/domain/medications/medication';
@@ -8,10 +9,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/database.ts';
 
-interface ChildScope {
-  id: string;
-  timeZone: string;
-}
+type ZonedChild = Pick<Child, 'id' | 'timeZone'>;
 
 async function listRecords<Name extends CollectionName>(
   database: Database,
@@ -36,7 +34,7 @@ async function listMedications(database: Database, childId: string): Promise<Med
   return rows;
 }
 
-function listDoseLogs(database: Database, child: ChildScope, range: DateRange): Promise<DoseLog[]> {
+function listDoseLogs(database: Database, child: ZonedChild, range: DateRange): Promise<DoseLog[]> {
   const { startAt, endAt } = getAdministeredAtRange(range, child.timeZone);
   return database
     .selectFrom('doseLogs')
@@ -58,7 +56,7 @@ function listDoseLogs(database: Database, child: ChildScope, range: DateRange): 
  */
 export async function loadMedicationRecords(
   database: Database,
-  child: ChildScope,
+  child: ZonedChild,
   logRange?: DateRange,
 ): Promise<MedicationRecords> {
   const medications = await listMedications(database, child.id);

@@ -22,9 +22,13 @@ import { requireOwnerOfActiveChild } from '../../http/require-access.ts';
 import { getAccount } from '../account/queries.ts';
 import { recordAuditEvent } from '../audit/queries.ts';
 
-const SENDER_LIMIT: RateLimit = { name: 'invitationSender', maximumCount: 40, windowMs: DAY_MS };
-// Counted for each sender, so that nobody can use up the invitations of another user's address.
-const RECIPIENT_LIMIT: RateLimit = {
+const SENDER_RATE_LIMIT: RateLimit = {
+  name: 'invitationSender',
+  maximumCount: 40,
+  windowMs: DAY_MS,
+};
+// Counted for each sender, so that one user cannot exhaust the limit of another user's address.
+const RECIPIENT_RATE_LIMIT: RateLimit = {
   name: 'invitationRecipient',
   maximumCount: 10,
   windowMs: DAY_MS,
@@ -46,8 +50,8 @@ export function registerInvitationRoutes(server: FastifyInstance, context: Serve
   const { clock, changePublisher } = context;
 
   async function consumeInvitationLimits(ownerId: string, inviteEmail: string): Promise<void> {
-    await consumeRateLimit(context, RECIPIENT_LIMIT, `${ownerId}:${inviteEmail}`);
-    await consumeRateLimit(context, SENDER_LIMIT, ownerId);
+    await consumeRateLimit(context, RECIPIENT_RATE_LIMIT, `${ownerId}:${inviteEmail}`);
+    await consumeRateLimit(context, SENDER_RATE_LIMIT, ownerId);
   }
 
   registerEndpoint(

@@ -1,6 +1,6 @@
 import type { ChangePublisher } from '../../sync/change-publisher.ts';
 
-/** Notifies the child's circle, and the invitee, who is outside it while pending or revoked. */
+/** Notifies the users with access, and the invitee, who has none while pending or revoked. */
 export async function publishMembershipChange(
   changePublisher: ChangePublisher,
   { childId, inviteeId }: { childId: string; inviteeId: string | null },

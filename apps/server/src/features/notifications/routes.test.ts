@@ -15,7 +15,7 @@ test('a new token replaces the previous token of the device', async () => {
   expect(await executeSql(SELECT_TOKENS)).toEqual([{ id: owner.deviceId, push_token: 'new' }]);
 });
 
-test('a token moves to the user who signs in on the same phone', async () => {
+test('a token moves to the user who signs in on the same device', async () => {
   const { owner, createUser, executeSql } = await createTestContext();
   await registerPushToken(owner, 'shared');
   const nextUser = await createUser();
@@ -38,7 +38,7 @@ test('simultaneous registrations of one token leave it on one device', async () 
 
 test('signing out removes the token', async () => {
   const { owner, executeSql } = await createTestContext();
-  await registerPushToken(owner, 'phone');
+  await registerPushToken(owner, 'first-device');
 
   await owner.sendRequest(endpoints.signOut);
 
@@ -49,7 +49,7 @@ test.each([
   ['an empty token', { pushToken: '', platform: 'ios' }],
   ['a token with a path', { pushToken: '../../1/apps', platform: 'ios' }],
   ['a token of 1,025 characters', { pushToken: 'a'.repeat(1025), platform: 'android' }],
-  ['an unknown platform', { pushToken: 'phone', platform: 'web' }],
+  ['an unknown platform', { pushToken: 'first-device', platform: 'web' }],
 ])('rejects %s', async (_name, body) => {
   const { owner } = await createTestContext();
 
@@ -60,22 +60,24 @@ test.each([
 
 test("the request role cannot set the token of another user's device", async () => {
   const { owner, createUser, executeSqlAs } = await createTestContext();
-  const stranger = await createUser();
+  const otherUser = await createUser();
 
   await expect(
-    executeSqlAs(stranger, "select set_push_token($1, 'stranger', 'ios')", [owner.deviceId]),
+    executeSqlAs(otherUser, "select set_push_token($1, 'other-user', 'ios')", [owner.deviceId]),
   ).rejects.toThrow('cannot write deviceId');
 });
 
 test('a test notification goes only to the calling device', async () => {
   const { owner, createUser, pushSender } = await createTestContext();
-  await registerPushToken(owner, 'phone', 'android');
-  await registerPushToken(await createUser({ email: owner.email }), 'tablet');
+  await registerPushToken(owner, 'first-device', 'android');
+  await registerPushToken(await createUser({ email: owner.email }), 'second-device');
 
   const response = await owner.sendRequest(endpoints.sendTestNotification);
 
   expect(response.body).toEqual({ isSent: true });
-  expect(pushSender.sentMessages).toMatchObject([{ pushToken: 'phone', platform: 'android' }]);
+  expect(pushSender.sentMessages).toMatchObject([
+    { pushToken: 'first-device', platform: 'android' },
+  ]);
 });
 
 test('a test notification is not sent to a device without a token', async () => {
@@ -88,8 +90,8 @@ test('a test notification is not sent to a device without a token', async () => 
 
 test('a test notification answers 503 when the gateway fails', async () => {
   const { owner, pushSender } = await createTestContext();
-  await registerPushToken(owner, 'phone');
-  pushSender.failingTokens.add('phone');
+  await registerPushToken(owner, 'first-device');
+  pushSender.failingTokens.add('first-device');
 
   const response = await owner.sendRequest(endpoints.sendTestNotification);
 

@@ -10,7 +10,7 @@ import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { notifyDevice } from '../../notifications/notify-device.ts';
 
-const TEST_NOTIFICATION_LIMIT: RateLimit = {
+const TEST_NOTIFICATION_RATE_LIMIT: RateLimit = {
   name: 'testNotification',
   maximumCount: 20,
   windowMs: HOUR_MS,
@@ -28,7 +28,7 @@ export function registerNotificationRoutes(server: FastifyInstance, context: Ser
     async ({ userId, deviceId, runTransaction }) => {
       // Rejects a device that has signed out.
       await runTransaction(() => Promise.resolve());
-      await consumeRateLimit(context, TEST_NOTIFICATION_LIMIT, userId);
+      await consumeRateLimit(context, TEST_NOTIFICATION_RATE_LIMIT, userId);
 
       try {
         const result = await notifyDevice(context, { deviceId, content: buildTestContent('push') });

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { repeatUntilNextRun } from './repeat-until-next-run.ts';
 import type { ServerContext, ServerJob } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
+import type { Transaction } from '../../database/transaction.ts';
 import { loadMedicationRecords } from '../medications/queries.ts';
 
 const REFRESH_INTERVAL_MS = DAY_MS;
@@ -18,8 +19,8 @@ async function claimChildId(database: Database, now: Date): Promise<string | und
   const refresh = await database
     .updateTable('reminderRefreshes')
     .set({ refreshAt: addMilliseconds(now, RETRY_DELAY_MS).toISOString() })
-    .where('childId', '=', (query) =>
-      query
+    .where('childId', '=', (expression) =>
+      expression
         .selectFrom('reminderRefreshes')
         .select('childId')
         .where('refreshAt', '<=', now.toISOString())
@@ -35,7 +36,7 @@ async function claimChildId(database: Database, now: Date): Promise<string | und
 
 /** A reminder that is already stored keeps its delivery state. */
 async function replaceReminders(
-  transaction: Database,
+  transaction: Transaction,
   childId: string,
   reminders: Reminder[],
 ): Promise<void> {
@@ -58,18 +59,18 @@ async function replaceReminders(
       })),
     )
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet((row) => ({
-        scheduledDate: row.ref('excluded.scheduledDate'),
-        scheduledTime: row.ref('excluded.scheduledTime'),
-        doseMedicationIds: row.ref('excluded.doseMedicationIds'),
-        doseScheduledTimes: row.ref('excluded.doseScheduledTimes'),
-        expiresAt: row.ref('excluded.expiresAt'),
+      conflict.column('id').doUpdateSet((expression) => ({
+        scheduledDate: expression.ref('excluded.scheduledDate'),
+        scheduledTime: expression.ref('excluded.scheduledTime'),
+        doseMedicationIds: expression.ref('excluded.doseMedicationIds'),
+        doseScheduledTimes: expression.ref('excluded.doseScheduledTimes'),
+        expiresAt: expression.ref('excluded.expiresAt'),
       })),
     )
     .execute();
 }
 
-async function refreshChild(transaction: Database, childId: string, now: Date): Promise<void> {
+async function refreshChild(transaction: Transaction, childId: string, now: Date): Promise<void> {
   // Below deadlock_timeout: in a deadlock the refresh fails, not a batch that was already sent.
   await sql`set local lock_timeout = '500ms'`.execute(transaction);
   // Before the reads, because its row lock keeps the records from changing until the transaction ends.

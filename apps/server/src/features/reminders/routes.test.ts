@@ -96,11 +96,11 @@ describe('recipients', () => {
 describe('reports of local reminders', () => {
   test("a reported reminder is pushed only to the user's other devices", async () => {
     const { owner, child, createUser, runJobsAt } = await createReminderContext();
-    await registerPushToken(await createUser({ email: owner.email }), 'tablet');
+    await registerPushToken(await createUser({ email: owner.email }), 'second-device');
 
     await reportLocalReminders(owner, [`${child.id}:initial:2027-02-01T13:00Z`]);
 
-    expect(listPushTokens(await runJobsAt('08:00'))).toEqual(['tablet']);
+    expect(listPushTokens(await runJobsAt('08:00'))).toEqual(['second-device']);
   });
 
   test('each report replaces the last', async () => {

@@ -11,7 +11,7 @@ import { repeatUntilNextRun } from './repeat-until-next-run.ts';
 import type { ServerContext, ServerJob } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
 import { deletePushTokens } from '../../notifications/notify-device.ts';
-import type { PushResult, PushSender } from '../../notifications/push-sender.ts';
+import type { DeliveryResult, PushSender } from '../../notifications/push-sender.ts';
 
 /** Overlaps the gateway's latency with queries, and leaves most of the pool to requests. */
 const BATCH_CONCURRENCY = 3;
@@ -20,7 +20,7 @@ interface Delivery {
   reminderId: string;
   deviceId: string;
   pushToken: string;
-  result: PushResult | 'failed';
+  result: DeliveryResult | 'failed';
   error?: unknown;
 }
 

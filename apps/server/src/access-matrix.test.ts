@@ -64,10 +64,10 @@ const ACCESS_MATRIX = [
       'createPasskey',
       'getPlanUsage',
       'verifyPurchase',
+      'checkInteractions',
+      'suggestMedicationNames',
     ],
   ],
-  // These two read no database, so they accept any access token until it expires.
-  [EVERYONE, ['checkInteractions', 'suggestMedicationNames']],
   [CIRCLE, ['listMemberships', 'createAvatarUrl', 'downloadAvatar']],
   [
     VIEWERS,

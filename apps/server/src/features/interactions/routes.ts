@@ -12,13 +12,16 @@ export function registerInteractionRoutes(
   server: FastifyInstance,
   { interactionChecker, clock, changePublisher }: ServerContext,
 ): void {
-  registerEndpoint(server, endpoints.checkInteractions, ({ body }) => {
+  // The next two handlers read no rows. Their transaction refuses a signed-out device.
+  registerEndpoint(server, endpoints.checkInteractions, ({ body, runTransaction }) => {
     const medications = body.medicationNames.map((name) => ({ name }));
-    return Promise.resolve(buildCheckResponse(runCheck(interactionChecker, medications)));
+    return runTransaction(() =>
+      Promise.resolve(buildCheckResponse(runCheck(interactionChecker, medications))),
+    );
   });
 
-  registerEndpoint(server, endpoints.suggestMedicationNames, ({ body }) =>
-    Promise.resolve(interactionChecker.suggestNames(body.text)),
+  registerEndpoint(server, endpoints.suggestMedicationNames, ({ body, runTransaction }) =>
+    runTransaction(() => Promise.resolve(interactionChecker.suggestNames(body.text))),
   );
 
   registerEndpoint(

@@ -97,8 +97,10 @@ end $$;
 create function count_ai_request(target_child_id uuid, quota_month text, reservation_id text)
 returns void language sql security definer set search_path = public, pg_temp as $$
   update ai_usage set requests = requests + 1, reservations = reservations - reservation_id
-  where user_id in (select owner_id from get_child_access(target_child_id))
-    and month = quota_month and reservations ? reservation_id
+  where month = quota_month and reservations ? reservation_id and user_id in (
+    select owner_id from get_child_access(target_child_id)
+    where has_right(rights, 'assistant', 'use')
+  )
 $$;
 
 -- AI output that a user reported, for the operator to review.

@@ -1,3 +1,4 @@
+import { eraseTombstoneContent } from '@care/domain/deletion/erased-content';
 import { hasClockSkew } from '@care/domain/sync/clock-skew';
 import {
   writableCollections,
@@ -74,7 +75,9 @@ async function storeRecords(
   for (const hook of hooks)
     rejections.push(...((await hook.findRejections?.(scope, records)) ?? []));
   const rejectedIds = new Set(rejections.map(({ id }) => id));
-  const acceptedRecords = records.filter(({ id }) => !rejectedIds.has(id));
+  const acceptedRecords = records
+    .filter(({ id }) => !rejectedIds.has(id))
+    .map((record) => eraseTombstoneContent(collectionName, record));
   for (const hook of hooks) await hook.onRecordsAccepted?.(scope, acceptedRecords);
 
   const appliedRows = await upsertRecords(transaction, access.childId, acceptedRecords);

@@ -11,7 +11,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
-import { IconBadge } from '../../ui/icon.tsx';
+import { LeadingIcon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { List } from '../../ui/list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
@@ -35,7 +35,7 @@ function DeviceCard({
   return (
     <Card>
       <Row gap="medium">
-        <IconBadge name="cellphone" />
+        <LeadingIcon name="cellphone" />
         <Column gap="tiny" isFlexible>
           <Row isWrapping>
             <Text variant="title">{getDeviceName(device)}</Text>

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ProposalState } from './use-proposal-state.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { IconBadge, type IconName } from '../../ui/icon.tsx';
+import { LeadingIcon, type IconName } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
@@ -76,7 +76,7 @@ export function ProposalCard({ children, ...props }: Props): ReactElement {
   return (
     <Card>
       <Row gap="medium">
-        <IconBadge name={props.icon} color={props.iconColor} />
+        <LeadingIcon name={props.icon} color={props.iconColor} />
         <Column gap="none" isFlexible>
           <Text variant="title">{props.title}</Text>
           <Text variant="secondary">{props.description}</Text>

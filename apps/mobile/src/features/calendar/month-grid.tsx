@@ -12,6 +12,8 @@ import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { CORNER_RADIUS, MINIMUM_TARGET_SIZE, spacing, useAppTheme } from '../../ui/theme.ts';
 
+/** At a larger scale, the numbers of adjacent days run together on a 320-point screen. */
+const MAXIMUM_DAY_SCALE = 1.4;
 const DAYS_OF_WEEK = [7, 1, 2, 3, 4, 5, 6];
 
 interface DayCellProps {
@@ -49,8 +51,7 @@ function DayCell({ date, eventCount, isSelected, isToday, onPress }: DayCellProp
       <>
         <PaperText
           variant={isToday || isSelected ? 'titleMedium' : 'bodyLarge'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAXIMUM_DAY_SCALE}
           style={{ color: isSelected ? colors.onPrimary : colors.onSurface }}
         >
           {dayOfMonth}

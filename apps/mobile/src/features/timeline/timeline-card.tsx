@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { TouchableRipple } from 'react-native-paper';
 
 import { ListCard } from '../../ui/card.tsx';
-import { IconBadge, type IconName } from '../../ui/icon.tsx';
+import { LeadingIcon, type IconName } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
@@ -30,7 +30,7 @@ export function TimelineCard({ entry }: { entry: TimelineEntry }): ReactElement 
     <ListCard>
       <TouchableRipple role="button" onPress={() => router.push(route)}>
         <Row gap="medium" align="flex-start" isPadded>
-          <IconBadge
+          <LeadingIcon
             name={entryIcons[kind]}
             color={isMilestone ? categoryColors.moment : colors.primary}
           />

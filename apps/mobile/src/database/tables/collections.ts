@@ -21,7 +21,7 @@ const collectionIndexes = {
   medicationStops: [['medicationId']],
   schoolBreaks: [['endDate']],
   doseLogs: [['scheduledDate'], ['medicationId', 'administeredAt'], ['administeredAt']],
-  events: [['startAt'], ['seriesId', 'startAt']],
+  events: [['startAt'], ['endAt', 'startAt'], ['seriesId', 'startAt'], ['type', 'done', 'startAt']],
   documents: [['kind']],
   interactionFlags: [],
   interactionChecks: [],

@@ -1,5 +1,5 @@
 import type { CalendarEvent } from '@care/domain/calendar/event';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../../database/database.ts';
 import { listRecords, type LocalRecord } from '../../database/records.ts';
@@ -12,9 +12,18 @@ export interface TimeRange {
   endAt: Date;
 }
 
-const eventEndAt = sql<string>`coalesce(record ->> 'endAt', startAt)`;
-const isNotDone = sql<boolean>`not (record ->> 'done')`;
-const isTask = sql<boolean>`record ->> 'type' = 'task'`;
+const eventEndAt = sql<string>`coalesce(endAt, startAt)`;
+const isNotDone = sql<boolean>`done = 0`;
+const isTask = sql<boolean>`type = 'task'`;
+
+/** The bound on `startAt` changes no result, but lets its index skip the years of past events. */
+function endsAtOrAfter(childId: string, instant: Date): RawBuilder<boolean> {
+  const isoInstant = instant.toISOString();
+  return sql`${eventEndAt} >= ${isoInstant} and startAt >= (
+    select coalesce(min(min(startAt), ${isoInstant}), ${isoInstant}) from events
+    where childId = ${childId} and deletedAt is null and endAt >= ${isoInstant}
+  )`;
+}
 
 /** Lists the events that start or continue in `range`, earliest first. */
 export function listEvents(
@@ -25,6 +34,7 @@ export function listEvents(
   const rangeStartAt = range.startAt.toISOString();
   return listRecords(database, 'events', childId, (query) =>
     query
+      .where(endsAtOrAfter(childId, range.startAt))
       .where('startAt', '<', range.endAt.toISOString())
       .where((where) => where('startAt', '>=', rangeStartAt).or(eventEndAt, '>', rangeStartAt))
       .orderBy('startAt')
@@ -39,11 +49,7 @@ export function listEventsFrom(
   { startAt, limit }: { startAt: Date; limit: number },
 ): Promise<LocalEvent[]> {
   return listRecords(database, 'events', childId, (query) =>
-    query
-      .where(eventEndAt, '>=', startAt.toISOString())
-      .orderBy('startAt')
-      .orderBy('id')
-      .limit(limit),
+    query.where(endsAtOrAfter(childId, startAt)).orderBy('startAt').orderBy('id').limit(limit),
   );
 }
 
@@ -59,7 +65,7 @@ export function listUpcomingEvents(
   return listRecords(database, 'events', childId, (query) =>
     query
       .where(isNotDone)
-      .where(eventEndAt, '>=', startOfToday.toISOString())
+      .where(endsAtOrAfter(childId, startOfToday))
       .where((where) => where(eventEndAt, '>=', now.toISOString()).or(isTask))
       .orderBy('startAt')
       .orderBy('id')

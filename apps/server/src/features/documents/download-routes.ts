@@ -55,7 +55,10 @@ export function registerDownloadRoutes(server: FastifyInstance, context: ServerC
       'content-length': sizeBytes,
       'content-disposition': 'attachment',
     });
-    return content;
+    // With request logging off, Fastify does not log a stream that fails after its first byte.
+    return content.on('error', (error) =>
+      context.logger.error({ err: error, documentId }, 'Document download failed'),
+    );
   });
 
   registerEndpoint(server, endpoints.downloadThumbnail, async (input) => {

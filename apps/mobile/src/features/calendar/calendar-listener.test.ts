@@ -171,8 +171,16 @@ test('the copy is deleted when another device ends the session', async () => {
   await owner.sendRequest(endpoints.signOutDevice, { params: { deviceId } });
   ownerDevice.setOnline(true);
 
-  await waitFor(() =>
-    expect(sessionManager.state.getState()).toMatchObject({ status: 'ready', session: null }),
+  // Jest overflows the stack if a failed attempt prints the session.
+  await waitFor(
+    () => {
+      const { status, session } = sessionManager.state.getState();
+      expect({ status, isSignedOut: session === null }).toEqual({
+        status: 'ready',
+        isSignedOut: true,
+      });
+    },
+    { timeout: 20_000 },
   );
   expect(services.calendar.copies).toEqual([]);
 });

@@ -2,11 +2,10 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
 import { AppProviders } from './app-providers.tsx';
+import { routes } from './routes.ts';
 import type { Services } from './services/services.ts';
 import { SessionManager } from './session/session-manager.ts';
 import { sessionListeners } from './session-listeners.ts';
-
-const routes = require.context('./app', true, /\.tsx$/);
 
 /** The session starts outside React, because a background task runs without mounting the app. */
 export function createApp(services: Services): ComponentType {

@@ -23,6 +23,23 @@ export async function downloadFile(
   }
 }
 
+/** Like `downloadFile`, but `options.signal` also deletes the file when it aborts. */
+export async function downloadScopedFile(
+  transport: FileTransport,
+  downloadUrl: string,
+  fileName: string,
+  options: Required<TransferOptions>,
+): Promise<string> {
+  const uri = await downloadFile(transport, downloadUrl, fileName, options);
+  if (options.signal.aborted) {
+    transport.files.deleteFile(uri);
+    throw new RequestError('UNREACHABLE', 'The download was aborted');
+  }
+
+  options.signal.addEventListener('abort', () => transport.files.deleteFile(uri));
+  return uri;
+}
+
 export async function uploadFile(
   { apiUrl, files }: FileTransport,
   uploadUrl: string,

@@ -1,5 +1,7 @@
 import type { ErrorCode, RegionBlockReason } from '@care/domain/api/errors';
 
+import type { ErrorReporter } from '../services/error-reporter.ts';
+
 export type RequestErrorCode = ErrorCode | 'TIMEOUT' | 'UNREACHABLE';
 
 export class RequestError extends Error {
@@ -18,4 +20,9 @@ export function hasErrorCode(
   ...errorCodes: RequestErrorCode[]
 ): error is RequestError {
   return error instanceof RequestError && errorCodes.includes(error.errorCode);
+}
+
+/** A RequestError is an expected outcome, which the user sees or a retry resolves. */
+export function reportUnexpectedError(errorReporter: ErrorReporter, error: unknown): void {
+  if (!(error instanceof RequestError)) errorReporter.reportError(error);
 }

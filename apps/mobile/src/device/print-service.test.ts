@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { createFileService } from './file-service.ts';
 import { createPrintService } from './print-service.ts';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
@@ -23,6 +24,7 @@ function listSharedFiles() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  createFileService().deleteTemporaryFiles();
   printAsync.mockReset();
   shareAsync.mockReset();
   printToFileAsync.mockImplementation(writePdf);
@@ -77,10 +79,10 @@ test('deletes the file when sharing fails', async () => {
   expect(listSharedFiles()[0].exists).toBe(false);
 });
 
-test('deletes at start a file that an earlier process left', async () => {
+test('the next launch deletes a file that was left', async () => {
   await createPrintService().sharePdf(page);
 
-  createPrintService();
+  createFileService();
 
   expect(listSharedFiles()[0].exists).toBe(false);
 });

@@ -31,9 +31,8 @@ function isPrintCancellation(error: unknown): boolean {
 }
 
 export function createPrintService(): PrintService {
-  // expo-print writes here. Files remain if the app was killed before their deletion.
+  // expo-print writes here. FileService deletes the files that a killed process left.
   const outputDirectory = new Directory(Paths.cache, 'Print');
-  deleteIfPresent(outputDirectory);
 
   return {
     async sharePdf({ html, title }) {

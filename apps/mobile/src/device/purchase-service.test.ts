@@ -117,12 +117,19 @@ test.each([
   expect(await createService('ios').purchaseProduct('core_monthly', 'user-1')).toEqual({ status });
 });
 
-test('a request that fails without an event rejects, and removes both listeners', async () => {
+test('a request that fails without an event rejects', async () => {
   iap.requestPurchase.mockRejectedValue({ code: 'network-error' });
 
   await expect(
     createService('ios').purchaseProduct('core_monthly', 'user-1'),
   ).rejects.toHaveProperty('code', 'network-error');
+});
+
+test('a failed request removes both listeners', async () => {
+  iap.requestPurchase.mockRejectedValue({ code: 'user-cancelled' });
+
+  await createService('ios').purchaseProduct('core_monthly', 'user-1');
+
   expect(removeListener).toHaveBeenCalledTimes(2);
 });
 

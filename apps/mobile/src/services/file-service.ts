@@ -1,4 +1,4 @@
-export interface TransferProgress {
+interface TransferProgress {
   transferredBytes: number;
   /** Null for a download without a Content-Length. */
   totalBytes: number | null;

@@ -16,8 +16,7 @@ export async function loadDraft<Value>(
   const row = await database
     .selectFrom('drafts')
     .select('value')
-    .where('childId', '=', childId)
-    .where('key', '=', key)
+    .where((where) => where.and({ childId, key }))
     .executeTakeFirst();
   return row ? (JSON.parse(row.value) as Value) : null;
 }
@@ -36,7 +35,6 @@ export async function saveDraft(
 export async function deleteDraft(database: Database, { childId, key }: DraftKey): Promise<void> {
   await database
     .deleteFrom('drafts')
-    .where('childId', '=', childId)
-    .where('key', '=', key)
+    .where((where) => where.and({ childId, key }))
     .execute();
 }

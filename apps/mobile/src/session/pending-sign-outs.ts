@@ -4,7 +4,7 @@ import { endpoints } from '@care/domain/api/endpoints';
 
 import { loadCredential, saveCredential } from './credential-storage.ts';
 import { ApiClient } from '../api/api-client.ts';
-import { hasErrorCode, RequestError } from '../api/request-error.ts';
+import { hasErrorCode, reportUnexpectedError } from '../api/request-error.ts';
 import type { Services } from '../services/services.ts';
 
 export async function queueSignOut({ secureStorage }: Services): Promise<void> {
@@ -30,6 +30,6 @@ export async function reportQueuedSignOut(services: Services): Promise<void> {
     });
     await saveCredential(secureStorage, 'signedOutTokens', null);
   } catch (error) {
-    if (!(error instanceof RequestError)) errorReporter.reportError(error);
+    reportUnexpectedError(errorReporter, error);
   }
 }

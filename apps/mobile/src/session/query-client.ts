@@ -11,7 +11,9 @@ declare module '@tanstack/react-query' {
 export function createQueryClient(): QueryClient {
   // Without a cache, a screen never opens on an outdated row; SQLite is the cache.
   const defaults = { networkMode: 'always', retry: false, gcTime: 0 } as const;
-  return new QueryClient({ defaultOptions: { queries: defaults, mutations: defaults } });
+  return new QueryClient({
+    defaultOptions: { queries: { ...defaults, refetchOnWindowFocus: false }, mutations: defaults },
+  });
 }
 
 export async function invalidateTableQueries(

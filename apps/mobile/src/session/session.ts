@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { createQueryClient, invalidateTableQueries } from './query-client.ts';
 import type { ApiClient } from '../api/api-client.ts';
-import { RequestError } from '../api/request-error.ts';
+import { reportUnexpectedError } from '../api/request-error.ts';
 import type { Database } from '../database/database.ts';
 import type { Services } from '../services/services.ts';
 import { loadCorrectedClock } from '../sync/corrected-clock.ts';
@@ -50,9 +50,8 @@ export async function startSession({
   services,
   listeners,
 }: SessionOptions): Promise<Session> {
-  const reportError = (error: unknown): void => {
-    if (!(error instanceof RequestError)) services.errorReporter.reportError(error);
-  };
+  const reportError = (error: unknown): void =>
+    reportUnexpectedError(services.errorReporter, error);
   const listenerRunners = listeners.map(
     (listener) => new SerialRunner(() => listener.reconcile(session).catch(reportError)),
   );
@@ -70,7 +69,7 @@ export async function startSession({
   };
   const syncEngine = new SyncEngine(context, services, {
     onSyncEnd: () => void reconcileDevice(),
-    reportError,
+    onSyncError: reportError,
   });
 
   const session: Session = {

@@ -8,7 +8,7 @@ import type { PullProgress } from './pull.ts';
 import { runSync } from './run-sync.ts';
 import { SerialRunner } from './serial-runner.ts';
 import type { SyncContext } from './sync-context.ts';
-import { hasErrorCode, RequestError } from '../api/request-error.ts';
+import { hasErrorCode } from '../api/request-error.ts';
 import type { Transport } from '../api/send-request.ts';
 import { getSetting, setSetting, type Setting } from '../database/settings.ts';
 
@@ -30,7 +30,7 @@ export interface SyncStatus {
 
 interface SyncCallbacks {
   onSyncEnd: () => void;
-  reportError: (error: unknown) => void;
+  onSyncError: (error: unknown) => void;
 }
 
 /** Decides when to sync, and publishes the outcome in `status`. */
@@ -114,7 +114,7 @@ export class SyncEngine {
   }
 
   #recordFailure(error: unknown): void {
-    if (!(error instanceof RequestError)) this.#callbacks.reportError(error);
+    this.#callbacks.onSyncError(error);
     this.#failureCount += 1;
     this.status.setState({
       isOnline: !hasErrorCode(

@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '@care/domain/calendar/event';
 import type { Child } from '@care/domain/children/child';
 import { addMonths } from '@care/domain/time/dates';
-import { getInstant } from '@care/domain/time/time-zones';
+import { getStartOfDay } from '@care/domain/time/time-zones';
 
 import type { Database } from '../../database/database.ts';
 import { findRecord } from '../../database/records.ts';
@@ -18,8 +18,8 @@ export async function listAppointments(
 ): Promise<CalendarEvent[]> {
   const linkedEvent = eventId ? await findRecord(database, 'events', childId, eventId) : null;
   const upcomingEvents = await listEvents(database, childId, {
-    startAt: getInstant({ date: today, time: '00:00' }, timeZone),
-    endAt: getInstant({ date: addMonths(today, 12), time: '00:00' }, timeZone),
+    startAt: getStartOfDay(today, timeZone),
+    endAt: getStartOfDay(addMonths(today, 12), timeZone),
   });
 
   const appointmentsBySeries = new Map<string, CalendarEvent>();

@@ -1,7 +1,7 @@
 import type { SummaryRecords } from '@care/domain/care-summary/care-summary';
 import type { Child } from '@care/domain/children/child';
 import { addDays } from '@care/domain/time/dates';
-import { getInstant } from '@care/domain/time/time-zones';
+import { getStartOfDay } from '@care/domain/time/time-zones';
 
 import type { Database, TableName } from '../../database/database.ts';
 import { listEvents } from '../calendar/queries.ts';
@@ -21,11 +21,8 @@ export async function loadSummaryRecords(
   today: string,
 ): Promise<SummaryRecords> {
   const startDate = addDays(today, -LOADED_DAY_COUNT);
-  const startAt = getInstant({ date: startDate, time: '00:00' }, child.timeZone);
-  const endAt = getInstant(
-    { date: addDays(today, LOADED_DAY_COUNT + 1), time: '00:00' },
-    child.timeZone,
-  );
+  const startAt = getStartOfDay(startDate, child.timeZone);
+  const endAt = getStartOfDay(addDays(today, LOADED_DAY_COUNT + 1), child.timeZone);
 
   return {
     notes: await listNotes(database, child.id, { startDate, endDate: today }),

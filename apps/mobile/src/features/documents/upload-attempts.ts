@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { deleteUpload, getUploadContent, setUploadErrorCode } from './queries.ts';
 import { uploadFile } from '../../api/file-transfers.ts';
-import { RequestError } from '../../api/request-error.ts';
+import { reportUnexpectedError, RequestError } from '../../api/request-error.ts';
 import type { DocumentUpload } from '../../database/tables/documents.ts';
 import { useSession } from '../../session/session-context.ts';
 import type { Session } from '../../session/session.ts';
@@ -58,13 +58,9 @@ async function recordFailure(
 ): Promise<void> {
   if (abortController.signal.aborted) return setUploadErrorCode(database, upload.documentId, null);
 
-  const isExpected = error instanceof RequestError;
-  await setUploadErrorCode(
-    database,
-    upload.documentId,
-    isExpected ? error.errorCode : 'INTERNAL_ERROR',
-  );
-  if (!isExpected) services.errorReporter.reportError(error);
+  const errorCode = error instanceof RequestError ? error.errorCode : 'INTERNAL_ERROR';
+  await setUploadErrorCode(database, upload.documentId, errorCode);
+  reportUnexpectedError(services.errorReporter, error);
   showToast("A document didn't upload. It's waiting in the vault.");
 }
 

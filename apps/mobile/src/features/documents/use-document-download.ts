@@ -3,7 +3,7 @@ import type { Document } from '@care/domain/documents/document';
 import { getDocumentFileName } from '@care/domain/documents/file-names';
 import { useEffect, useState } from 'react';
 
-import { downloadFile } from '../../api/file-transfers.ts';
+import { downloadScopedFile } from '../../api/file-transfers.ts';
 import { useSession } from '../../session/session-context.ts';
 
 type DownloadState =
@@ -25,14 +25,12 @@ export function useDocumentDownload(document: Document): DownloadState {
     async function downloadDocument(): Promise<void> {
       const params = { childId, documentId };
       const { downloadUrl } = await api.sendRequest(endpoints.createDocumentUrl, { params });
-      const uri = await downloadFile(services, downloadUrl, fileName, {
+      const uri = await downloadScopedFile(services, downloadUrl, fileName, {
         signal,
         onProgress: ({ transferredBytes }) =>
           setState({ status: 'downloading', fraction: transferredBytes / sizeBytes }),
       });
 
-      if (signal.aborted) return services.files.deleteFile(uri);
-      signal.addEventListener('abort', () => services.files.deleteFile(uri));
       setState({ status: 'ready', uri });
     }
 

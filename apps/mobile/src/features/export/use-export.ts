@@ -3,7 +3,7 @@ import { getArchiveName } from '@care/domain/export/file-names';
 import { getLocalDate } from '@care/domain/time/time-zones';
 import { useEffect, useRef, useState } from 'react';
 
-import { downloadFile } from '../../api/file-transfers.ts';
+import { downloadScopedFile } from '../../api/file-transfers.ts';
 import { useSession } from '../../session/session-context.ts';
 
 export type ExportState =
@@ -32,15 +32,13 @@ export function useExport(): ExportControls {
 
     const { downloadUrl, estimatedBytes } = await api.sendRequest(endpoints.createExportUrl, {});
     const fileName = getArchiveName(getLocalDate(clock.getTime(), services.getDeviceTimeZone()));
-    const uri = await downloadFile(services, downloadUrl, fileName, {
+    const uri = await downloadScopedFile(services, downloadUrl, fileName, {
       signal,
       onProgress: ({ transferredBytes }) => {
         if (!signal.aborted) setState({ status: 'downloading', transferredBytes, estimatedBytes });
       },
     });
 
-    if (signal.aborted) return services.files.deleteFile(uri);
-    signal.addEventListener('abort', () => services.files.deleteFile(uri));
     setState({ status: 'ready', uri });
   }
 

@@ -1,6 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import type { NotificationPermissions } from '../../services/notification-service.ts';
 import { useServices } from '../../services/services.ts';
@@ -11,17 +9,11 @@ const queryKey = ['notificationPermissions'];
 /** Reads the permissions again when the user returns from the system settings. */
 export function useNotificationPermissions(): UseQueryResult<NotificationPermissions> {
   const { notifications } = useServices();
-  const query = useQuery({ queryKey, queryFn: () => notifications.getPermissions() });
-  const { refetch } = query;
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
-
-  return query;
+  return useQuery({
+    queryKey,
+    queryFn: () => notifications.getPermissions(),
+    refetchOnWindowFocus: true,
+  });
 }
 
 export async function requestMissingPermission(

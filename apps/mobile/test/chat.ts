@@ -3,6 +3,8 @@ import { renderApp } from './render-app.tsx';
 import { createTestContext } from './test-context.ts';
 import { createDevice } from './test-device.ts';
 
+export const SEND_REQUEST_PATTERN = /^POST .*\/chat-messages$/;
+
 export async function sendMessage(text) {
   await typeText('Message', text);
   await pressButton('Send');
@@ -20,8 +22,4 @@ export async function openChat({ now, seedRecords } = {}) {
 export async function relaunchChat(device) {
   await device.launchApp();
   await renderApp(device, '/assistant');
-}
-
-export function isSendRequest(request) {
-  return /^POST .*\/chat-messages$/.test(request);
 }

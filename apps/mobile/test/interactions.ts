@@ -1,5 +1,5 @@
 // Each helper waits for its control, and finds it as a screen reader would.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export async function pressControl(role, name) {
   await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
@@ -18,4 +18,8 @@ export async function pickDateOrTime(label, value) {
   await pressButton(new RegExp(`^${label}: `));
   await typeText('Picker value', value);
   await pressButton('Set');
+}
+
+export function waitForTextRemoval(text) {
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }

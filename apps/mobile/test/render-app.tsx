@@ -1,13 +1,11 @@
 import { join } from 'node:path';
 
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { toast } from 'sonner-native';
 
 import { addCleanup } from './cleanups.ts';
 import { AppProviders } from '../src/app-providers.tsx';
-
-configure({ asyncUtilTimeout: 20_000 });
 
 /** Renders the app's real routes on `device`, in place of any app rendered before. */
 export async function renderApp(device, initialUrl = '/') {

@@ -1,30 +1,16 @@
 import { createFakeServices } from '@care/dev-preview/fakes/fake-services.ts';
+import { waitFor } from '@testing-library/react-native';
 
 import { addCleanup } from './cleanups.ts';
+import { HeadlessDevice } from './headless-device.ts';
 import { NodeDatabaseStorage } from './node-database-storage.ts';
-import { listRecords } from '../src/database/records.ts';
-import { SessionManager } from '../src/session/session-manager.ts';
 import { sessionListeners } from '../src/session-listeners.ts';
 
-/** The app's real session, database and sync on fake device services, without screens. */
-class TestDevice {
+class TestDevice extends HeadlessDevice {
   constructor(server) {
+    const databaseStorage = new NodeDatabaseStorage();
+    super(createFakeServices({ apiUrl: server.url, databaseStorage }), sessionListeners);
     this.server = server;
-    this.services = createFakeServices({
-      apiUrl: server.url,
-      databaseStorage: new NodeDatabaseStorage(),
-    });
-  }
-
-  get session() {
-    return this.sessionManager.session;
-  }
-
-  /** Starts the app, ending the running instance first. Storage persists. */
-  async launchApp() {
-    await this.sessionManager?.session?.stop();
-    this.sessionManager = new SessionManager(this.services, sessionListeners);
-    await this.sessionManager.restoreSession();
   }
 
   async signIn(user) {
@@ -37,18 +23,15 @@ class TestDevice {
     await this.runSync();
   }
 
-  /** Waits for one sync and for the session's listeners. */
-  async runSync() {
-    await this.session.syncEngine.requestSync();
-    await this.session?.reconcileDevice();
-  }
-
-  setOnline(isOnline) {
-    this.services.network.setConnected(isOnline);
-  }
-
-  listRecords(collectionName, childId) {
-    return listRecords(this.session.database, collectionName, childId);
+  waitForSessionEnd() {
+    // Jest overflows the stack if a failed attempt prints the session.
+    return waitFor(() => {
+      const { status, session } = this.sessionManager.state.getState();
+      expect({ status, hasSession: session !== null }).toEqual({
+        status: 'ready',
+        hasSession: false,
+      });
+    });
   }
 }
 
@@ -60,11 +43,7 @@ export async function createDevice(server, user) {
   const device = new TestDevice(server);
   device.services.deviceClock.setTime(await server.evaluate('clock.getTime'));
   await device.launchApp();
-  addCleanup(async () => {
-    await device.session?.stop();
-    const [unexpectedError] = device.services.errorReporter.reportedErrors;
-    if (unexpectedError) throw unexpectedError;
-  });
+  addCleanup(() => device.stopApp());
 
   if (user) await device.signIn(user);
   return device;

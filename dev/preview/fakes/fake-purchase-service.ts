@@ -22,7 +22,6 @@ export class FakePurchaseService implements PurchaseService {
   nextStatus: PurchaseResult['status'] = 'purchased';
   activePurchases: StorePurchase[] = [];
   unfinishedPurchases: StorePurchase[] = [];
-  hasOpenedSettings = false;
 
   getPrices(): Promise<ProductPrices> {
     return Promise.resolve(PRICES);
@@ -54,7 +53,6 @@ export class FakePurchaseService implements PurchaseService {
   }
 
   openSubscriptionSettings(): Promise<void> {
-    this.hasOpenedSettings = true;
     return Promise.resolve();
   }
 }

@@ -21,14 +21,14 @@ async function waitForPdfPage({ page }) {
     .toBeGreaterThan(MAXIMUM_BLANK_SCREENSHOT_BYTES);
 }
 
-async function openVault(preview) {
+async function openDocuments(preview) {
   await preview.pressControl('tab', 'More');
   await preview.pressButton(/Vault/);
 }
 
 test("the demo family's documents open", async () => {
   const preview = await openPreview({ email: 'dana@example.com' });
-  await openVault(preview);
+  await openDocuments(preview);
   await preview.page
     .getByRole('button', { name: /^Train/ })
     .locator('img')
@@ -52,7 +52,7 @@ test('a new user adds an avatar and a photo, which uploads on a retry', async ()
   await pickDrawing(preview, 'Choose photo', PORTRAIT_DRAWING);
   await preview.captureScreen('child-setup-avatar', 'Remove');
   await preview.pressButton('Save');
-  await openVault(preview);
+  await openDocuments(preview);
   await preview.captureScreen('vault-empty', 'Add your first document');
 
   await preview.pressButton('Add document');

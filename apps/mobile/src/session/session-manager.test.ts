@@ -3,14 +3,17 @@ import { buildNote } from '@care/domain/test/build-note';
 import { DAY_MS, HOUR_MS } from '@care/domain/time/durations';
 import { waitFor } from '@testing-library/react-native';
 
+import { dropResponses } from '../../test/network-faults.ts';
 import { createTestContext } from '../../test/test-context.ts';
 import { createDevice } from '../../test/test-device.ts';
 
-function waitForSessionEnd({ sessionManager }) {
-  return waitFor(
-    () => expect(sessionManager.state.getState()).toMatchObject({ status: 'ready', session: null }),
-    { timeout: 20_000 },
-  );
+function waitForDeviceDeletion({ server, deviceId }) {
+  return waitFor(async () => {
+    const rows = await server.evaluate('executeSql', 'select from devices where id = $1', [
+      deviceId,
+    ]);
+    expect(rows).toEqual([]);
+  });
 }
 
 /** Returns an offline device of the owner that holds one synced note. */
@@ -28,7 +31,7 @@ async function createOfflineDevice() {
     async signOutRemotely() {
       await owner.sendRequest(endpoints.signOutDevice, { params: { deviceId: device.deviceId } });
       device.setOnline(true);
-      await waitForSessionEnd(device);
+      await device.waitForSessionEnd();
     },
     async listStoredNotes() {
       const connection = await device.services.databaseStorage.openDatabase(owner.userId);
@@ -46,7 +49,7 @@ async function expireSessionWithPendingNotes() {
 
   await server.evaluate('clock.advanceTime', 91 * DAY_MS);
   device.setOnline(true);
-  await waitForSessionEnd(device);
+  await device.waitForSessionEnd();
   return { ...context, device };
 }
 
@@ -69,16 +72,11 @@ test('notes that were pending when the session expired never sync under another 
 test('a lost refresh response does not sign the user out', async () => {
   const { server, owner } = await createTestContext();
   const device = await createDevice(server, owner);
-  let lostResponseCount = 0;
-  device.services.network.interceptRequest = async (request, sendRequest) => {
-    const response = await sendRequest();
-    if (request === 'POST /v1/auth/refresh' && lostResponseCount++ === 0)
-      throw new TypeError('Connection reset');
-    return response;
-  };
+  const restoreNetwork = dropResponses(device, /\/auth\/refresh$/);
   await server.evaluate('clock.advanceTime', HOUR_MS);
 
   await device.runSync();
+  restoreNetwork();
   await device.runSync();
 
   expect(device.session.syncEngine.status.getState().hasFailed).toBe(false);
@@ -100,16 +98,7 @@ test('signing out removes the device from the server', async () => {
 
   await device.sessionManager.signOut();
 
-  await waitFor(
-    async () => {
-      expect(
-        await server.evaluate('executeSql', 'select id from devices where id = $1', [
-          device.deviceId,
-        ]),
-      ).toEqual([]);
-    },
-    { timeout: 20_000 },
-  );
+  await waitForDeviceDeletion(device);
 });
 
 test('a sign-out made offline removes the device from the server after reconnecting', async () => {
@@ -120,16 +109,7 @@ test('a sign-out made offline removes the device from the server after reconnect
 
   device.setOnline(true);
 
-  await waitFor(
-    async () => {
-      expect(
-        await server.evaluate('executeSql', 'select id from devices where id = $1', [
-          device.deviceId,
-        ]),
-      ).toEqual([]);
-    },
-    { timeout: 20_000 },
-  );
+  await waitForDeviceDeletion(device);
 });
 
 test('tokens that survive a reinstall sign nobody in', async () => {

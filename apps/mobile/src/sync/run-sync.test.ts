@@ -3,6 +3,7 @@ import { buildNote } from '@care/domain/test/build-note';
 import { DAY_MS, MINUTE_MS } from '@care/domain/time/durations';
 
 import { runSync } from './run-sync.ts';
+import { interceptRequests } from '../../test/network-faults.ts';
 import { createTestContext } from '../../test/test-context.ts';
 import { createDevice } from '../../test/test-device.ts';
 import { listUnsavedWrites } from '../features/sync-status/use-unsaved-writes.ts';
@@ -29,16 +30,13 @@ async function createSyncedDevice() {
 }
 
 /** Calls `onResponse` after the server has handled the device's next push. */
-function interceptNextPush({ services: { network } }, onResponse) {
-  const { interceptRequest } = network;
-  network.interceptRequest = async (request, sendRequest) => {
+function interceptNextPush(device, onResponse) {
+  const restoreNetwork = interceptRequests(device, /^POST .*\/notes$/, async (sendRequest) => {
     const response = await sendRequest();
-    if (/^POST .*\/notes$/.test(request)) {
-      network.interceptRequest = interceptRequest;
-      await onResponse();
-    }
+    restoreNetwork();
+    await onResponse();
     return response;
-  };
+  });
 }
 
 test('a retry after a lost response leaves one row and nothing unsaved', async () => {
@@ -172,8 +170,7 @@ test.each([
   ["a proxy's 403", 403, { error: 'Forbidden' }],
 ])('a push that gets %s stays pending', async (_description, status, body) => {
   const { device, child, editNote } = await createSyncedDevice();
-  device.services.network.interceptRequest = async (request, sendRequest) =>
-    request.startsWith('POST') ? Response.json(body, { status }) : sendRequest();
+  interceptRequests(device, /^POST/, async () => Response.json(body, { status }));
 
   await editNote('edit');
   await device.runSync();
@@ -238,15 +235,27 @@ test('a pull of several pages reports its progress', async () => {
   ]);
 });
 
-test('the background task is scheduled only while a write is pending', async () => {
-  const { device, editNote } = await createSyncedDevice();
-  device.setOnline(false);
-  await editNote('edit');
-  await device.runSync();
-  expect(device.services.backgroundTask.isScheduled).toBe(true);
+describe('the background task', () => {
+  async function createDeviceWithPendingWrite() {
+    const { device, editNote } = await createSyncedDevice();
+    device.setOnline(false);
+    await editNote('edit');
+    await device.runSync();
+    return device;
+  }
 
-  device.setOnline(true);
-  await device.services.backgroundTask.runTask();
+  test('is scheduled while a write is pending', async () => {
+    const device = await createDeviceWithPendingWrite();
 
-  expect(device.services.backgroundTask.isScheduled).toBe(false);
+    expect(device.services.backgroundTask.isScheduled).toBe(true);
+  });
+
+  test('unschedules itself once it has pushed the write', async () => {
+    const device = await createDeviceWithPendingWrite();
+
+    device.setOnline(true);
+    await device.services.backgroundTask.runTask();
+
+    expect(device.services.backgroundTask.isScheduled).toBe(false);
+  });
 });

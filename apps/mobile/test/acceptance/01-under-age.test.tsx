@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickDateOrTime, pressButton, pressControl } from '../interactions.ts';
+import { submitEligibility } from '../forms.ts';
 import { renderApp } from '../render-app.tsx';
 import { createTestContext } from '../test-context.ts';
 import { createDevice } from '../test-device.ts';
@@ -9,10 +9,7 @@ test('a user born 16 years ago sees "not available" and gets no account', async 
   const { server, owner } = await createTestContext({ now: '2027-02-01T15:00:00Z' });
   await renderApp(await createDevice(server));
 
-  await pickDateOrTime('Your date of birth', '2011-02-01');
-  await pressControl('radio', 'Ontario, Canada');
-  await pressControl('checkbox', 'I accept the terms and the disclaimer');
-  await pressButton('Continue');
+  await submitEligibility('2011-02-01');
 
   expect(await screen.findByText('Not available in your region/age')).toBeVisible();
   expect(await server.evaluate('executeSql', 'select id from users')).toEqual([

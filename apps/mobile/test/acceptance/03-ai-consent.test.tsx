@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../interactions.ts';
+import { pressButton, waitForTextRemoval } from '../interactions.ts';
 import { renderApp } from '../render-app.tsx';
 import { createTestContext } from '../test-context.ts';
 import { createDevice } from '../test-device.ts';
@@ -14,7 +14,7 @@ test('"Not now" on the consent sheet returns Home with nothing sent', async () =
   expect(await screen.findByText(/AI company Anthropic/)).toBeVisible();
   await pressButton('Not now');
 
-  await waitFor(() => expect(screen.queryByText('Allow AI features?')).not.toBeOnTheScreen());
+  await waitForTextRemoval('Allow AI features?');
   expect(await screen.findByRole('button', { name: 'Tell the assistant' })).toBeVisible();
   expect(device.services.network.requests.join('\n')).not.toMatch(/chat-messages|\/ai-/);
   expect(await server.evaluate('aiClient.requests')).toEqual([]);

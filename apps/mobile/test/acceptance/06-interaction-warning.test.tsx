@@ -2,7 +2,7 @@ import { FAKE_INTERACTION_SUMMARY } from '@care/dev-server/fake-interaction-chec
 import { buildMedication } from '@care/domain/test/build-medication';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../interactions.ts';
+import { submitMedication } from '../forms.ts';
 import { renderApp } from '../render-app.tsx';
 import { createTestContext } from '../test-context.ts';
 import { createDevice } from '../test-device.ts';
@@ -15,10 +15,7 @@ test('a third medication with a known interaction shows the warning sheet, and s
   ]);
   await renderApp(await createDevice(server, owner), '/medications');
 
-  await pressButton('Add medication');
-  await typeText('Name', 'Ibuprofen');
-  await typeText('Dose', '200');
-  await pressButton('Save');
+  await submitMedication('Ibuprofen');
 
   expect(await screen.findByText('Ibuprofen with Sertraline')).toBeVisible();
   expect(screen.getByText(FAKE_INTERACTION_SUMMARY)).toBeVisible();

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../interactions.ts';
+import { pressButton, typeText, waitForTextRemoval } from '../interactions.ts';
 import { renderApp } from '../render-app.tsx';
 import { createTestContext } from '../test-context.ts';
 import { createDevice } from '../test-device.ts';
@@ -19,7 +19,7 @@ test('a note added in airplane mode is pending, then reaches a second device', a
 
   device.setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen());
+  await waitForTextRemoval('Waiting to sync');
   await waitFor(async () => {
     expect(await secondDevice.listRecords('notes', child.id)).toMatchObject([
       { text: 'Tried a new swing' },

@@ -79,11 +79,11 @@ test("a dose log is restored even if its medication's author syncs later", async
   savedRecords.doseLogs = [buildDoseLog(medication)];
   await memberDevice.session.writeRecords(child.id, { doseLogs: savedRecords.doseLogs });
   await expectConvergence(context);
-  ownerDevice.services.network.setConnected(false);
+  ownerDevice.setOnline(false);
   const restoredContext = await restoreBackup(context, backup);
 
   await memberDevice.syncUntilSuccess();
-  ownerDevice.services.network.setConnected(true);
+  ownerDevice.setOnline(true);
 
   await expectRecovery(restoredContext);
 });

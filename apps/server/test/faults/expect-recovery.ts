@@ -30,7 +30,7 @@ export async function expectConvergence({ databaseUrl, child, devices, savedReco
       );
     }
   }
-  for (const device of devices) expect(await device.listUnsavedWrites()).toEqual([]);
+  for (const device of devices) expect(await device.listRows('unsavedWrites')).toEqual([]);
 }
 
 /** A reminder that is due now must pass through the job queue to the gateway, once. */

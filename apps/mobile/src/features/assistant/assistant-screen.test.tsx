@@ -1,8 +1,9 @@
 import { buildNote } from '@care/domain/test/build-note';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { isSendRequest, openChat, relaunchChat, sendMessage } from '../../../test/chat.ts';
+import { openChat, relaunchChat, SEND_REQUEST_PATTERN, sendMessage } from '../../../test/chat.ts';
 import { pressButton, pressControl, typeText } from '../../../test/interactions.ts';
+import { dropResponses } from '../../../test/network-faults.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -92,11 +93,7 @@ describe('the draft', () => {
   test('is cleared when the reply is fetched after a lost response', async () => {
     const { device } = await openChat();
     await screen.findByText(/requests left/);
-    device.services.network.interceptRequest = async (request, sendRequest) => {
-      const response = await sendRequest();
-      if (isSendRequest(request)) throw new TypeError('Network request failed');
-      return response;
-    };
+    dropResponses(device, SEND_REQUEST_PATTERN);
 
     await sendMessage('slept badly');
 
@@ -113,7 +110,9 @@ describe('an emergency', () => {
     await pressButton('Call 1-844-764-7669');
 
     expect(device.services.linkOpener.openedUrls).toEqual(['tel:18447647669']);
-    expect(device.services.network.requests.filter(isSendRequest)).toEqual([]);
+    expect(device.services.network.requests).not.toContainEqual(
+      expect.stringMatching(SEND_REQUEST_PATTERN),
+    );
   });
 
   test('is answered when the quota is used up', async () => {

@@ -1,8 +1,9 @@
 import { buildDoseLog, buildMedication, buildSchedule } from '@care/domain/test/build-medication';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { isSendRequest, openChat, relaunchChat, sendMessage } from '../../../test/chat.ts';
+import { openChat, relaunchChat, SEND_REQUEST_PATTERN, sendMessage } from '../../../test/chat.ts';
 import { pressButton, typeText } from '../../../test/interactions.ts';
+import { interceptRequests } from '../../../test/network-faults.ts';
 import { selectChild } from '../../session/account-context.ts';
 
 describe('note proposals', () => {
@@ -56,10 +57,10 @@ describe('note proposals', () => {
     const { device, owner, child } = await openChat();
     const sibling = await owner.createChild({ name: 'Theo' });
     await device.runSync();
-    device.services.network.interceptRequest = async (request, sendRequest) => {
-      if (isSendRequest(request)) await selectChild(device.session, sibling.id);
+    interceptRequests(device, SEND_REQUEST_PATTERN, async (sendRequest) => {
+      await selectChild(device.session, sibling.id);
       return sendRequest();
-    };
+    });
 
     await sendMessage('slept badly');
     await pressButton('Save sleep note');

@@ -1,24 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickDateOrTime, pressButton, pressControl, typeText } from '../../../test/interactions.ts';
+import { submitEligibility } from '../../../test/forms.ts';
+import { pressButton, typeText } from '../../../test/interactions.ts';
+import { blockRegion } from '../../../test/network-faults.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
-
-async function submitEligibility() {
-  await pickDateOrTime('Your date of birth', '1988-04-12');
-  await pressControl('radio', 'Ontario, Canada');
-  await pressControl('checkbox', 'I accept the terms and the disclaimer');
-  await pressButton('Continue');
-}
-
-/** Answers every request with REGION_BLOCKED, until the returned function is called. */
-function blockRegion({ services: { network } }, reason) {
-  const { interceptRequest } = network;
-  network.interceptRequest = async () =>
-    Response.json({ errorCode: 'REGION_BLOCKED', reason }, { status: 403 });
-  return () => (network.interceptRequest = interceptRequest);
-}
 
 test('a new user signs in with the mailed code, adds a child and reaches Home', async () => {
   const { server } = await createTestContext();

@@ -3,6 +3,7 @@ import { buildFileContent } from '@care/domain/test/build-file';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, typeText } from '../../../test/interactions.ts';
+import { dropRequests } from '../../../test/network-faults.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -10,9 +11,9 @@ import { encodeBase64 } from '../documents/base64.ts';
 
 const PHOTO_FILE = { fileName: 'photo.jpg', content: buildFileContent('jpeg', 50) };
 
-function waitForCachedImages({ session }, expectedContents) {
+function waitForCachedImages(device, expectedContents) {
   return waitFor(async () => {
-    const images = await session.database.selectFrom('cachedImages').selectAll().execute();
+    const images = await device.listRows('cachedImages');
     expect(images.map(({ imageBase64 }) => imageBase64)).toEqual(
       expectedContents.map(encodeBase64),
     );
@@ -50,10 +51,7 @@ test("the photo picked in Child setup becomes the child's avatar", async () => {
 
 test('a failed avatar upload still adds the child, and says so', async () => {
   const device = await fillChildSetup();
-  device.services.network.interceptRequest = (request, sendRequest) =>
-    request.includes('avatar')
-      ? Promise.reject(new TypeError('Network request failed'))
-      : sendRequest();
+  dropRequests(device, /avatar/);
 
   await pressButton('Save');
 

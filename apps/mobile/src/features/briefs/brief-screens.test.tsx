@@ -1,11 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   BRIEF_CONTENT,
   createBriefContext,
   createSavedBriefContext,
 } from '../../../test/briefs.ts';
-import { pressButton, typeText } from '../../../test/interactions.ts';
+import { pressButton, typeText, waitForTextRemoval } from '../../../test/interactions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { setAiConsent } from '../assistant/ai-consent.ts';
 
@@ -25,7 +25,7 @@ test('an unfinished edit survives a restart, and saves offline', async () => {
 
   expect(await screen.findByText('Waiting to sync')).toBeVisible();
   expect(screen.getByText('Headaches after school')).toBeVisible();
-  expect(await device.session.database.selectFrom('drafts').selectAll().execute()).toEqual([]);
+  expect(await device.listRows('drafts')).toEqual([]);
 });
 
 test('a saved brief is hidden without consent, and shown again after it', async () => {
@@ -74,6 +74,6 @@ describe('a requested narrative', () => {
 
     await setAiConsent(device.session, false);
 
-    await waitFor(() => expect(screen.queryByText('Sleep was steady.')).not.toBeOnTheScreen());
+    await waitForTextRemoval('Sleep was steady.');
   });
 });

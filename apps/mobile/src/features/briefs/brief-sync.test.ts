@@ -9,6 +9,7 @@ import {
   createBriefContext,
   createSavedBriefContext,
 } from '../../../test/briefs.ts';
+import { dropRequests, dropResponses } from '../../../test/network-faults.ts';
 import { createDevice } from '../../../test/test-device.ts';
 import { saveDraft } from '../../session/drafts.ts';
 import { listChildren } from '../../sync/manifest.ts';
@@ -49,17 +50,12 @@ test('offline edits of one section on two devices are both kept', async () => {
 test('an edit after a lost response replaces the earlier edit', async () => {
   const context = await createSavedBriefContext();
   const { device, briefKey } = context;
-  const interceptor = jest
-    .spyOn(device.services.network, 'interceptRequest')
-    .mockImplementation(async (_, sendRequest) => {
-      await sendRequest();
-      throw new TypeError('Network request failed');
-    });
+  const restoreNetwork = dropResponses(device);
   await editQuestions(device, briefKey, 'Apetite?');
   await device.runSync();
 
   await editQuestions(device, briefKey, 'Appetite?', 'Apetite?');
-  interceptor.mockRestore();
+  restoreNetwork();
   await device.runSync();
 
   expect(await getServerQuestions(context)).toBe('Appetite?');
@@ -104,21 +100,17 @@ describe('with a note whose push has failed', () => {
   async function createPendingNoteContext() {
     const context = await createBriefContext();
     const { device, child } = context;
-    const interceptor = jest
-      .spyOn(device.services.network, 'interceptRequest')
-      .mockImplementation((request, sendRequest) =>
-        /^POST .*\/notes$/.test(request) ? Promise.reject(new TypeError('Failed')) : sendRequest(),
-      );
+    const restoreNetwork = dropRequests(device, /^POST .*\/notes$/);
     await device.session.writeRecords(child.id, {
       notes: [buildBehaviourNote('2027-01-31', { text: 'Refused the bus' })],
     });
     await device.runSync();
-    return { ...context, interceptor };
+    return { ...context, restoreNetwork };
   }
 
   test('the note is pushed before a brief is generated', async () => {
-    const { server, device, child, event, interceptor } = await createPendingNoteContext();
-    interceptor.mockRestore();
+    const { server, device, child, event, restoreNetwork } = await createPendingNoteContext();
+    restoreNetwork();
 
     await generateBrief(device.session, child, { eventId: event.id });
 
@@ -157,6 +149,6 @@ test("a member's briefs, drafts and narratives are deleted when they lose an are
   await device.runSync();
 
   for (const tableName of ['briefs', 'drafts', 'narratives']) {
-    expect(await database.selectFrom(tableName).selectAll().execute()).toEqual([]);
+    expect(await device.listRows(tableName)).toEqual([]);
   }
 });

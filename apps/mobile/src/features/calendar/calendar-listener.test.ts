@@ -1,6 +1,5 @@
 import { endpoints } from '@care/domain/api/endpoints';
 import { buildEvent } from '@care/domain/test/build-event';
-import { waitFor } from '@testing-library/react-native';
 
 import { setSyncCalendarId } from './event-copies.ts';
 import { createTestContext } from '../../../test/test-context.ts';
@@ -163,7 +162,7 @@ test.each([
 test('the copy is deleted when another device ends the session', async () => {
   const { server, owner, chooseCalendar } = await createCalendarContext();
   const ownerDevice = await createDevice(server, owner);
-  const { deviceId, services, sessionManager } = ownerDevice;
+  const { deviceId, services } = ownerDevice;
   await chooseCalendar('personal', ownerDevice);
   expect(services.calendar.copies).toHaveLength(1);
   ownerDevice.setOnline(false);
@@ -171,17 +170,7 @@ test('the copy is deleted when another device ends the session', async () => {
   await owner.sendRequest(endpoints.signOutDevice, { params: { deviceId } });
   ownerDevice.setOnline(true);
 
-  // Jest overflows the stack if a failed attempt prints the session.
-  await waitFor(
-    () => {
-      const { status, session } = sessionManager.state.getState();
-      expect({ status, isSignedOut: session === null }).toEqual({
-        status: 'ready',
-        isSignedOut: true,
-      });
-    },
-    { timeout: 20_000 },
-  );
+  await ownerDevice.waitForSessionEnd();
   expect(services.calendar.copies).toEqual([]);
 });
 

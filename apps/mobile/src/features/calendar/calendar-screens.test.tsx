@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { buildEvent } from '@care/domain/test/build-event';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pickDateOrTime, pressButton, pressControl, typeText } from '../../../test/interactions.ts';
+import {
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  typeText,
+  waitForTextRemoval,
+} from '../../../test/interactions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -89,7 +95,7 @@ test('an end before the start is refused until the start is corrected', async ()
   await waitForEvents([]);
 
   await pickDateOrTime('Start time', '08:00');
-  await waitFor(() => expect(screen.queryByText(/can't be before/)).not.toBeOnTheScreen());
+  await waitForTextRemoval(/can't be before/);
 });
 
 test('a new start time keeps the duration', async () => {

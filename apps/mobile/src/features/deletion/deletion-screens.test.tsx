@@ -2,6 +2,7 @@ import { buildNote } from '@care/domain/test/build-note';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, typeText } from '../../../test/interactions.ts';
+import { dropRequests, dropResponses } from '../../../test/network-faults.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -36,13 +37,9 @@ test('an account deletion that fails offline keeps the user signed in', async ()
 test("the device's database is deleted even if the deletion's response is lost", async () => {
   const { server, owner } = await createTestContext();
   const device = await createDevice(server, owner);
-  const { network, databaseStorage } = device.services;
+  const { databaseStorage } = device.services;
   const { syncEngine } = device.session;
-  network.interceptRequest = async (request, sendRequest) => {
-    const response = await sendRequest();
-    if (request === 'DELETE /v1/account') throw new TypeError('Network request failed');
-    return response;
-  };
+  dropResponses(device, /^DELETE \/v1\/account$/);
   await expect(device.sessionManager.deleteAccount()).rejects.toThrow('UNREACHABLE');
 
   await syncEngine.requestSync();
@@ -53,16 +50,15 @@ test("the device's database is deleted even if the deletion's response is lost",
 test("a pending note reaches another family's record before the account is deleted", async () => {
   const { server, owner, child, createMember } = await createTestContext();
   const device = await createDevice(server, await createMember({ notes: 'edit' }));
-  const { network } = device.services;
   await renderApp(device, '/delete-account');
   await pressButton('Continue to delete');
   await typeText('Type DELETE to confirm', 'DELETE');
-  network.interceptRequest = () => Promise.reject(new TypeError('Network request failed'));
+  const restoreNetwork = dropRequests(device);
   await act(async () => {
     await device.session.writeRecords(child.id, { notes: [buildNote()] });
     await device.session.syncEngine.requestSync();
   });
-  network.interceptRequest = (_request, sendRequest) => sendRequest();
+  restoreNetwork();
 
   await pressButton('Delete for good');
   await screen.findByText('Your account was deleted');

@@ -4,7 +4,12 @@ import { buildFileContent } from '@care/domain/test/build-file';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { encodeBase64 } from './base64.ts';
-import { pressButton, pressControl, typeText } from '../../../test/interactions.ts';
+import {
+  pressButton,
+  pressControl,
+  typeText,
+  waitForTextRemoval,
+} from '../../../test/interactions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -17,8 +22,8 @@ const PHOTO = {
   thumbnailBase64: encodeBase64(buildFileContent('jpeg', 50)),
 };
 
-/** Shows a vault with PDF and PHOTO to the owner or, with `rights`, to a member. */
-async function openVault(rights) {
+/** Shows the documents PDF and PHOTO to the owner or, with `rights`, to a member. */
+async function openDocuments(rights) {
   const { server, owner, child, createMember } = await createTestContext();
   await uploadDocument(owner, child.id, PDF);
   await uploadDocument(owner, child.id, PHOTO);
@@ -30,32 +35,28 @@ async function openVault(rights) {
   return { server, device, files: device.services.files };
 }
 
-function waitForCachedImageCount({ session }, imageCount) {
+function waitForCachedImageCount(device, imageCount) {
   return waitFor(async () => {
-    const images = await session.database.selectFrom('cachedImages').selectAll().execute();
+    const images = await device.listRows('cachedImages');
     expect(images).toHaveLength(imageCount);
   });
 }
 
-function waitForRemoval(text) {
-  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-}
-
 test('the kind filter hides the other kinds', async () => {
-  await openVault();
+  await openDocuments();
 
   await pressControl('radio', 'Form');
 
-  await waitForRemoval(PDF.title);
+  await waitForTextRemoval(PDF.title);
   expect(screen.getByText(PHOTO.title)).toBeOnTheScreen();
 });
 
 test('search matches a title without its accents', async () => {
-  await openVault();
+  await openDocuments();
 
   await typeText('Search by title', 'eval');
 
-  await waitForRemoval(PHOTO.title);
+  await waitForTextRemoval(PHOTO.title);
   expect(screen.getByText(PDF.title)).toBeOnTheScreen();
 });
 
@@ -63,7 +64,7 @@ test.each([
   ['Évaluation.pdf', 'application/pdf', PDF],
   ['Bus form.jpg', 'image/jpeg', PHOTO],
 ])('the viewer shares %s as %s', async (fileName, mimeType, { title, content }) => {
-  const { files } = await openVault();
+  const { files } = await openDocuments();
 
   await pressButton(new RegExp(title));
   await pressButton('Share');
@@ -72,7 +73,7 @@ test.each([
 });
 
 test('closing the viewer deletes the downloaded file', async () => {
-  const { files } = await openVault();
+  const { files } = await openDocuments();
   await pressButton(/Évaluation/);
   await screen.findByLabelText('PDF');
 
@@ -82,7 +83,7 @@ test('closing the viewer deletes the downloaded file', async () => {
 });
 
 test('a document that failed to open offline opens on a retry', async () => {
-  const { device } = await openVault();
+  const { device } = await openDocuments();
   device.setOnline(false);
   await pressButton(/Évaluation/);
   await screen.findByText(/We couldn't connect/);
@@ -94,7 +95,7 @@ test('a document that failed to open offline opens on a retry', async () => {
 });
 
 test('an edited title shows in the viewer', async () => {
-  await openVault();
+  await openDocuments();
   await pressButton(/Évaluation/);
 
   await pressButton('Edit details');
@@ -105,18 +106,18 @@ test('an edited title shows in the viewer', async () => {
 });
 
 test('a confirmed deletion removes the document from the grid', async () => {
-  await openVault();
+  await openDocuments();
   await pressButton(/Évaluation/);
 
   await pressButton('Delete document');
   await pressButton('Delete');
 
   expect(await screen.findByText(PHOTO.title)).toBeOnTheScreen();
-  await waitForRemoval(PDF.title);
+  await waitForTextRemoval(PDF.title);
 });
 
 test('a member with vault:view gets no button that adds, edits or deletes', async () => {
-  await openVault({ vault: 'view' });
+  await openDocuments({ vault: 'view' });
   expect(screen.queryByRole('button', { name: 'Add document' })).not.toBeOnTheScreen();
 
   await pressButton(/Évaluation/);
@@ -126,7 +127,7 @@ test('a member with vault:view gets no button that adds, edits or deletes', asyn
 });
 
 test('revocation deletes the cached thumbnail and avatar', async () => {
-  const { server, device } = await openVault({ vault: 'view' });
+  const { server, device } = await openDocuments({ vault: 'view' });
   await waitForCachedImageCount(device, 2);
 
   await server.evaluate('executeSql', "update memberships set status = 'revoked'");
@@ -136,13 +137,13 @@ test('revocation deletes the cached thumbnail and avatar', async () => {
 });
 
 test('losing vault:view deletes the cached thumbnail and keeps the avatar', async () => {
-  const { server, device } = await openVault({ vault: 'view' });
+  const { server, device } = await openDocuments({ vault: 'view' });
   await waitForCachedImageCount(device, 2);
 
   await server.evaluate('executeSql', 'update memberships set rights = $1', [NO_RIGHTS]);
   await device.runSync();
 
-  const images = await device.session.database.selectFrom('cachedImages').selectAll().execute();
+  const images = await device.listRows('cachedImages');
   expect(images).toMatchObject([{ storageKey: expect.stringContaining('avatar') }]);
 });
 

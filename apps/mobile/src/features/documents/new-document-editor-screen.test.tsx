@@ -3,11 +3,18 @@ import { planLimits } from '@care/domain/plans/plan';
 import { buildFileContent } from '@care/domain/test/build-file';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pickDateOrTime, pressButton, typeText } from '../../../test/interactions.ts';
+import {
+  pickDateOrTime,
+  pressButton,
+  typeText,
+  waitForTextRemoval,
+} from '../../../test/interactions.ts';
+import { dropResponses, interceptRequests } from '../../../test/network-faults.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
 
+const UPLOAD_PATTERN = /^PUT .*document-uploads/;
 const PDF_FILE = { fileName: 'SCAN.PDF', content: buildFileContent('pdf') };
 
 /** Opens the editor for the owner or, with `rights`, for a member. */
@@ -32,14 +39,6 @@ async function chooseFileAndSave() {
   await pressButton('Save');
 }
 
-/** Replaces the PUT of each upload. Returns a function that undoes this. */
-function interceptUploads({ services: { network } }, handleUpload) {
-  const { interceptRequest } = network;
-  network.interceptRequest = (request, sendRequest) =>
-    /^PUT .*document-uploads/.test(request) ? handleUpload(sendRequest) : sendRequest();
-  return () => Object.assign(network, { interceptRequest });
-}
-
 test('a suggested title also sets the kind', async () => {
   await openEditor();
 
@@ -58,8 +57,7 @@ test('a finished upload leaves no copy on the device', async () => {
   await screen.findByRole('button', { name: /^SCAN\./ });
   await device.runSync();
 
-  const { database } = device.session;
-  expect(await database.selectFrom('documentUploadContents').selectAll().execute()).toEqual([]);
+  expect(await device.listRows('documentUploadContents')).toEqual([]);
   expect(device.services.files.filesByUri.size).toBe(0);
 });
 
@@ -101,7 +99,7 @@ test('a refused camera permission offers Settings', async () => {
 
 test('the vault shows the progress of an upload', async () => {
   const { device } = await openEditor();
-  interceptUploads(device, () => new Promise(() => {}));
+  interceptRequests(device, UPLOAD_PATTERN, () => new Promise(() => {}));
 
   await chooseFileAndSave();
 
@@ -113,7 +111,7 @@ test('the vault shows the progress of an upload', async () => {
 test('a stopped upload stays as a retryable item', async () => {
   const { device } = await openEditor();
   const { promise: stopPress, resolve: onStopPressed } = Promise.withResolvers();
-  interceptUploads(device, (sendRequest) => stopPress.then(sendRequest));
+  interceptRequests(device, UPLOAD_PATTERN, (sendRequest) => stopPress.then(sendRequest));
   await chooseFileAndSave();
 
   await pressButton('Stop');
@@ -124,7 +122,7 @@ test('a stopped upload stays as a retryable item', async () => {
 
 test('an upload that a restart interrupted succeeds on a retry', async () => {
   const { device } = await openEditor();
-  const restoreNetwork = interceptUploads(device, () => new Promise(() => {}));
+  const restoreNetwork = interceptRequests(device, UPLOAD_PATTERN, () => new Promise(() => {}));
   await chooseFileAndSave();
   await screen.findByRole('progressbar', { value: { now: 50 } });
 
@@ -138,10 +136,7 @@ test('an upload that a restart interrupted succeeds on a retry', async () => {
 
 test('an upload whose response was lost ends as one document', async () => {
   const { device, child } = await openEditor();
-  interceptUploads(device, async (sendRequest) => {
-    await sendRequest();
-    throw new TypeError('Network request failed');
-  });
+  dropResponses(device, UPLOAD_PATTERN);
 
   await chooseFileAndSave();
   await screen.findByRole('button', { name: /^SCAN\./ });
@@ -153,7 +148,7 @@ test('an upload whose response was lost ends as one document', async () => {
 
 test("a captive portal's 200 does not count as an upload", async () => {
   const { device } = await openEditor();
-  interceptUploads(device, async () => new Response('<h1>Hotel Wi-Fi</h1>'));
+  interceptRequests(device, UPLOAD_PATTERN, async () => new Response('<h1>Hotel Wi-Fi</h1>'));
 
   await chooseFileAndSave();
 
@@ -168,7 +163,7 @@ test('a failed upload can be removed', async () => {
   await pressButton('Remove');
   await pressButton('Remove upload');
 
-  await waitFor(() => expect(screen.queryByText('Not uploaded')).not.toBeOnTheScreen());
+  await waitForTextRemoval('Not uploaded');
 });
 
 test('a full vault leads to the upgrade prompt', async () => {

@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressControl, typeText } from '../../../test/interactions.ts';
 import { createMedicationContext } from '../../../test/medication-context.ts';
+import { blockRegion, dropRequests } from '../../../test/network-faults.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -89,8 +90,7 @@ test('the card opens from the VPN screen', async () => {
   const { server, owner, child } = await createTestContext();
   await saveAllergies(owner, child, 'Penicillin');
   const device = await createDevice(server, owner);
-  device.services.network.interceptRequest = async () =>
-    Response.json({ errorCode: 'REGION_BLOCKED', reason: 'vpn' }, { status: 403 });
+  blockRegion(device, 'vpn');
   await device.runSync();
   await renderApp(device);
   await screen.findByText('Turn off your VPN to continue');
@@ -103,8 +103,7 @@ test('the card opens from the VPN screen', async () => {
 test('after an interrupted first sync, the card says that medications may be missing', async () => {
   const { server, owner } = await createMedicationContext({});
   const device = await createDevice(server);
-  device.services.network.interceptRequest = async (request, sendRequest) =>
-    request.includes('/medications') ? new Response(null, { status: 503 }) : sendRequest();
+  dropRequests(device, /\/medications/);
   await device.signIn(owner);
 
   await renderApp(device, '/help');

@@ -1,6 +1,7 @@
 import { buildMedication } from '@care/domain/test/build-medication';
 import { screen } from '@testing-library/react-native';
 
+import { submitMedication } from '../../../test/forms.ts';
 import { pressButton, typeText } from '../../../test/interactions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
@@ -18,10 +19,7 @@ async function createContextWithDevice() {
 
 async function addMedication(device, name) {
   await renderApp(device, '/medications');
-  await pressButton('Add medication');
-  await typeText('Name', name);
-  await typeText('Dose', '5');
-  await pressButton('Save');
+  await submitMedication(name);
 }
 
 describe('saving a medication', () => {

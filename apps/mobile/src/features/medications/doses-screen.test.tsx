@@ -26,10 +26,10 @@ async function launchFromReminder({ server, owner, child }, changeRecords) {
 test("a reminder's tap shows who has given its dose, and no other dose", async () => {
   const context = await createReminderContext({ times: ['08:00', '20:00'] });
   const { child, medication, createMember } = context;
-  const sitter = await createMember({ meds: 'log' });
+  const member = await createMember({ meds: 'log' });
 
   await launchFromReminder(context, () =>
-    sitter.seedRecords('doseLogs', child.id, [buildDoseLog(medication)]),
+    member.seedRecords('doseLogs', child.id, [buildDoseLog(medication)]),
   );
 
   await screen.findByText('Reminder for Maya');

@@ -1,7 +1,12 @@
 import { buildAsNeededLog, buildDoseLog } from '@care/domain/test/build-medication';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pickDateOrTime, pressButton, typeText } from '../../../test/interactions.ts';
+import {
+  pickDateOrTime,
+  pressButton,
+  typeText,
+  waitForTextRemoval,
+} from '../../../test/interactions.ts';
 import { createMedicationContext } from '../../../test/medication-context.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createDevice } from '../../../test/test-device.ts';
@@ -52,11 +57,11 @@ test("a late recording continues when another user's log of the dose arrives", a
   const { device, child, medication, createMember } = await createMedicationContext({
     now: '2027-02-01T18:00:00-05:00',
   });
-  const sitter = await createMember({ meds: 'log' });
+  const member = await createMember({ meds: 'log' });
   await renderApp(device);
   await pressButton(/^Taken: Biphentin/);
 
-  await sitter.seedRecords('doseLogs', child.id, [buildDoseLog(medication)]);
+  await member.seedRecords('doseLogs', child.id, [buildDoseLog(medication)]);
   await device.runSync();
   await pressButton('Taken at 8:00 a.m.');
   await pressButton('Record anyway');
@@ -133,15 +138,15 @@ describe('a dose that another user recorded while this device was offline', () =
   async function recordDuplicateDose() {
     const context = await createMedicationContext({ now: MONDAY_MORNING });
     const { server, owner, child, medication, createMember } = context;
-    const sitterDevice = await createDevice(server, await createMember({ meds: 'log' }));
-    sitterDevice.setOnline(false);
-    await renderApp(sitterDevice);
+    const memberDevice = await createDevice(server, await createMember({ meds: 'log' }));
+    memberDevice.setOnline(false);
+    await renderApp(memberDevice);
     await pressButton(/^Taken: Biphentin/);
     await screen.findByText(/^Given by Sam/);
     await owner.seedRecords('doseLogs', child.id, [buildDoseLog(medication)]);
-    sitterDevice.setOnline(true);
+    memberDevice.setOnline(true);
     await screen.findByText('Possible double dose of Biphentin');
-    return { ...context, sitterDevice };
+    return { ...context, memberDevice };
   }
 
   test("shows both users both logs and the poison centre's number", async () => {
@@ -155,15 +160,15 @@ describe('a dose that another user recorded while this device was offline', () =
   });
 
   test('can be marked as the same dose by a member with meds:log', async () => {
-    const { sitterDevice, owner, child } = await recordDuplicateDose();
+    const { memberDevice, owner, child } = await recordDuplicateDose();
 
     await pressButton('It was the same dose');
     await pressButton('Yes, only once');
-    await waitFor(() => expect(screen.queryByText(/^Possible double dose/)).not.toBeOnTheScreen());
-    await sitterDevice.runSync();
+    await waitForTextRemoval(/^Possible double dose/);
+    await memberDevice.runSync();
 
-    const [ownerLog, sitterLog] = (await owner.pullRecords('doseLogs', child.id)).body.records;
-    expect(sitterLog).toMatchObject({ sameDoseAsLogId: ownerLog.id, deletedAt: null });
+    const [ownerLog, memberLog] = (await owner.pullRecords('doseLogs', child.id)).body.records;
+    expect(memberLog).toMatchObject({ sameDoseAsLogId: ownerLog.id, deletedAt: null });
   });
 });
 

@@ -7,7 +7,7 @@ import {
 } from '@care/server/test/memberships';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../../../test/interactions.ts';
+import { pressButton, typeText, waitForTextRemoval } from '../../../test/interactions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -95,7 +95,7 @@ describe('"Access removed"', () => {
 
     await pressButton('Got it');
 
-    await waitFor(() => expect(screen.queryByText('Access removed')).not.toBeOnTheScreen());
+    await waitForTextRemoval('Access removed');
   });
 
   test('shows after the end date on a device that stays offline', async () => {

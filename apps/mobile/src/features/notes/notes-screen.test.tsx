@@ -1,7 +1,13 @@
 import { buildNote } from '@care/domain/test/build-note';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pickDateOrTime, pressButton, pressControl, typeText } from '../../../test/interactions.ts';
+import {
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  typeText,
+  waitForTextRemoval,
+} from '../../../test/interactions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -32,7 +38,7 @@ test('the category filter hides other categories', async () => {
 
   await pressControl('radio', 'Food');
 
-  await waitFor(() => expect(screen.queryByText('Waved')).not.toBeOnTheScreen());
+  await waitForTextRemoval('Waved');
   expect(screen.getByText('Ate peas')).toBeVisible();
 });
 
@@ -47,7 +53,7 @@ test("a late-evening note is listed and filtered on the child's date", async () 
   await pickDateOrTime('To', '2027-02-01');
   await pressButton('Show notes');
 
-  await waitFor(() => expect(screen.queryByText('Next day')).not.toBeOnTheScreen());
+  await waitForTextRemoval('Next day');
   expect(screen.getByText('Mon, Feb 1, 9:30 p.m. · Dana')).toBeVisible();
 });
 

@@ -57,21 +57,25 @@ export function ChildProfileScreen(): ReactElement {
             description={child.notes ?? MISSING_VALUE_TEXT}
           />
           <ListRow icon="earth" title="Time zone" description={getTimeZoneLabel(child.timeZone)} />
-          <ListRow icon="lifebuoy" title="Emergency card" onPress={() => router.push('/help')} />
+          <ListRow
+            icon="lifebuoy"
+            title="Emergency card"
+            onPress={() => router.navigate('/help')}
+          />
         </ListCard>
         {canEdit && (
           <Button
             variant="filled"
             icon="pencil-outline"
             label="Edit profile"
-            onPress={() => router.push('/child-editor')}
+            onPress={() => router.navigate('/child-editor')}
           />
         )}
         {child.isOwner && (
           <Button
             variant="destructive"
             label="Delete this record"
-            onPress={() => router.push(`/delete-child?childId=${child.id}`)}
+            onPress={() => router.navigate(`/delete-child?childId=${child.id}`)}
           />
         )}
       </ScrollContent>

@@ -57,7 +57,7 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
       await syncEngine.requestSync();
     } catch (error) {
       if (!hasErrorCode(error, 'PLAN_LIMIT_REACHED')) throw error;
-      router.push('/plans?limit=children');
+      router.navigate('/plans?limit=children');
     }
     // The editor closes when a sync has stored the child.
     return 'keepOpen';
@@ -75,7 +75,7 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
           <IconButton
             icon="cog-outline"
             label="Settings"
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
         )
       }

@@ -32,7 +32,7 @@ export function ChildSwitcher({ onDismiss }: { onDismiss: () => void }): ReactEl
 
   function addChild(): void {
     onDismiss();
-    router.push(
+    router.navigate(
       ownedChildCount < planLimits[account.plan].childCount
         ? '/new-child-editor'
         : '/plans?limit=children',

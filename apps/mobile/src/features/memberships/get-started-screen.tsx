@@ -60,7 +60,7 @@ function FirstRunScreen(): ReactElement {
             <IconButton
               icon="cog-outline"
               label="Settings"
-              onPress={() => router.push('/settings')}
+              onPress={() => router.navigate('/settings')}
             />
           }
         >

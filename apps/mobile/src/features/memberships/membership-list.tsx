@@ -27,7 +27,7 @@ function MembershipRow({ membership }: { membership: Membership }): ReactElement
             ? `${roleLabel} · ${describeExpiry(membership.expiresAt, child.timeZone)}`
             : roleLabel
         }
-        onPress={() => router.push(`/membership?membershipId=${membership.id}`)}
+        onPress={() => router.navigate(`/membership?membershipId=${membership.id}`)}
       />
     </ListCard>
   );
@@ -62,7 +62,7 @@ export function MembershipList({ memberships }: { memberships: Membership[] }): 
                 icon="history"
                 title="Activity log"
                 description="Who was given access, and who opened what"
-                onPress={() => router.push('/audit-events')}
+                onPress={() => router.navigate('/audit-events')}
               />
             </ListCard>
           </Column>
@@ -76,7 +76,7 @@ export function MembershipList({ memberships }: { memberships: Membership[] }): 
         }
       />
       {!child.archived && (
-        <FloatingButton label="Invite" onPress={() => router.push('/invitation-editor')} />
+        <FloatingButton label="Invite" onPress={() => router.navigate('/invitation-editor')} />
       )}
     </>
   );

@@ -47,7 +47,7 @@ export function MembershipNotices(): ReactElement {
   return (
     <>
       <AccessRemovedNotice />
-      <InvitationsNotice onView={() => router.push('/invitations')} />
+      <InvitationsNotice onView={() => router.navigate('/invitations')} />
     </>
   );
 }

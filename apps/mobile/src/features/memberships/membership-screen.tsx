@@ -81,7 +81,7 @@ function MembershipDetails({ membership }: Props): ReactElement {
           <Button
             variant="filled"
             label="Change access"
-            onPress={() => router.push(`/membership-editor?membershipId=${membership.id}`)}
+            onPress={() => router.navigate(`/membership-editor?membershipId=${membership.id}`)}
           />
           {isAccepted ? (
             <RevokeButton

@@ -12,7 +12,7 @@ import { useSelectedChild } from '../../session/account-context.ts';
 import { useNow } from '../../session/use-now.ts';
 import { Badge, PendingBadge } from '../../ui/badge.tsx';
 import { ListCard } from '../../ui/card.tsx';
-import { IconBadge } from '../../ui/icon.tsx';
+import { LeadingIcon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
@@ -33,7 +33,7 @@ export function NoteContent({ note, lineCount }: Props & { lineCount?: number })
   return (
     <Column isPadded>
       <Row gap="medium">
-        <IconBadge name={categoryIcons[note.category]} color={categoryColors[note.category]} />
+        <LeadingIcon name={categoryIcons[note.category]} color={categoryColors[note.category]} />
         <Column gap="none" isFlexible>
           <Text variant="title">{getNoteTitle(note)}</Text>
           <Text variant="secondary">
@@ -71,7 +71,7 @@ export function NoteCard({ note }: Props): ReactElement {
     <ListCard>
       <TouchableRipple
         role="button"
-        onPress={() => router.push({ pathname, params: { noteId: note.id } })}
+        onPress={() => router.navigate({ pathname, params: { noteId: note.id } })}
       >
         <NoteContent note={note} lineCount={PREVIEW_LINE_COUNT} />
       </TouchableRipple>

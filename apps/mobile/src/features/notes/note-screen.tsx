@@ -34,7 +34,7 @@ export function NoteScreen(): ReactElement {
                 <Button
                   icon="pencil-outline"
                   label="Edit note"
-                  onPress={() => router.push(`/note-editor?noteId=${note.id}`)}
+                  onPress={() => router.navigate(`/note-editor?noteId=${note.id}`)}
                 />
               )}
             </ScrollContent>

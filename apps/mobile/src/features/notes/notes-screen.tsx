@@ -78,7 +78,7 @@ export function NotesScreen(): ReactElement {
         }
       />
       {canAccess(child, 'notes', 'edit') && (
-        <FloatingButton label="Add note" onPress={() => router.push('/note-editor')} />
+        <FloatingButton label="Add note" onPress={() => router.navigate('/note-editor')} />
       )}
     </>
   );

@@ -22,7 +22,7 @@ function NoNotesCard(): ReactElement {
           icon="plus"
           title="Add your first note"
           description="Sleep, food, mood, behaviour or a moment to remember"
-          onPress={() => router.push('/note-editor')}
+          onPress={() => router.navigate('/note-editor')}
         />
       ) : (
         <ListRow

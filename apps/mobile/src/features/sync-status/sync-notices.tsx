@@ -61,7 +61,7 @@ export function UnsavedWritesNotice(): ReactElement | null {
       icon="alert-circle-outline"
       title={`${formatCount(writeCount, 'change')} not saved`}
     >
-      <Button label="Review" onPress={() => router.push('/unsaved-writes')} />
+      <Button label="Review" onPress={() => router.navigate('/unsaved-writes')} />
     </Notice>
   );
 }

@@ -23,6 +23,7 @@ import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { FieldRow } from '../../ui/form/field-row.tsx';
+import { NumberField } from '../../ui/form/number-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -34,6 +35,7 @@ import { EmptyState } from '../../ui/states.tsx';
 const doseLogFormSchema = object({
   date: dateField,
   time: timeField,
+  dose: doseLogFields.dose,
   comment: doseLogFields.comment,
 });
 
@@ -49,7 +51,11 @@ function DoseLogEditor({
   const { database, clock, writeRecords } = useSession();
   const [step, setStep] = useState<'editing' | 'confirmingUndo' | 'undone'>('editing');
   const initial = getLocalDateTime(getDoseLogInstant(doseLog), child.timeZone);
-  const form = useSchemaForm(doseLogFormSchema, { ...initial, comment: doseLog.comment });
+  const form = useSchemaForm(doseLogFormSchema, {
+    ...initial,
+    dose: doseLog.dose,
+    comment: doseLog.comment,
+  });
 
   async function updateDoseLog(changes: Partial<DoseLog>): Promise<void> {
     const storedLog = await findRecord(database, 'doseLogs', child.id, doseLog.id);
@@ -59,18 +65,19 @@ function DoseLogEditor({
   async function saveDoseLog({
     date,
     time,
+    dose,
     ...values
   }: InferType<typeof doseLogFormSchema>): Promise<'keepOpen' | void> {
     const comment = values.comment?.trim() || null;
     // An unchanged local time keeps its instant, which can lie in the repeated hour of a time change.
-    if (date === initial.date && time === initial.time) return updateDoseLog({ comment });
+    if (date === initial.date && time === initial.time) return updateDoseLog({ dose, comment });
 
     const administeredAt = getInstant({ date, time }, child.timeZone);
     if (administeredAt > clock.getTime()) {
       form.setError('time', { message: FUTURE_TIME_MESSAGE });
       return 'keepOpen';
     }
-    return updateDoseLog({ comment, administeredAt: administeredAt.toISOString() });
+    return updateDoseLog({ dose, comment, administeredAt: administeredAt.toISOString() });
   }
 
   return (
@@ -97,6 +104,11 @@ function DoseLogEditor({
             maximumDate={today}
           />
           <DateTimeField control={form.control} name="time" mode="time" label="Time given" />
+          <NumberField
+            control={form.control}
+            name="dose"
+            label={`Amount given (${doseLog.unit})`}
+          />
         </FieldRow>
       )}
       <TextField

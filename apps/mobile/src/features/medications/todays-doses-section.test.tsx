@@ -41,6 +41,21 @@ test("a corrected time and a comment show on another user's device", async () =>
   expect(screen.getByText('In yogurt')).toBeVisible();
 });
 
+test("a corrected amount shows on another user's device", async () => {
+  const { device, server, createMember } = await createMedicationContext({ now: MONDAY_MORNING });
+  await renderApp(device);
+  await pressButton(/^Taken: Biphentin/);
+
+  await pressButton(/^Change or undo Biphentin/);
+  await typeText('Amount given (mg)', '5');
+  await pressButton('Save');
+  await screen.findByText('Biphentin · 5 mg');
+  await device.runSync();
+  await renderApp(await createDevice(server, await createMember({ meds: 'view' })));
+
+  expect(await screen.findByText('Biphentin · 5 mg')).toBeVisible();
+});
+
 test('a missed dose is recorded with the time at which it was given', async () => {
   const { device } = await createMedicationContext({ now: '2027-02-01T18:00:00-05:00' });
   await renderApp(device);

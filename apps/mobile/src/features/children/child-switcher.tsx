@@ -23,7 +23,10 @@ function describeChild(child: Child, children: Child[]): string {
 export function ChildSwitcher({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const session = useSession();
   const { account, children, selectedChildId } = useAccountState();
-  const ownedChildCount = children.filter(({ isOwner }) => isOwner).length;
+  const ownedChildren = children.filter(({ isOwner }) => isOwner);
+  const sharedChildren = children
+    .filter(({ isOwner }) => !isOwner)
+    .sort((first, second) => first.name.localeCompare(second.name));
 
   const switchAction = useAction(async (childId: string) => {
     onDismiss();
@@ -33,7 +36,7 @@ export function ChildSwitcher({ onDismiss }: { onDismiss: () => void }): ReactEl
   function addChild(): void {
     onDismiss();
     router.navigate(
-      ownedChildCount < planLimits[account.plan].childCount
+      ownedChildren.length < planLimits[account.plan].childCount
         ? '/new-child-editor'
         : '/plans?limit=children',
     );
@@ -42,7 +45,7 @@ export function ChildSwitcher({ onDismiss }: { onDismiss: () => void }): ReactEl
   return (
     <Sheet title="Children" onDismiss={onDismiss}>
       <ListCard>
-        {children.map((child) => (
+        {[...ownedChildren, ...sharedChildren].map((child) => (
           <ListRow
             key={child.id}
             title={child.name}

@@ -32,45 +32,47 @@ export function ChildHeader(): ReactElement {
         { backgroundColor: colors.background, paddingTop: top + spacing.small },
       ]}
     >
-      <TouchableRipple
-        role="button"
-        aria-label={`${child.name}. Switch child`}
-        accessibilityHint={sharedByLabel ?? undefined}
-        onPress={() => setIsSwitcherOpen(true)}
-        style={styles.switcherButton}
-      >
-        <Row>
-          <ChildAvatar child={child} />
-          <View style={styles.names}>
+      <View style={styles.buttons}>
+        <TouchableRipple
+          role="button"
+          aria-label={`${child.name}. Switch child`}
+          accessibilityHint={sharedByLabel ?? undefined}
+          onPress={() => setIsSwitcherOpen(true)}
+          style={styles.switcherButton}
+        >
+          <Row>
+            <ChildAvatar child={child} />
             <Text variant="header" numberOfLines={1}>
               {child.name}
             </Text>
-            {sharedByLabel ? <Text variant="secondary">{sharedByLabel}</Text> : null}
-          </View>
-          <Icon name="chevron-down" />
-        </Row>
-      </TouchableRipple>
-      <Button
-        variant="destructive"
-        icon="lifebuoy"
-        label={isLargeText ? 'Help' : 'Get help'}
-        accessibilityLabel="Get help"
-        onPress={() => router.navigate('/help')}
-      />
+            <Icon name="chevron-down" />
+          </Row>
+        </TouchableRipple>
+        <Button
+          variant="destructive"
+          icon="lifebuoy"
+          label={isLargeText ? 'Help' : 'Get help'}
+          accessibilityLabel="Get help"
+          onPress={() => router.navigate('/help')}
+        />
+      </View>
+      {sharedByLabel ? (
+        <Text variant="secondary" numberOfLines={2}>
+          {sharedByLabel}
+        </Text>
+      ) : null}
       {isSwitcherOpen && <ChildSwitcher onDismiss={() => setIsSwitcherOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
+  header: { paddingHorizontal: spacing.medium, paddingBottom: spacing.small },
+  buttons: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.small,
-    paddingHorizontal: spacing.medium,
-    paddingBottom: spacing.small,
   },
   switcherButton: { flexShrink: 1, justifyContent: 'center', minHeight: MINIMUM_TARGET_SIZE },
-  names: { flexShrink: 1 },
 });

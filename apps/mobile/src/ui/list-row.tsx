@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.small + spacing.tiny,
   },
-  largeTextRow: { gap: spacing.tiny, paddingRight: spacing.tiny },
+  largeTextRow: { gap: spacing.small, paddingRight: spacing.tiny },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTENT_BOTTOM_PADDING } from './screen.tsx';
+import { Text } from './text.tsx';
 import { spacing } from './theme.ts';
 
 function ItemSeparator(): ReactElement {
@@ -12,6 +13,17 @@ function ItemSeparator(): ReactElement {
 /** The `ItemSeparatorComponent` of a List whose items are Sections. */
 export function SectionSeparator(): ReactElement {
   return <View style={styles.sectionSeparator} />;
+}
+
+/** A List item that titles the items after it. */
+export function ListHeading({ title }: { title: string }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+    </View>
+  );
 }
 
 /** A virtualized list with the screen's margins. */
@@ -37,6 +49,7 @@ const styles = StyleSheet.create({
     paddingBottom: CONTENT_BOTTOM_PADDING,
   },
   header: { paddingBottom: spacing.medium },
+  heading: { paddingVertical: spacing.small },
   sectionSeparator: { height: spacing.medium },
   separator: { height: spacing.small },
 });

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   // The button's target is taller than the title.
-  headerWithAction: { marginVertical: -spacing.small },
+  headerWithAction: { marginVertical: -spacing.tiny },
 });

@@ -72,11 +72,13 @@ function NonModalOverlay({ children }: { children: ReactNode }): ReactElement {
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardState();
+  // With large text, a tall toast needs the height.
+  const restingOffset = useIsLargeText() ? FOOTER_OFFSET : TAB_BAR_OFFSET;
 
   return (
     <Toaster
       position="bottom-center"
-      offset={keyboard.isVisible ? keyboard.height + FOOTER_OFFSET : bottom + TAB_BAR_OFFSET}
+      offset={keyboard.isVisible ? keyboard.height + FOOTER_OFFSET : bottom + restingOffset}
       visibleToasts={1}
       ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
     />

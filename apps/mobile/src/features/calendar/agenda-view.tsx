@@ -2,7 +2,6 @@ import { canAccess } from '@care/domain/memberships/rights';
 import { formatRelativeDate } from '@care/domain/time/format';
 import { getInstant, getLocalDate } from '@care/domain/time/time-zones';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EventRow } from './event-row.tsx';
 import { listEventsFrom, listOverdueTasks, type LocalEvent } from './queries.ts';
@@ -10,11 +9,9 @@ import type { Database } from '../../database/database.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
 import { ListCard } from '../../ui/card.tsx';
-import { List } from '../../ui/list.tsx';
+import { List, ListHeading } from '../../ui/list.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
-import { Section } from '../../ui/section.tsx';
 import { EmptyState } from '../../ui/states.tsx';
-import { spacing } from '../../ui/theme.ts';
 
 const PAGE_SIZE = 50;
 
@@ -71,11 +68,7 @@ export function AgendaView({
       keyExtractor={({ event }) => event.id}
       renderItem={({ item: { heading, ...rowProps }, index }) => (
         <>
-          {heading !== entries[index - 1]?.heading && (
-            <View style={styles.heading}>
-              <Section title={heading} />
-            </View>
-          )}
+          {heading !== entries[index - 1]?.heading && <ListHeading title={heading} />}
           <ListCard>
             <EventRow {...rowProps} />
           </ListCard>
@@ -91,5 +84,3 @@ export function AgendaView({
     />
   );
 }
-
-const styles = StyleSheet.create({ heading: { paddingVertical: spacing.small } });

@@ -9,8 +9,7 @@ import { ListCard } from '../../ui/card.tsx';
 import { FloatingButton } from '../../ui/floating-button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
-import { List } from '../../ui/list.tsx';
-import { Section } from '../../ui/section.tsx';
+import { List, ListHeading } from '../../ui/list.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 
 function MembershipRow({ membership }: { membership: Membership }): ReactElement {
@@ -43,16 +42,16 @@ export function MembershipList({ memberships }: { memberships: Membership[] }): 
         data={memberships}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <Column>
+          <>
             {item.status !== memberships[index - 1]?.status && (
-              <Section
+              <ListHeading
                 title={
                   item.status === 'active' ? `In ${child.name}'s circle` : 'Pending invitations'
                 }
               />
             )}
             <MembershipRow membership={item} />
-          </Column>
+          </>
         )}
         ListHeaderComponent={
           <Column gap="medium">

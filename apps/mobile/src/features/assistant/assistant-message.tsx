@@ -25,7 +25,7 @@ function CitationChip({ collection, recordId, label }: Citation): ReactElement {
       icon={icon}
       label={label}
       accessibilityLabel={`Source: ${label}`}
-      onPress={() => router.push(hrefPrefix + recordId)}
+      onPress={() => router.navigate(hrefPrefix + recordId)}
     />
   );
 }

@@ -21,7 +21,7 @@ export function ChatHeaderActions({ canClear }: { canClear: boolean }): ReactEle
           onPress={() => setIsConfirming(true)}
         />
       )}
-      <IconButton icon="lifebuoy" label="Get help" onPress={() => router.push('/help')} />
+      <IconButton icon="lifebuoy" label="Get help" onPress={() => router.navigate('/help')} />
       {isConfirming && (
         <ConfirmSheet
           title="Clear this chat?"

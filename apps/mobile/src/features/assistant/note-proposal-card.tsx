@@ -58,7 +58,7 @@ export function NoteProposalCard({
             variant="text"
             label="Open"
             accessibilityLabel={`Open ${subject}`}
-            onPress={() => router.push(`/note?noteId=${note.id}`)}
+            onPress={() => router.navigate(`/note?noteId=${note.id}`)}
           />
         </Row>
       }

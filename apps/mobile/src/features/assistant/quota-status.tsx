@@ -29,7 +29,7 @@ export function QuotaStatus({ usage }: { usage: AiUsage }): ReactElement {
         <Button
           variant="text"
           label="See plans"
-          onPress={() => router.push('/plans?limit=assistant')}
+          onPress={() => router.navigate('/plans?limit=assistant')}
         />
       )}
     </Row>

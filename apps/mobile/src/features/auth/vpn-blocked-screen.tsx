@@ -35,7 +35,7 @@ export function VpnBlockedScreen({ helpRoute, onRetry, children }: Props): React
             variant="destructive"
             icon="lifebuoy"
             label="Get help"
-            onPress={() => router.push(helpRoute)}
+            onPress={() => router.navigate(helpRoute)}
           />
           {children}
         </EmptyState>

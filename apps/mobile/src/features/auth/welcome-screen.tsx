@@ -95,13 +95,13 @@ export function WelcomeScreen(): ReactElement {
               variant="text"
               label="Terms"
               isFlexible
-              onPress={() => router.push('/legal/terms')}
+              onPress={() => router.navigate('/legal/terms')}
             />
             <Button
               variant="text"
               label="Privacy"
               isFlexible
-              onPress={() => router.push('/legal/privacy')}
+              onPress={() => router.navigate('/legal/privacy')}
             />
           </Row>
         </Column>

@@ -34,7 +34,7 @@ function ConsentRequiredScreen({ canConsent }: { canConsent: boolean }): ReactEl
             <Button
               variant="text"
               label="Share charts without AI"
-              onPress={() => router.push('/insights')}
+              onPress={() => router.navigate('/insights')}
             />
           )}
         </EmptyState>

@@ -70,7 +70,7 @@ function SectionCard({
   const editAction = {
     label: 'Edit',
     accessibilityLabel: `Edit ${title.toLowerCase()}`,
-    onPress: () => router.push(`/brief-editor?briefId=${brief.id}&section=${name}`),
+    onPress: () => router.navigate(`/brief-editor?briefId=${brief.id}&section=${name}`),
   };
 
   return (

@@ -31,7 +31,7 @@ function BriefRow({ brief }: { brief: LocalBrief }): ReactElement {
         icon="clipboard-text-outline"
         title={brief.eventTitle}
         description={`Visit on ${formatDate(brief.eventDate)}`}
-        onPress={() => router.push(`/brief?briefId=${brief.id}`)}
+        onPress={() => router.navigate(`/brief?briefId=${brief.id}`)}
       >
         <Text variant="secondary">Covers {formatDateRange(getBriefRange(brief))}</Text>
         <Text variant="secondary">Drafted: {formatInstant(brief.createdAt, timeZone, now)}</Text>

@@ -43,7 +43,7 @@ function BriefPlanLimitState(): ReactElement {
         <Button
           variant="filled"
           label="See plans"
-          onPress={() => router.push('/plans?limit=briefs')}
+          onPress={() => router.navigate('/plans?limit=briefs')}
         />
       )}
     </EmptyState>
@@ -62,7 +62,7 @@ function NoAppointmentState(): ReactElement {
         <Button
           variant="filled"
           label="Add an appointment"
-          onPress={() => router.push('/event-editor')}
+          onPress={() => router.navigate('/event-editor')}
         />
       )}
     </EmptyState>
@@ -87,7 +87,7 @@ export function NewBriefForm({ appointments }: { appointments: CalendarEvent[] }
   const generateAction = useSubmitAction(async ({ id }: CalendarEvent) => {
     const brief = await generateBrief(session, child, { briefId, eventId: id, lookbackDays });
     setBriefId(session.services.generateId());
-    if (navigation.isFocused()) router.push(`/brief?briefId=${brief.id}`);
+    if (navigation.isFocused()) router.navigate(`/brief?briefId=${brief.id}`);
   }, getGenerationErrorMessage);
 
   if (!planLimits[child.plan].hasBriefs) return <BriefPlanLimitState />;

@@ -59,7 +59,7 @@ export function CalendarScreen(): ReactElement {
       {canAccess(child, 'calendar', 'edit') && (
         <FloatingButton
           label="Add event"
-          onPress={() => router.push(`/event-editor?date=${selectedDate}`)}
+          onPress={() => router.navigate(`/event-editor?date=${selectedDate}`)}
         />
       )}
     </>

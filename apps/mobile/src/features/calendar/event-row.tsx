@@ -41,7 +41,7 @@ export function EventRow({ event, headingDate }: Props): ReactElement {
           title={event.title}
           description={isTask ? `${taskStatus} · ${timeText}` : timeText}
           trailing={canToggleDone ? false : undefined}
-          onPress={() => router.push(`/event?eventId=${event.id}`)}
+          onPress={() => router.navigate(`/event?eventId=${event.id}`)}
         >
           {event.location ? <Text variant="secondary">{event.location}</Text> : null}
           {event.isPending && <PendingBadge />}

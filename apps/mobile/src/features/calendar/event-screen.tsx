@@ -55,7 +55,7 @@ function EventView(details: EventDetails): ReactElement {
       <IconButton
         icon="pencil-outline"
         label="Edit event"
-        onPress={() => router.push(`/event-editor?eventId=${event.id}`)}
+        onPress={() => router.navigate(`/event-editor?eventId=${event.id}`)}
       />
       <DeleteEventButton {...details} />
     </>
@@ -79,7 +79,7 @@ function EventView(details: EventDetails): ReactElement {
               icon="clipboard-text-outline"
               title="Appointment brief"
               description="One page to bring to this visit"
-              onPress={() => router.push(`/briefs?eventId=${event.id}`)}
+              onPress={() => router.navigate(`/briefs?eventId=${event.id}`)}
             />
           </ListCard>
         )}

@@ -26,7 +26,7 @@ function NoEventsRow(): ReactElement {
       icon="plus"
       title="Nothing coming up"
       description="Add an appointment or a task"
-      onPress={() => router.push('/event-editor')}
+      onPress={() => router.navigate('/event-editor')}
     />
   ) : (
     <ListRow icon="calendar-blank-outline" title="Nothing coming up" />

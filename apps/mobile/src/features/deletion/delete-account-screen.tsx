@@ -34,7 +34,7 @@ export function DeleteAccountScreen(): ReactElement {
       ))}
       <Notice tone="caution" icon="credit-card-outline" message={SUBSCRIPTION_WARNING}>
         {account.plan !== 'free' && (
-          <Button label="Manage subscription" onPress={() => router.push('/plans')} />
+          <Button label="Manage subscription" onPress={() => router.navigate('/plans')} />
         )}
       </Notice>
     </DeletionScreen>

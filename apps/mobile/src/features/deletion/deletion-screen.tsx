@@ -70,7 +70,7 @@ export function DeletionScreen({
           <Button
             icon="tray-arrow-down"
             label="Export your data"
-            onPress={() => router.push('/export')}
+            onPress={() => router.navigate('/export')}
           />
         </Card>
         {children}

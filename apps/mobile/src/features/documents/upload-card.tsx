@@ -34,7 +34,7 @@ function UpgradePrompt(): ReactElement {
     <Button
       icon="star-outline"
       label="Upgrade for more room"
-      onPress={() => router.push('/plans?limit=storage')}
+      onPress={() => router.navigate('/plans?limit=storage')}
     />
   );
 }

@@ -16,7 +16,7 @@ export function ArchivedChildNotice(): ReactElement | null {
       title={`${name}'s record is read-only`}
       message={`${isOwner ? 'Your' : "The owner's"} plan covers fewer children now. Nothing was deleted and reminders continue, but doses can't be recorded here, so check with each other before giving one.`}
     >
-      {isOwner && <Button label="See your options" onPress={() => router.push('/plans')} />}
+      {isOwner && <Button label="See your options" onPress={() => router.navigate('/plans')} />}
     </Notice>
   );
 }

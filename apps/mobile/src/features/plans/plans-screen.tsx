@@ -36,13 +36,13 @@ function SubscriptionTerms(): ReactElement {
           variant="text"
           label="Terms of use"
           isFlexible
-          onPress={() => router.push('/legal/terms')}
+          onPress={() => router.navigate('/legal/terms')}
         />
         <Button
           variant="text"
           label="Privacy policy"
           isFlexible
-          onPress={() => router.push('/legal/privacy')}
+          onPress={() => router.navigate('/legal/privacy')}
         />
       </Row>
     </Column>

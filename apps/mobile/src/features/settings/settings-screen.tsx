@@ -19,7 +19,7 @@ function LinkRow({
   route,
   ...rowProps
 }: ComponentProps<typeof ListRow> & { route: string }): ReactElement {
-  return <ListRow {...rowProps} onPress={() => router.push(route)} />;
+  return <ListRow {...rowProps} onPress={() => router.navigate(route)} />;
 }
 
 export function SettingsScreen(): ReactElement {

@@ -47,6 +47,13 @@ class PreviewPage {
     await this.pressButton('Set');
   }
 
+  /** Closes every screen above the tabs, and opens `url` without reloading the page. */
+  async openRoute(url) {
+    await this.page.evaluate(() => window.router.canDismiss() && window.router.dismissAll());
+    await this.page.getByRole('tablist').waitFor();
+    await this.page.evaluate((href) => window.router.navigate(href), url);
+  }
+
   expectText(text) {
     return this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
@@ -69,9 +76,13 @@ class PreviewPage {
   }
 
   async signIn(email) {
+    await this.passEligibility();
+    await this.submitSignInCode(email);
+  }
+
+  async submitSignInCode(email) {
     // The tests sign the demo users in more often than the rate limit allows.
     await executeSql(await ensureTestDatabase('preview'), 'delete from rate_limits');
-    await this.passEligibility();
     await this.typeText('E-mail address', email);
     await this.pressButton('Send code');
     await this.expectText('Check your e-mail');

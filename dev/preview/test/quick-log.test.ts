@@ -6,7 +6,7 @@ test('the quick-log row is in view without scrolling', async () => {
   // A 390 by 844 screen, less its status bar and home indicator.
   const viewport = { width: 390, height: 763 };
   const { page } = await openPreview({ email: 'dana@example.com', viewport });
-  await page.getByText('As needed').waitFor();
+  await page.getByText('As needed').first().waitFor();
 
   const button = await page.getByRole('button', { name: 'Log mood' }).boundingBox();
   const tabBar = await page.getByRole('tablist').boundingBox();

@@ -1,3 +1,4 @@
+import { KILOBYTE } from '@care/domain/bytes/units';
 import helmet from '@fastify/helmet';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { RunnerOptions } from 'graphile-worker';
@@ -16,7 +17,7 @@ import { ChangePublisher } from './sync/change-publisher.ts';
 import { registerChangeSocket } from './sync/change-socket.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
 
-const DEFAULT_MAXIMUM_BODY_BYTES = 64 * 1024;
+const DEFAULT_MAXIMUM_BODY_BYTES = 64 * KILOBYTE;
 
 export interface Server {
   /** Not yet listening. Closing it also closes the database connections. */

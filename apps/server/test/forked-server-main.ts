@@ -4,6 +4,7 @@ import { flushCompileCache } from 'node:module';
 import { createDevDependencies } from '@care/dev-server/dependencies';
 import { FakeClock } from '@care/dev-server/fake-clock';
 import { FakeInteractionChecker } from '@care/dev-server/fake-interaction-checker';
+import { KILOBYTE } from '@care/domain/bytes/units';
 
 import { startJobRunners } from '../src/jobs/job-runners.ts';
 import { createServer } from '../src/server.ts';
@@ -69,7 +70,7 @@ const commands = {
     globalThis.gc();
     globalThis.gc();
     const { heapUsed, external } = process.memoryUsage();
-    const peakResidentBytes = process.resourceUsage().maxRSS * 1024;
+    const peakResidentBytes = process.resourceUsage().maxRSS * KILOBYTE;
     return { liveBytes: heapUsed + external, peakResidentBytes };
   },
 };

@@ -1,4 +1,4 @@
-import { MEGABYTE } from '@care/domain/plans/plan';
+import { MEGABYTE } from '@care/domain/bytes/units';
 import { buildFileContent } from '@care/domain/test/build-file';
 import { screen } from '@testing-library/react-native';
 

@@ -4,13 +4,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
+import { KILOBYTE } from '@care/domain/bytes/units';
 import { generateX25519Identity } from 'age-encryption';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { FileStore } from './file-store.ts';
 
 const STORAGE_KEY = 'child/c1/d1';
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 64 * KILOBYTE;
 const TAG_BYTES = 16;
 
 async function createFileStore() {

@@ -1,6 +1,6 @@
 import type { Account } from '../account/account.ts';
 import type { Child } from '../children/child.ts';
-import { areaLevels, hasRight, type Area, type Rights } from '../memberships/rights.ts';
+import { AREAS, hasRight, type Rights } from '../memberships/rights.ts';
 
 export type AiAvailability = 'available' | 'noRight' | 'needsOwnerConsent' | 'needsConsent';
 
@@ -16,6 +16,5 @@ export function getAiAvailability(
 
 /** AI output can quote any area that its author could see, so it is deleted when this is true. */
 export function hasLostArea(previousRights: Rights, rights: Rights): boolean {
-  const areas = Object.keys(areaLevels) as Area[];
-  return areas.some((area) => previousRights[area] !== 'none' && rights[area] === 'none');
+  return AREAS.some((area) => previousRights[area] !== 'none' && rights[area] === 'none');
 }

@@ -1,4 +1,4 @@
-import { addMonths } from '../time/dates.ts';
+import { addMonths, getYearMonth } from '../time/dates.ts';
 import { getLocalDate, ONTARIO_TIME_ZONE } from '../time/time-zones.ts';
 
 /** One owner's use of the monthly quota, which all of their children and members share. */
@@ -10,7 +10,7 @@ export interface AiUsage {
 
 /** Returns "YYYY-MM". Quota months follow Ontario's clock, whatever the child's time zone. */
 export function getQuotaMonth(now: Date): string {
-  return getLocalDate(now, ONTARIO_TIME_ZONE).slice(0, 7);
+  return getYearMonth(getLocalDate(now, ONTARIO_TIME_ZONE));
 }
 
 export function getQuotaResetDate(now: Date): string {

@@ -1,9 +1,10 @@
 import type { EmergencyService } from '../emergency/emergency-numbers.ts';
 import type { DoseLog } from '../medications/dose-log.ts';
+import { MAXIMUM_NOTE_LENGTH } from '../notes/care-note.ts';
 import type { PushedRecord } from '../sync/collections.ts';
 
-/** The limit of a note's text, so that any message can be saved as a note. */
-export const MAXIMUM_MESSAGE_LENGTH = 5000;
+/** Any message can be saved as a note. */
+export const MAXIMUM_MESSAGE_LENGTH = MAXIMUM_NOTE_LENGTH;
 
 /** A proposal's `id` becomes the id of its record, so saving it twice writes one record. */
 export type NoteProposal = Omit<PushedRecord<'notes'>, 'updatedAt' | 'deletedAt'>;

@@ -1,8 +1,7 @@
 import type { DoseProposal, MessageContext } from './chat-message.ts';
 import { resolveOccurredAt, type ExtractedDose } from './chat-output.ts';
-import { getCurrentSchedule } from '../medications/effective-schedules.ts';
+import { findAsNeededSchedule } from '../medications/as-needed-schedule.ts';
 import type { MedicationRecords } from '../medications/medication-records.ts';
-import { getMedicationStatus } from '../medications/medication-status.ts';
 import type { Medication } from '../medications/medication.ts';
 import {
   getScheduledAt,
@@ -58,10 +57,8 @@ function findAsNeededDose({
   occurredAt,
   timeZone,
 }: DoseSearch): MatchedDose | undefined {
-  const date = getLocalDate(occurredAt, timeZone);
-  const schedule = getCurrentSchedule(medication, records.schedules, date);
-  const isActive = getMedicationStatus(medication, records.stops, date) === 'active';
-  if (!isActive || schedule?.frequency !== 'asNeeded') return undefined;
+  const schedule = findAsNeededSchedule(medication, records, getLocalDate(occurredAt, timeZone));
+  if (!schedule) return undefined;
   return { scheduledDate: null, scheduledTime: null, dose: schedule.dose };
 }
 

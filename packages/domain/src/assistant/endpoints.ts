@@ -4,6 +4,7 @@ import { aiReportSchema } from './ai-report.ts';
 import type { AiUsage } from './ai-usage.ts';
 import { MAXIMUM_MESSAGE_LENGTH, type ChatExchange, type ChatMessage } from './chat-message.ts';
 import { declareResponse, type Endpoint } from '../api/endpoint.ts';
+import { KILOBYTE } from '../bytes/units.ts';
 import { childParamsSchema } from '../children/child.ts';
 import { SECOND_MS } from '../time/durations.ts';
 import { createRequiredTextField, idField } from '../validation/fields.ts';
@@ -65,6 +66,6 @@ export const assistantEndpoints = {
     access: 'user',
     params: childParamsSchema,
     body: aiReportSchema,
-    maximumBodyBytes: 160 * 1024,
+    maximumBodyBytes: 160 * KILOBYTE,
   },
 } satisfies Record<string, Endpoint>;

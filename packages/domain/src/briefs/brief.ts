@@ -1,6 +1,6 @@
 import { object, string, type InferType } from 'yup';
 
-import { addDays, type DateRange } from '../time/dates.ts';
+import { getTrailingRange, type DateRange } from '../time/dates.ts';
 import { formatDate } from '../time/format.ts';
 import { createIntegerField, createTextField, idField } from '../validation/fields.ts';
 
@@ -59,7 +59,7 @@ export function getBriefRange({
   lookbackDays,
   endDate,
 }: Pick<Brief, 'lookbackDays' | 'endDate'>): DateRange {
-  return { startDate: addDays(endDate, 1 - lookbackDays), endDate };
+  return getTrailingRange(endDate, lookbackDays);
 }
 
 export function formatAppointment({ eventTitle, eventDate }: Brief): string {

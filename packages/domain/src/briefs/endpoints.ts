@@ -4,6 +4,7 @@ import { briefContentSchema, briefRequestSchema, type Brief } from './brief.ts';
 import type { Narrative } from './narrative.ts';
 import { declareResponse, type Endpoint } from '../api/endpoint.ts';
 import { AI_ENDPOINT_TIMEOUT_MS } from '../assistant/endpoints.ts';
+import { KILOBYTE } from '../bytes/units.ts';
 import { childParamsSchema } from '../children/child.ts';
 import { dateField, idField } from '../validation/fields.ts';
 
@@ -37,7 +38,7 @@ export const briefEndpoints = {
     method: 'PUT',
     body: object({ base: briefContentSchema, edited: briefContentSchema }),
     response: declareResponse<Brief>(),
-    maximumBodyBytes: 256 * 1024,
+    maximumBodyBytes: 256 * KILOBYTE,
   },
   deleteBrief: { ...briefEndpoint, method: 'DELETE' },
   createNarrative: {

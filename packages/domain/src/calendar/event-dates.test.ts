@@ -1,11 +1,6 @@
 import { expect, test } from 'vitest';
 
-import {
-  getEventDateRange,
-  getMonthRange,
-  groupEventsByDate,
-  listMonthWeeks,
-} from './event-dates.ts';
+import { getEventDateRange, groupEventsByDate, listMonthWeeks } from './event-dates.ts';
 import { ONTARIO_TIME_ZONE } from '../time/time-zones.ts';
 
 test("an event at 21:30 is on the child's date, not the UTC date", () => {
@@ -32,10 +27,6 @@ test('an overnight event is listed on both of its dates', () => {
     '2027-02-02': [event],
     '2027-02-03': [],
   });
-});
-
-test('February of a leap year ends on the 29th', () => {
-  expect(getMonthRange('2028-02-10')).toEqual({ startDate: '2028-02-01', endDate: '2028-02-29' });
 });
 
 test('weeks start on Sunday, with null for the days of other months', () => {

@@ -1,5 +1,11 @@
 import type { EventTimes } from './event.ts';
-import { addDays, addMonths, getDayOfWeek, listDates, type DateRange } from '../time/dates.ts';
+import {
+  getDayOfWeek,
+  getMonthRange,
+  isDateInRange,
+  listDates,
+  type DateRange,
+} from '../time/dates.ts';
 import { getLocalDate } from '../time/time-zones.ts';
 
 /** An event that ends at midnight does not occupy the date that begins then. */
@@ -21,16 +27,9 @@ export function groupEventsByDate<Event extends EventTimes>(
   return new Map(
     listDates(range).map((date) => [
       date,
-      entries
-        .filter(({ startDate, endDate }) => startDate <= date && date <= endDate)
-        .map(({ event }) => event),
+      entries.filter((entry) => isDateInRange(date, entry)).map(({ event }) => event),
     ]),
   );
-}
-
-export function getMonthRange(date: string): DateRange {
-  const startDate = `${date.slice(0, 7)}-01`;
-  return { startDate, endDate: addDays(addMonths(startDate, 1), -1) };
 }
 
 /** Lists the weeks of the month of `date`, from Sunday. A day of another month is null. */

@@ -54,11 +54,16 @@ describe('createSeries', () => {
     expect(repeat.endAt).toBe(repeat.startAt);
   });
 
-  test('the events share a seriesId and have their own ids', () => {
+  test('the events share a seriesId', () => {
     const [first, second] = createWeeklySeries({}, '2027-02-09');
 
     expect(first.seriesId).toEqual(expect.any(String));
     expect(second.seriesId).toBe(first.seriesId);
+  });
+
+  test('each event has its own id', () => {
+    const [first, second] = createWeeklySeries({}, '2027-02-09');
+
     expect(second.id).not.toBe(first.id);
   });
 

@@ -5,6 +5,7 @@ import {
   type SummaryPeriod,
 } from './summary-section.ts';
 import { EMERGENCY_NUMBERS } from '../emergency/emergency-numbers.ts';
+import { findAsNeededSchedule } from '../medications/as-needed-schedule.ts';
 import {
   getDoseKey,
   getDoseLogInstant,
@@ -14,14 +15,12 @@ import {
 } from '../medications/dose-log.ts';
 import { listAllDoses, listDoses, type Dose } from '../medications/doses.ts';
 import { listDuplicateDoses } from '../medications/duplicate-doses.ts';
-import { getCurrentSchedule } from '../medications/effective-schedules.ts';
 import { formatAmount, formatAsNeededLimits, formatDoseLog } from '../medications/labels.ts';
 import { filterByMedication, type MedicationRecords } from '../medications/medication-records.ts';
-import { getMedicationStatus } from '../medications/medication-status.ts';
 import { listRelatedLogWarnings } from '../medications/scheduled-dose-warnings.ts';
 import { formatCount } from '../text/format-count.ts';
 import { addDays } from '../time/dates.ts';
-import { addMilliseconds, DAY_MS } from '../time/durations.ts';
+import { addMilliseconds } from '../time/durations.ts';
 import { getLocalDate, getLocalDateTime } from '../time/time-zones.ts';
 
 const { poisonCentre } = EMERGENCY_NUMBERS;
@@ -139,9 +138,8 @@ export function listAsNeededEntries(
   const today = getLocalDate(now, child.timeZone);
 
   return records.medications.flatMap((medication) => {
-    const schedule = getCurrentSchedule(medication, records.schedules, today);
-    const isActive = getMedicationStatus(medication, records.stops, today) === 'active';
-    if (!isActive || schedule?.frequency !== 'asNeeded') return [];
+    const schedule = findAsNeededSchedule(medication, records, today);
+    if (!schedule) return [];
 
     const limitsText = formatAsNeededLimits(schedule);
     const doseLogs = listAdministrations(filterByMedication(records.doseLogs, medication.id));

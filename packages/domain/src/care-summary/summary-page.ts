@@ -2,15 +2,8 @@ import type { CareSummary } from './care-summary.ts';
 import { listDetails, type SummaryEntry, type SummarySection } from './summary-section.ts';
 import { DISCLAIMER } from '../legal/disclaimer.ts';
 import { html, renderMultilineText, type Html } from '../reports/html.ts';
-import { renderPage } from '../reports/page.ts';
-import { getDayOfWeek } from '../time/dates.ts';
-import {
-  formatDate,
-  formatMonthAndDay,
-  formatTime,
-  getTimeZoneLabel,
-  getWeekdayName,
-} from '../time/format.ts';
+import { renderPage, type PrintablePage } from '../reports/page.ts';
+import { formatDate, formatTime, formatWeekdayAndDate, getTimeZoneLabel } from '../time/format.ts';
 import { getLocalDate, getLocalDateTime } from '../time/time-zones.ts';
 
 const styles = html`<style>
@@ -36,10 +29,7 @@ function formatTimestamp(instant: Date | string, timeZone: string): string {
 }
 
 function renderEntry({ date, time, title, details, warning }: SummaryEntry): Html {
-  const timeParts = listDetails(
-    date && `${getWeekdayName(getDayOfWeek(date)).slice(0, 3)}, ${formatMonthAndDay(date)}`,
-    time && formatTime(time),
-  );
+  const timeParts = listDetails(date && formatWeekdayAndDate(date), time && formatTime(time));
   return html`<tr>
     <th>${timeParts.join(', ')}</th>
     <td><strong>${title}</strong></td>
@@ -65,7 +55,7 @@ function renderSection({ title, entries, emptyText }: SummarySection): Html {
 export function renderSummaryPage(
   { child, period, areas, sections }: CareSummary,
   lastSyncedAt: string | null,
-): { title: string; html: string } {
+): PrintablePage {
   const { name, timeZone } = child;
   const heading = `Handoff for ${name}`;
   const subtitleLines = listDetails(

@@ -3,11 +3,12 @@ import { object, string } from 'yup';
 import { documentDetailsSchema } from './document.ts';
 import { declareResponse, type Endpoint } from '../api/endpoint.ts';
 import { signedAccess, type DownloadUrlResponse } from '../api/signed-url.ts';
+import { KILOBYTE } from '../bytes/units.ts';
 import { childParamsSchema } from '../children/child.ts';
 import { createIntegerField, idField } from '../validation/fields.ts';
 
 /** In base64 characters. */
-export const MAXIMUM_THUMBNAIL_LENGTH = 128 * 1024;
+export const MAXIMUM_THUMBNAIL_LENGTH = 128 * KILOBYTE;
 
 const documentParamsSchema = childParamsSchema.shape({ documentId: idField });
 const uploadParamsSchema = childParamsSchema.shape({ uploadId: idField });

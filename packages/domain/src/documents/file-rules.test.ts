@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { checkFileSize, detectMimeType } from './file-rules.ts';
 import { buildFileContent } from '../../test/build-file.ts';
-import { MEGABYTE } from '../plans/plan.ts';
+import { MEGABYTE } from '../bytes/units.ts';
 
 test.each([
   ['pdf', 'application/pdf'],

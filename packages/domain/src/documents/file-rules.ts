@@ -1,4 +1,4 @@
-import { MEGABYTE } from '../plans/plan.ts';
+import { MEGABYTE } from '../bytes/units.ts';
 
 export const MAXIMUM_FILE_BYTES = 25 * MEGABYTE;
 export const MAXIMUM_AVATAR_BYTES = MEGABYTE;

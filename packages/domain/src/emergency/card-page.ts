@@ -1,7 +1,7 @@
 import { cardSectionLabels, type CardContent } from './card-content.ts';
 import { EMERGENCY_NUMBERS, EMERGENCY_SERVICES } from './emergency-numbers.ts';
 import { html, renderMultilineText, type Html } from '../reports/html.ts';
-import { renderPage } from '../reports/page.ts';
+import { renderPage, type PrintablePage } from '../reports/page.ts';
 import { formatDate } from '../time/format.ts';
 
 const styles = html`<style>
@@ -64,7 +64,7 @@ function renderFooter(today: string): Html {
 export function renderCardPage(
   { name, profileLines, sections, contacts }: CardContent,
   { photoUri, today }: { photoUri: string | null; today: string },
-): { title: string; html: string } {
+): PrintablePage {
   const title = `Emergency card for ${name}`;
   const body = [
     photoUri && html`<img src="${photoUri}" alt="Photo of ${name}" />`,

@@ -1,5 +1,5 @@
-import { groupBy } from './group-by.ts';
 import { getMean } from './statistics.ts';
+import { groupBy } from '../arrays/group-by.ts';
 import type { CareNote } from '../notes/care-note.ts';
 
 export type BehaviourNote = Pick<

@@ -5,7 +5,7 @@ import {
   getSleepByNight,
   type DailyValue,
 } from './daily-values.ts';
-import { groupBy } from './group-by.ts';
+import { formatMoodScore, formatSleepHours } from './labels.ts';
 import {
   MINIMUM_DAY_COUNT,
   SIGNIFICANCE_LEVEL,
@@ -13,6 +13,7 @@ import {
   type PatternNote,
 } from './pattern.ts';
 import { getMean, getMeanDifferencePValue, roundToTenth } from './statistics.ts';
+import { groupBy } from '../arrays/group-by.ts';
 import type { NoteCategory } from '../notes/care-note.ts';
 import { formatCount } from '../text/format-count.ts';
 import {
@@ -49,7 +50,7 @@ const sleepMetric: Metric = {
   minimumDifference: 0.5,
   lowerText: 'Nights were shorter',
   higherText: 'Nights were longer',
-  describeMean: (mean, dayCount) => `${formatCount(mean, 'hour')} over ${dayCount} nights`,
+  describeMean: (mean, dayCount) => `${formatSleepHours(mean)} over ${dayCount} nights`,
 };
 
 const moodMetric: Metric = {
@@ -58,7 +59,7 @@ const moodMetric: Metric = {
   minimumDifference: 0.5,
   lowerText: 'Mood was lower',
   higherText: 'Mood was higher',
-  describeMean: (mean, dayCount) => `${mean} out of 5 over ${dayCount} days`,
+  describeMean: (mean, dayCount) => `${formatMoodScore(mean)} over ${dayCount} days`,
 };
 
 const behaviourMetric: Metric = {

@@ -1,5 +1,4 @@
 import { groupByAntecedent } from './behaviour-statistics.ts';
-import { groupBy } from './group-by.ts';
 import { createCachedGetLocalHour } from './local-hour-cache.ts';
 import {
   MINIMUM_DAY_COUNT,
@@ -8,6 +7,7 @@ import {
   type PatternNote,
 } from './pattern.ts';
 import { getBinomialPValue, getSum } from './statistics.ts';
+import { groupBy } from '../arrays/group-by.ts';
 import { formatCount } from '../text/format-count.ts';
 import { getDayOfWeek } from '../time/dates.ts';
 import { getWeekdayName } from '../time/format.ts';

@@ -1,7 +1,8 @@
 import { getDailyMean, getMoodByDay, getSleepByNight, type DailyValue } from './daily-values.ts';
-import { groupBy } from './group-by.ts';
 import { roundToTenth } from './statistics.ts';
+import { groupBy } from '../arrays/group-by.ts';
 import type { CareNote, NoteCategory } from '../notes/care-note.ts';
+import { getYearMonth } from '../time/dates.ts';
 
 export type StatisticsNote = Pick<
   CareNote,
@@ -56,7 +57,7 @@ export function getNoteStatistics(notes: readonly StatisticsNote[]): NoteStatist
 
 /** Returns the statistics of each month that has a note, oldest first. */
 export function getMonthlyStatistics(notes: readonly StatisticsNote[]): MonthlyStatistics[] {
-  return [...groupBy(notes, (note) => note.occurredDate.slice(0, 7))]
+  return [...groupBy(notes, (note) => getYearMonth(note.occurredDate))]
     .map(([month, monthNotes]) => ({ month, ...getNoteStatistics(monthNotes) }))
     .sort((first, second) => (first.month < second.month ? -1 : 1));
 }

@@ -1,9 +1,10 @@
 import { getDatePosition, type ChartPoint } from './chart.ts';
-import { groupBy } from './group-by.ts';
+import { groupBy } from '../arrays/group-by.ts';
 import {
   addDays,
   countDaysBetween,
   getDayOfWeek,
+  getStartOfMonth,
   listDates,
   type DateRange,
 } from '../time/dates.ts';
@@ -23,7 +24,7 @@ export function getInterval(range: DateRange): Interval {
 /** A week starts on Monday. */
 function getIntervalStartDate(date: string, interval: Interval): string {
   if (interval === 'day') return date;
-  return interval === 'week' ? addDays(date, 1 - getDayOfWeek(date)) : `${date.slice(0, 7)}-01`;
+  return interval === 'week' ? addDays(date, 1 - getDayOfWeek(date)) : getStartOfMonth(date);
 }
 
 export function formatAxisDate(date: string, interval: Interval): string {

@@ -1,7 +1,7 @@
 import type { Invitation } from './invitation.ts';
-import { AREAS, getEndDate, type Membership } from './membership.ts';
+import { getEndDate, type Membership } from './membership.ts';
 import { findPreset, type Preset } from './presets.ts';
-import type { Area, Level, Rights } from './rights.ts';
+import { AREAS, type Area, type Level, type Rights } from './rights.ts';
 import { getContributorName, type Child } from '../children/child.ts';
 import { formatDate } from '../time/format.ts';
 

@@ -1,9 +1,7 @@
-import { areaLevels, hasRight, type Area, type Rights } from './rights.ts';
+import { hasAllRights, type Rights } from './rights.ts';
 import { addDays } from '../time/dates.ts';
 import { addMilliseconds } from '../time/durations.ts';
 import { getLocalDate, getStartOfDay } from '../time/time-zones.ts';
-
-export const AREAS = Object.keys(areaLevels) as Area[];
 
 /** What the owner chooses for one member. */
 export interface AccessGrant {
@@ -33,10 +31,6 @@ export function getExpiresAt(endDate: string, timeZone: string): string {
 /** Returns the last date with access. */
 export function getEndDate(expiresAt: string, timeZone: string): string {
   return getLocalDate(addMilliseconds(expiresAt, -1), timeZone);
-}
-
-export function hasAllRights(rights: Rights, requiredRights: Rights): boolean {
-  return AREAS.every((area) => hasRight(rights, area, requiredRights[area]));
 }
 
 function getExpiryEpochMs({ expiresAt }: AccessGrant): number {

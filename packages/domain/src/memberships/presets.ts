@@ -1,5 +1,4 @@
-import { AREAS } from './membership.ts';
-import { NO_RIGHTS, OWNER_RIGHTS, type Rights } from './rights.ts';
+import { AREAS, NO_RIGHTS, OWNER_RIGHTS, type Rights } from './rights.ts';
 
 export const PRESETS = ['parent', 'caregiver', 'therapist', 'viewOnly'] as const;
 

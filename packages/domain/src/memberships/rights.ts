@@ -17,6 +17,8 @@ export type Area = keyof typeof areaLevels;
 export type Rights = { [Key in Area]: (typeof areaLevels)[Key][number] };
 export type Level = Rights[Area];
 
+export const AREAS = Object.keys(areaLevels) as Area[];
+
 /** An absent area means `none`: spread the value over `NO_RIGHTS`. */
 export const rightsSchema = object({
   notes: createEnumField(areaLevels.notes).optional(),
@@ -61,4 +63,8 @@ export function canAccess<Key extends Area>(
 ): boolean {
   const isWrite = level === 'log' || level === 'edit';
   return hasRight(child.rights, area, level) && !(isWrite && child.archived);
+}
+
+export function hasAllRights(rights: Rights, requiredRights: Rights): boolean {
+  return AREAS.every((area) => hasRight(rights, area, requiredRights[area]));
 }

@@ -13,6 +13,7 @@ import {
   instantField,
 } from '../validation/fields.ts';
 
+export const MAXIMUM_NOTE_LENGTH = 5000;
 export const NOTE_CATEGORIES = ['sleep', 'food', 'mood', 'behaviour', 'moment'] as const;
 
 export type NoteCategory = (typeof NOTE_CATEGORIES)[number];
@@ -23,7 +24,7 @@ export const careNoteFields = {
   occurredAt: instantField,
   /** The date of `occurredAt` in the child's time zone. */
   occurredDate: dateField,
-  text: createRequiredTextField(5000, 'Write what happened'),
+  text: createRequiredTextField(MAXIMUM_NOTE_LENGTH, 'Write what happened'),
   moodScore: createIntegerField(1, 5).nullable(),
   sleepHours: createNumberField(0, 24).nullable(),
   isNap: booleanField.nullable(),

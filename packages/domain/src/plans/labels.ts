@@ -1,6 +1,6 @@
 import { planLimits, type Plan } from './plan.ts';
 import type { BillingPeriod, Store } from './products.ts';
-import { formatBytes } from '../text/format-bytes.ts';
+import { formatBytes } from '../bytes/format-bytes.ts';
 import { formatCount } from '../text/format-count.ts';
 
 export const planLabels: Record<Plan, string> = { free: 'Free', core: 'Core', pro: 'Pro' };

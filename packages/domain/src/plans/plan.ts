@@ -1,3 +1,5 @@
+import { GIGABYTE, MEGABYTE } from '../bytes/units.ts';
+
 export const PLANS = ['free', 'core', 'pro'] as const;
 
 export type Plan = (typeof PLANS)[number];
@@ -10,9 +12,6 @@ export interface PlanLimits {
   hasLongRangeInsights: boolean;
   hasBriefs: boolean;
 }
-
-export const MEGABYTE = 1024 * 1024;
-export const GIGABYTE = 1024 * MEGABYTE;
 
 export const planLimits: Record<Plan, PlanLimits> = {
   free: {

@@ -1,4 +1,4 @@
-import { groupBy } from '../insights/group-by.ts';
+import { groupBy } from '../arrays/group-by.ts';
 import type { CareNote } from '../notes/care-note.ts';
 
 const MAXIMUM_CHOICE_COUNT = 10;

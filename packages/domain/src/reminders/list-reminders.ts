@@ -1,4 +1,5 @@
 import { buildReminderId, type Reminder, type ReminderKind } from './reminder.ts';
+import { groupBy } from '../arrays/group-by.ts';
 import type { Child } from '../children/child.ts';
 import { MISSED_DOSE_THRESHOLD_MS } from '../medications/dose-status.ts';
 import { listDoses, type Dose } from '../medications/doses.ts';
@@ -23,19 +24,7 @@ export function getReminderDateRange({ child, now, lookaheadMs }: ReminderQuery)
   };
 }
 
-type DoseGroup = [Dose, ...Dose[]];
-
-function groupByScheduledAt(doses: Dose[]): DoseGroup[] {
-  const groups = new Map<number, DoseGroup>();
-  for (const dose of doses) {
-    const group = groups.get(dose.scheduledAt.getTime());
-    if (group) group.push(dose);
-    else groups.set(dose.scheduledAt.getTime(), [dose]);
-  }
-  return [...groups.values()];
-}
-
-function buildReminders(child: ReminderQuery['child'], doses: DoseGroup): Reminder[] {
+function buildReminders(child: ReminderQuery['child'], doses: [Dose, ...Dose[]]): Reminder[] {
   const [{ scheduledAt, scheduledDate, scheduledTime }] = doses;
   const followUpAt = addMilliseconds(scheduledAt, FOLLOW_UP_DELAY_MS);
   const missedAt = addMilliseconds(scheduledAt, MISSED_DOSE_THRESHOLD_MS);
@@ -75,7 +64,7 @@ export function listReminders(records: MedicationRecords, query: ReminderQuery):
     ...getReminderDateRange(query),
   }).filter(({ medication, isOrphaned }) => medication.reminders && !isOrphaned);
 
-  return groupByScheduledAt(doses)
+  return [...groupBy(doses, ({ scheduledAt }) => scheduledAt.getTime()).values()]
     .flatMap((group) => buildReminders(child, group))
     .filter(({ remindAt, expiresAt }) => expiresAt > now && remindAt <= endAt)
     .sort(compareRemindAt);

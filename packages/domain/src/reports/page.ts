@@ -2,6 +2,12 @@ import { html, type Html, type HtmlValue } from './html.ts';
 
 export const PAGE_MARGIN_POINTS = 36;
 
+export interface PrintablePage {
+  /** The name of the PDF. */
+  title: string;
+  html: string;
+}
+
 interface PageOptions {
   /** The document's title and its first heading. */
   title: string;

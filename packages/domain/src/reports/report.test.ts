@@ -39,6 +39,10 @@ test('is labelled family-reported and carries the disclaimer', () => {
   expect(html).toContain(DISCLAIMER);
 });
 
+test('a report without a brief has no AI footer', () => {
+  expect(renderHtml()).not.toContain('Not medical advice');
+});
+
 test('the title names the child and the date', () => {
   expect(renderReport(buildReportData()).title).toBe('Care report for Maya, Mar 1, 2027');
 });
@@ -92,7 +96,6 @@ describe('a brief', () => {
 
   test('adds the AI footer', () => {
     expect(renderHtml({}, buildBrief())).toContain('Not medical advice');
-    expect(renderHtml({})).not.toContain('Not medical advice');
   });
 });
 

@@ -5,7 +5,7 @@ import {
   renderChartSections,
   renderMeasurementSection,
 } from './note-sections.ts';
-import { renderPage } from './page.ts';
+import { renderPage, type PrintablePage } from './page.ts';
 import type { ReportData } from './report-data.ts';
 import { AI_FOOTER_TEXT } from '../assistant/ai-report.ts';
 import { briefSectionLabels, type BriefContent, type BriefSectionName } from '../briefs/brief.ts';
@@ -100,10 +100,7 @@ function renderFigures({ range, today, notes, measurements, medications }: Repor
 }
 
 /** Renders the figures and, if given, a brief's text. The result suits `PrintService.sharePdf`. */
-export function renderReport(
-  data: ReportData,
-  brief?: ReportBrief,
-): { title: string; html: string } {
+export function renderReport(data: ReportData, brief?: ReportBrief): PrintablePage {
   const heading = `${brief ? 'Appointment brief' : 'Care report'} for ${data.child.name}`;
   const body = [
     brief && renderTextSection(brief, 'questions'),

@@ -9,8 +9,8 @@ import {
 import type { BaseRecord } from './record.ts';
 import { declareResponse, type Endpoint } from '../api/endpoint.ts';
 import type { ErrorCode } from '../api/errors.ts';
+import { MEGABYTE } from '../bytes/units.ts';
 import { childParamsSchema } from '../children/child.ts';
-import { MEGABYTE } from '../plans/plan.ts';
 import { createIntegerField } from '../validation/fields.ts';
 
 export const MAXIMUM_PUSH_RECORD_COUNT = 500;

@@ -1,4 +1,4 @@
-import { groupBy } from '../insights/group-by.ts';
+import { groupBy } from '../arrays/group-by.ts';
 import {
   formatMedicationChange,
   type MedicationChange,

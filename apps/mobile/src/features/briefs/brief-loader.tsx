@@ -1,5 +1,5 @@
 import { BRIEF_SECTION_NAMES, type BriefSectionName } from '@care/domain/briefs/brief';
-import type { Edit } from '@care/domain/briefs/merge-edits';
+import type { Edit } from '@care/domain/briefs/merge-content';
 import type { Child } from '@care/domain/children/child';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';

@@ -1,6 +1,6 @@
 import { endpoints } from '@care/domain/api/endpoints';
 import type { Brief, BriefContent } from '@care/domain/briefs/brief';
-import { mergeContent } from '@care/domain/briefs/merge-edits';
+import { mergeContent } from '@care/domain/briefs/merge-content';
 import type { Child } from '@care/domain/children/child';
 
 import {

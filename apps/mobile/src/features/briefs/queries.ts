@@ -1,5 +1,5 @@
 import type { Brief, BriefContent, BriefSectionName } from '@care/domain/briefs/brief';
-import { mergeText, type Edit } from '@care/domain/briefs/merge-edits';
+import { mergeText, type Edit } from '@care/domain/briefs/merge-content';
 import type { Child } from '@care/domain/children/child';
 import { getLocalDate } from '@care/domain/time/time-zones';
 import { sql, type Updateable } from 'kysely';

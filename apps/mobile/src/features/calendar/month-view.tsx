@@ -1,5 +1,5 @@
-import { getMonthRange, groupEventsByDate } from '@care/domain/calendar/event-dates';
-import { addDays } from '@care/domain/time/dates';
+import { groupEventsByDate } from '@care/domain/calendar/event-dates';
+import { addDays, getMonthRange } from '@care/domain/time/dates';
 import { formatRelativeDate } from '@care/domain/time/format';
 import { getInstant } from '@care/domain/time/time-zones';
 import type { ReactElement } from 'react';

@@ -1,6 +1,6 @@
 import { endpoints } from '@care/domain/api/endpoints';
+import { formatBytes } from '@care/domain/bytes/format-bytes';
 import type { Document } from '@care/domain/documents/document';
-import { formatBytes } from '@care/domain/text/format-bytes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { createFakeServices } from '@care/dev-preview/fakes/fake-services.ts';
-import { MEGABYTE } from '@care/domain/plans/plan';
+import { MEGABYTE } from '@care/domain/bytes/units';
 import { buildFileContent } from '@care/domain/test/build-file';
 
 import { prepareFile } from './prepare-file.ts';

@@ -1,5 +1,5 @@
+import { formatBytes } from '@care/domain/bytes/format-bytes';
 import { EXPORT_MIME_TYPE } from '@care/domain/export/endpoints';
-import { formatBytes } from '@care/domain/text/format-bytes';
 import type { ReactElement } from 'react';
 
 import { useExport, type ExportState } from './use-export.ts';

@@ -4,8 +4,8 @@ import {
   describeRight,
   getRoleLabel,
 } from '@care/domain/memberships/labels';
-import { AREAS, type AccessGrant } from '@care/domain/memberships/membership';
-import type { Rights } from '@care/domain/memberships/rights';
+import type { AccessGrant } from '@care/domain/memberships/membership';
+import { AREAS, type Rights } from '@care/domain/memberships/rights';
 import type { ReactElement } from 'react';
 
 import { Badge } from '../../ui/badge.tsx';

@@ -4,9 +4,15 @@ import {
   levelLabels,
   presetLabels,
 } from '@care/domain/memberships/labels';
-import { AREAS, hasAllRights } from '@care/domain/memberships/membership';
 import { findPreset, presetRights, PRESETS } from '@care/domain/memberships/presets';
-import { areaLevels, hasRight, type Area, type Rights } from '@care/domain/memberships/rights';
+import {
+  areaLevels,
+  AREAS,
+  hasAllRights,
+  hasRight,
+  type Area,
+  type Rights,
+} from '@care/domain/memberships/rights';
 import type { ReactElement } from 'react';
 
 import { ListCard } from '../../ui/card.tsx';

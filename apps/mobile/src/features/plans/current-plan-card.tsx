@@ -1,9 +1,9 @@
 import type { Account } from '@care/domain/account/account';
+import { formatBytes } from '@care/domain/bytes/format-bytes';
 import type { PlanUsage } from '@care/domain/plans/endpoints';
 import type { Entitlement } from '@care/domain/plans/entitlement';
 import { formatChildLimit, planLabels } from '@care/domain/plans/labels';
 import { planLimits } from '@care/domain/plans/plan';
-import { formatBytes } from '@care/domain/text/format-bytes';
 import { formatCount } from '@care/domain/text/format-count';
 import { formatDate, formatMonthAndDay } from '@care/domain/time/format';
 import { getLocalDate } from '@care/domain/time/time-zones';

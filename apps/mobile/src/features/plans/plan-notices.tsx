@@ -1,6 +1,6 @@
+import { formatBytes } from '@care/domain/bytes/format-bytes';
 import { formatChildLimit, planLabels } from '@care/domain/plans/labels';
 import { planLimits, type Plan } from '@care/domain/plans/plan';
-import { formatBytes } from '@care/domain/text/format-bytes';
 import { formatCount } from '@care/domain/text/format-count';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';

@@ -1,5 +1,5 @@
 import { briefContentSchema, type Brief, type BriefContent } from '@care/domain/briefs/brief';
-import { mergeContent, type Edit } from '@care/domain/briefs/merge-edits';
+import { mergeContent, type Edit } from '@care/domain/briefs/merge-content';
 import { validateInput } from '@care/domain/validation/validate-input';
 import type { SelectQueryBuilder } from 'kysely';
 

@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { MEGABYTE } from '@care/domain/plans/plan';
+import { MEGABYTE } from '@care/domain/bytes/units';
 import { buildFileContent } from '@care/domain/test/build-file';
 import { HOUR_MS } from '@care/domain/time/durations';
 import { expect, test, vi } from 'vitest';

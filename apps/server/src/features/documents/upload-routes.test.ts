@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { endpoints } from '@care/domain/api/endpoints';
+import { MEGABYTE } from '@care/domain/bytes/units';
 import { MAXIMUM_FILE_BYTES } from '@care/domain/documents/file-rules';
-import { MEGABYTE } from '@care/domain/plans/plan';
 import { buildFileContent } from '@care/domain/test/build-file';
 import { expect, test } from 'vitest';
 

@@ -1,5 +1,5 @@
 import type { Child } from '@care/domain/children/child';
-import { hasAllRights } from '@care/domain/memberships/membership';
+import { hasAllRights } from '@care/domain/memberships/rights';
 import type { CollectionName, CollectionRecords } from '@care/domain/sync/collections';
 import { sql, type RawBuilder } from 'kysely';
 

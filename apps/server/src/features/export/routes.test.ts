@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { requireSuccess } from '@care/dev-server/api-user';
 import { uploadAvatar, uploadDocument } from '@care/dev-server/uploads';
 import { endpoints } from '@care/domain/api/endpoints';
-import { MEGABYTE } from '@care/domain/plans/plan';
+import { MEGABYTE } from '@care/domain/bytes/units';
 import { buildFileContent } from '@care/domain/test/build-file';
 import { buildDoseLog, buildMedication } from '@care/domain/test/build-medication';
 import { buildNote } from '@care/domain/test/build-note';

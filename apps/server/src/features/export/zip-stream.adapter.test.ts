@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import { MEGABYTE } from '@care/domain/plans/plan';
+import { MEGABYTE } from '@care/domain/bytes/units';
 import { expect, test } from 'vitest';
 
 import { createZipStream } from './zip-stream.ts';

@@ -1,5 +1,5 @@
 import { formatDate } from '@care/domain/time/format';
-import { getInstant, getLocalDateTime } from '@care/domain/time/time-zones';
+import { getLocalDateTime, getStartOfDay } from '@care/domain/time/time-zones';
 
 import type { ExcerptScope } from './excerpt-scope.ts';
 import type { ExcerptSection } from './serialize-excerpt.ts';
@@ -29,11 +29,7 @@ export async function loadEventSection(
     .select(['id', 'type', 'title', 'startAt', 'done'])
     .where('childId', '=', child.id)
     .where('deletedAt', 'is', null)
-    .where(
-      'startAt',
-      '>=',
-      getInstant({ date: today, time: '00:00' }, child.timeZone).toISOString(),
-    )
+    .where('startAt', '>=', getStartOfDay(today, child.timeZone).toISOString())
     .orderBy('startAt')
     .limit(EVENT_LIMIT)
     .execute();

@@ -1,4 +1,10 @@
-import { addDays, addMonths, type DateRange } from '@care/domain/time/dates';
+import {
+  addDays,
+  addMonths,
+  getMonthRange,
+  getStartOfMonth,
+  type DateRange,
+} from '@care/domain/time/dates';
 import { parse, type ParsedComponents, type ParsedResult } from 'chrono-node';
 
 const MAXIMUM_RANGE_COUNT = 3;
@@ -24,10 +30,6 @@ interface DateMention extends DateRange {
   text: string;
 }
 
-function getMonthsRange(startDate: string, monthCount: number): DateRange {
-  return { startDate, endDate: addDays(addMonths(startDate, monthCount), -1) };
-}
-
 /** chrono-node picks the nearest occurrence of a date without a year; a record holds only the past. */
 function getPastDate(components: ParsedComponents, latestDate: string): string {
   const date = (['year', 'month', 'day'] as const)
@@ -42,8 +44,8 @@ function getNamedRange(components: ParsedComponents, latestDate: string): DateRa
   const date = getPastDate(components, latestDate);
   if (components.isCertain('day') || components.isCertain('weekday'))
     return { startDate: date, endDate: date };
-  if (components.isCertain('month')) return getMonthsRange(`${date.slice(0, 7)}-01`, 1);
-  return getMonthsRange(`${date.slice(0, 4)}-01-01`, 12);
+  if (components.isCertain('month')) return getMonthRange(date);
+  return getMonthRange(`${date.slice(0, 4)}-01-01`, 12);
 }
 
 function getParsedRange(
@@ -61,7 +63,7 @@ function getParsedRange(
   const isLast = /\blast $/i.test(question.slice(0, index));
   const endRange = getNamedRange(
     end ?? start,
-    isLast ? addDays(`${today.slice(0, 7)}-01`, -1) : today,
+    isLast ? addDays(getStartOfMonth(today), -1) : today,
   );
   return {
     startDate: getNamedRange(start, endRange.startDate).startDate,
@@ -69,7 +71,7 @@ function getParsedRange(
   };
 }
 
-function namesDate({ start, end, text }: ParsedResult): boolean {
+function isDateMention({ start, end, text }: ParsedResult): boolean {
   const isTimeOnly =
     start.isCertain('hour') && !start.isCertain('day') && !start.isCertain('weekday');
   const isOrdinaryWord = /^(?:sat|sun|mar|wed|now|morning|afternoon|evening|night|noon)$/.test(
@@ -87,7 +89,7 @@ function namesDate({ start, end, text }: ParsedResult): boolean {
 function listParsedMentions(question: string, today: string): DateMention[] {
   // Noon in the process's zone, which is the zone of chrono-node's components.
   return parse(question, new Date(`${today}T12:00:00`))
-    .filter(namesDate)
+    .filter(isDateMention)
     .map((result) => ({
       index: result.index,
       text: result.text,
@@ -102,7 +104,7 @@ function listSeasonMentions(question: string, today: string): DateMention[] {
       if (!season) return [];
       const years = year ? [year] : [0, 1, 2].map((offset) => Number(today.slice(0, 4)) - offset);
       const range = years
-        .map((startYear) => getMonthsRange(`${startYear}-${season.month}-01`, season.monthCount))
+        .map((startYear) => getMonthRange(`${startYear}-${season.month}-01`, season.monthCount))
         .find(({ startDate, endDate }) => (/last/i.test(modifier) ? endDate : startDate) <= today);
       return range
         ? { ...range, index: index + modifier.length + 1, text: text.slice(modifier.length + 1) }
@@ -119,7 +121,7 @@ function listYearMentions(question: string, otherMentions: DateMention[]): DateM
           (other) => other.index <= index && index < other.index + other.text.length,
         ),
     )
-    .map(({ 0: year, index }) => ({ index, text: year, ...getMonthsRange(`${year}-01-01`, 12) }));
+    .map(({ 0: year, index }) => ({ index, text: year, ...getMonthRange(`${year}-01-01`, 12) }));
 }
 
 /** Returns the past date ranges that the English `text` names, ending at `today` at the latest. */

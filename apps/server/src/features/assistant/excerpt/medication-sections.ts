@@ -1,3 +1,5 @@
+import type { DatedChange } from '@care/domain/insights/correlations';
+import { listDatedChanges } from '@care/domain/insights/medication-insights';
 import {
   getDoseLogInstant,
   listAdministrations,
@@ -7,13 +9,9 @@ import {
 import { listDoses, type Dose } from '@care/domain/medications/doses';
 import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
 import { formatAmount, formatDosage } from '@care/domain/medications/labels';
-import {
-  formatMedicationChange,
-  listMedicationChanges,
-} from '@care/domain/medications/medication-changes';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
 import { getMedicationStatus } from '@care/domain/medications/medication-status';
-import { addDays, addMonths, isDateInRange } from '@care/domain/time/dates';
+import { addMonths, getTrailingRange, isDateInRange } from '@care/domain/time/dates';
 import { getLocalDateTime, type LocalDateTime } from '@care/domain/time/time-zones';
 
 import type { ExcerptScope } from './excerpt-scope.ts';
@@ -31,7 +29,7 @@ export interface MedicationHistory {
   doses: Dose[];
   asNeededDoses: (LocalDateTime & { medication: string; amount: string })[];
   /** Oldest first, including changes entered ahead. */
-  changes: { date: string; description: string }[];
+  changes: DatedChange[];
 }
 
 function getLocalLogTime(doseLog: DoseLog, timeZone: string): LocalDateTime {
@@ -62,9 +60,7 @@ export async function loadMedicationHistory(
         ...getLocalLogTime(doseLog, child.timeZone),
       };
     }),
-    changes: listMedicationChanges(records)
-      .filter(({ date }) => date >= range.startDate)
-      .map((change) => ({ date: change.date, description: formatMedicationChange(change) })),
+    changes: listDatedChanges(records, { ...range, endDate: null }),
   };
 }
 
@@ -101,10 +97,7 @@ function listDoseEntries(
   { doses, asNeededDoses }: MedicationHistory,
   { child, today, periods }: ExcerptScope,
 ): ExcerptEntry[] {
-  const ranges = [
-    { startDate: addDays(today, 1 - RECENT_DOSE_DAY_COUNT), endDate: today },
-    ...periods,
-  ];
+  const ranges = [getTrailingRange(today, RECENT_DOSE_DAY_COUNT), ...periods];
   const isIncluded = (date: string): boolean => ranges.some((range) => isDateInRange(date, range));
 
   const scheduledValues = doses

@@ -9,7 +9,12 @@ import {
   type Adherence,
 } from '@care/domain/medications/adherence';
 import { hasRight } from '@care/domain/memberships/rights';
-import { addDays, isDateInRange, type DateRange } from '@care/domain/time/dates';
+import {
+  getTrailingRange,
+  getYearMonth,
+  isDateInRange,
+  type DateRange,
+} from '@care/domain/time/dates';
 
 import type { ExcerptScope } from './excerpt-scope.ts';
 import type { MedicationHistory } from './medication-sections.ts';
@@ -24,10 +29,6 @@ const ANTECEDENT_LIMIT = 5;
 interface FigureSources {
   notes: FigureNote[] | null;
   medicationHistory: MedicationHistory | null;
-}
-
-function getRecentRange(today: string, dayCount: number): DateRange {
-  return { startDate: addDays(today, 1 - dayCount), endDate: today };
 }
 
 function getRoundedPercentage({ percentage }: Adherence): number | null {
@@ -75,7 +76,7 @@ function listMonthlyFigures(
     getMonthlyStatistics(rangeNotes).map((statistics) => [statistics.month, statistics]),
   );
   const dosesByMonth = Map.groupBy(medicationHistory?.doses ?? [], (dose) =>
-    dose.scheduledDate.slice(0, 7),
+    getYearMonth(dose.scheduledDate),
   );
   const months = [...new Set([...statisticsByMonth.keys(), ...dosesByMonth.keys()])];
 
@@ -106,7 +107,7 @@ function listPatterns(
   const ranges =
     question === null
       ? periods
-      : [...periods.slice(0, 1), getRecentRange(today, PATTERN_DAY_COUNT)];
+      : [...periods.slice(0, 1), getTrailingRange(today, PATTERN_DAY_COUNT)];
   const medicationChanges = medicationHistory?.changes ?? [];
   return ranges.flatMap((range) =>
     findPatterns({ notes, medicationChanges, range, timeZone: child.timeZone }).map(
@@ -121,7 +122,7 @@ export function listStatisticsSections(
 ): ExcerptSection[] {
   const { notes, medicationHistory } = sources;
   const recentPeriods = RECENT_PERIOD_DAY_COUNTS.map((dayCount) =>
-    getRecentRange(scope.today, dayCount),
+    getTrailingRange(scope.today, dayCount),
   );
   const periods = scope.question === null ? scope.periods : [...scope.periods, ...recentPeriods];
   const periodFigures = periods.map((period) => ({

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { mergeText } from './merge-edits.ts';
+import { mergeText } from './merge-content.ts';
 
 const base = 'Sleep?\nLunch?';
 

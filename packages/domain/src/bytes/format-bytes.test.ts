@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { formatBytes } from './format-bytes.ts';
-import { GIGABYTE, MEGABYTE } from '../plans/plan.ts';
+import { GIGABYTE, MEGABYTE } from './units.ts';
 
 test.each([
   [0, '0 KB'],

@@ -1,6 +1,4 @@
-import { GIGABYTE, MEGABYTE } from '../plans/plan.ts';
-
-const KILOBYTE = 1024;
+import { GIGABYTE, KILOBYTE, MEGABYTE } from './units.ts';
 
 /** For example "12 KB", "2.5 MB" or "10 GB". */
 export function formatBytes(sizeBytes: number): string {

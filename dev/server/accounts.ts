@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { ELIGIBLE_REGION } from '@care/domain/auth/eligibility';
+import type { MembershipStatus } from '@care/domain/memberships/membership';
 import { NO_RIGHTS, type Rights } from '@care/domain/memberships/rights';
 import type { Plan } from '@care/domain/plans/plan';
 import type { ServerContext } from '@care/server/context';
@@ -45,7 +46,7 @@ interface MembershipOptions {
   userId: string;
   inviteEmail: string;
   rights: Partial<Rights>;
-  status?: 'pending' | 'active' | 'revoked';
+  status?: MembershipStatus;
   expiresAt?: string;
 }
 

@@ -1,9 +1,11 @@
-import { generateKeyPairSync, randomBytes, type KeyObject } from 'node:crypto';
+import { generateKeyPairSync, type KeyObject } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { rootCertificates } from 'node:tls';
 
 import { generateIdentity } from 'age-encryption';
+
+import { generateRandomToken } from '../src/http/random-token.ts';
 
 function exportPrivateKey({ privateKey }: { privateKey: KeyObject }): string {
   return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
@@ -31,7 +33,7 @@ export async function writeProductionSettings(directory: string): Promise<Record
   return {
     DATABASE_URL: 'postgres://database.invalid/care',
     PUBLIC_URL: 'https://care.example.com',
-    SERVER_SECRET: randomBytes(32).toString('base64url'),
+    SERVER_SECRET: generateRandomToken(),
     FILE_DIRECTORY: directory,
     FILE_ENCRYPTION_KEY: await generateIdentity(),
     SMTP_URL: 'smtps://mail.invalid',

@@ -1,9 +1,9 @@
 // Deletes an account as its user would in the app. A server process then runs the erasure.
 import { normalizeEmail } from '@care/domain/auth/email';
-import { sql } from 'kysely';
 
 import { connectDatabase } from './connect-database.ts';
 import { exitOnStartUpError, StartUpError } from '../configuration/start-up-error.ts';
+import { setTransactionUser } from '../database/transaction.ts';
 import { deleteAccount } from '../features/deletion/delete-account.ts';
 
 async function deleteAccountByEmail(email: string | undefined): Promise<void> {
@@ -16,7 +16,7 @@ async function deleteAccountByEmail(email: string | undefined): Promise<void> {
     .where('email', '=', normalizeEmail(email))
     .executeTakeFirstOrThrow(() => new StartUpError(`No account has email=${email}`));
   await database.transaction().execute(async (transaction) => {
-    await sql`select set_config('app.user_id', ${userId}, true)`.execute(transaction);
+    await setTransactionUser(transaction, userId);
     await deleteAccount(transaction, userId);
   });
   console.log(`Deleted userId=${userId}`);

@@ -1,7 +1,7 @@
 // Prints new secrets as lines of an environment file.
-import { randomBytes } from 'node:crypto';
-
 import { generateIdentity } from 'age-encryption';
 
-console.log(`SERVER_SECRET=${randomBytes(32).toString('base64url')}`);
+import { generateRandomToken } from '../http/random-token.ts';
+
+console.log(`SERVER_SECRET=${generateRandomToken()}`);
 console.log(`FILE_ENCRYPTION_KEY=${await generateIdentity()}`);

@@ -31,3 +31,8 @@ export function runUserTransaction<Result>(
     return callback(transaction);
   });
 }
+
+/** Sets the result of get_user_id() for a job or a command. Row-level security stays bypassed. */
+export async function setTransactionUser(transaction: Transaction, userId: string): Promise<void> {
+  await sql`select set_config('app.user_id', ${userId}, true)`.execute(transaction);
+}

@@ -8,10 +8,10 @@ import type { FastifyRequest } from 'fastify';
 import type { InferType } from 'yup';
 
 import type { Database } from '../database/database.ts';
-import { runUserTransaction, type Identity } from '../database/transaction.ts';
+import type { Identity } from '../database/transaction.ts';
 import { ApiError } from '../http/api-error.ts';
 import { computeKeyedHash } from '../http/keyed-hash.ts';
-import type { UserScope } from '../http/register-endpoint.ts';
+import { createUserScope, type UserScope } from '../http/user-scope.ts';
 
 /** A transfer must start within this time. It may end later. */
 const SIGNED_URL_LIFETIME_MS = 2 * MINUTE_MS;
@@ -59,7 +59,7 @@ export function verifySignedUrl(
   { serverSecret, clock, database }: SigningContext & { database: Database },
   { request, query }: { request: FastifyRequest; query: SignedQuery },
 ): UserScope {
-  const { userId, deviceId, expiresAt, signature } = query;
+  const { expiresAt, signature } = query;
   const { method, url } = request;
   const [path = ''] = url.split('?');
 
@@ -70,9 +70,5 @@ export function verifySignedUrl(
   if (new Date(expiresAt) <= clock.getTime()) {
     throw new ApiError('FORBIDDEN', `The URL expired at expiresAt=${expiresAt}`);
   }
-  return {
-    userId,
-    deviceId,
-    runTransaction: (callback) => runUserTransaction(database, { userId, deviceId }, callback),
-  };
+  return createUserScope(database, query);
 }

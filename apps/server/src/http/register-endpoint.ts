@@ -10,11 +10,7 @@ import {
   requireAllowedRegionOrReviewer,
   type ClaimedEmail,
 } from './request-guards.ts';
-import { runUserTransaction, type Identity, type RunTransaction } from '../database/transaction.ts';
-
-export interface UserScope extends Identity {
-  runTransaction: RunTransaction;
-}
+import { createUserScope, type UserScope } from './user-scope.ts';
 
 type HandlerInput<Definition extends Endpoint> = EndpointInput<Definition> &
   (Definition['access'] extends 'user' ? UserScope : unknown) & {
@@ -32,15 +28,6 @@ interface EndpointOptions<Definition extends Endpoint> {
    * acts. The region is then checked after the body is read.
    */
   getClaimedEmail?: (input: EndpointInput<Definition>) => ClaimedEmail;
-}
-
-function createUserScope({ identity, server }: FastifyRequest): UserScope {
-  return {
-    userId: identity.userId,
-    deviceId: identity.deviceId,
-    runTransaction: (callback) =>
-      runUserTransaction(server.httpContext.database, identity, callback),
-  };
 }
 
 function getBearerToken(request: FastifyRequest): string | undefined {
@@ -81,7 +68,8 @@ export function registerEndpoint<Definition extends Endpoint>(
       }
       const input = {
         ...parseRequest(endpoint, request),
-        ...(endpoint.access === 'user' && createUserScope(request)),
+        ...(endpoint.access === 'user' &&
+          createUserScope(server.httpContext.database, request.identity)),
         request,
         reply,
       };

@@ -54,6 +54,6 @@ export async function requireOwnerOfActiveChild(
   return access;
 }
 
-function createArchivedError(childId: string): ApiError {
+export function createArchivedError(childId: string): ApiError {
   return new ApiError('CHILD_ARCHIVED', `childId=${childId} is archived and read-only`);
 }

@@ -6,7 +6,7 @@ import {
   type WritableCollectionName,
 } from '@care/domain/sync/collections';
 import type { PushResult } from '@care/domain/sync/endpoints';
-import type { BaseRecord } from '@care/domain/sync/record';
+import { isNewerRecord, type BaseRecord } from '@care/domain/sync/record';
 import { idField } from '@care/domain/validation/fields';
 import { validateInput } from '@care/domain/validation/validate-input';
 import { object } from 'yup';
@@ -52,7 +52,7 @@ function deduplicateRecords(records: BaseRecord[]): BaseRecord[] {
   const latestById = new Map<string, BaseRecord>();
   for (const record of records) {
     const latest = latestById.get(record.id);
-    if (!latest || Date.parse(record.updatedAt) > Date.parse(latest.updatedAt)) {
+    if (!latest || isNewerRecord(record, latest)) {
       latestById.set(record.id, record);
     }
   }

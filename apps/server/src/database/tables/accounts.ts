@@ -1,3 +1,4 @@
+import type { PushRegistration } from '@care/domain/notifications/push-registration';
 import type { Plan } from '@care/domain/plans/plan';
 import type { Generated } from 'kysely';
 
@@ -22,7 +23,7 @@ export interface AccountTables {
     refreshTokenHash: string;
     previousRefreshTokenHash: string | null;
     pushToken: string | null;
-    pushPlatform: 'ios' | 'android' | null;
+    pushPlatform: PushRegistration['platform'] | null;
     localReminderIds: Generated<string[]>;
     createdAt: string;
     refreshedAt: string;

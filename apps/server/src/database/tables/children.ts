@@ -1,6 +1,7 @@
 import type { ArchivedPeriod, Child } from '@care/domain/children/child';
 import type { EmergencyCard } from '@care/domain/emergency/emergency-card';
 import type { Invitation } from '@care/domain/memberships/invitation';
+import type { MembershipStatus } from '@care/domain/memberships/membership';
 import type { Rights } from '@care/domain/memberships/rights';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -42,7 +43,7 @@ export interface ChildTables {
     childId: string;
     userId: string | null;
     inviteEmail: string;
-    status: Generated<'pending' | 'active' | 'revoked'>;
+    status: Generated<MembershipStatus>;
     rights: Rights;
     invitedAt: string;
     expiresAt: string | null;

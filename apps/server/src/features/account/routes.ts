@@ -3,7 +3,8 @@ import type { FastifyInstance } from 'fastify';
 
 import { deleteDevice, listDevices, updateAccount, type AccountChanges } from './queries.ts';
 import type { ServerContext } from '../../context.ts';
-import { registerEndpoint, type UserScope } from '../../http/register-endpoint.ts';
+import { registerEndpoint } from '../../http/register-endpoint.ts';
+import type { UserScope } from '../../http/user-scope.ts';
 
 export function registerAccountRoutes(
   server: FastifyInstance,

@@ -48,10 +48,7 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
   registerEndpoint(
     server,
     endpoints.checkEligibility,
-    ({ body }) => {
-      requireEligibility(body, clock.getTime());
-      return Promise.resolve();
-    },
+    ({ body }) => requireEligibility(body, clock.getTime()),
     { getClaimedEmail: getBodyEmail },
   );
 
@@ -97,12 +94,9 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
     { getClaimedEmail: getBodyEmail },
   );
 
-  registerEndpoint(
-    server,
-    endpoints.refreshTokens,
-    ({ body }) => refreshSession(context, body),
-    { getClaimedEmail: ({ body }) => findSessionEmail(context, body.refreshToken) },
-  );
+  registerEndpoint(server, endpoints.refreshTokens, ({ body }) => refreshSession(context, body), {
+    getClaimedEmail: ({ body }) => findSessionEmail(context, body.refreshToken),
+  });
 
   registerEndpoint(server, endpoints.signOut, async ({ deviceId, runTransaction }) => {
     await runTransaction((transaction) =>

@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 import type { SessionTokens } from '@care/domain/auth/endpoints';
 import { addMilliseconds, DAY_MS } from '@care/domain/time/durations';
 
@@ -7,6 +5,8 @@ import type { ServerContext } from '../../context.ts';
 import { signAccessToken } from '../../http/access-tokens.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { computeKeyedHash } from '../../http/keyed-hash.ts';
+import { generateRandomToken } from '../../http/random-token.ts';
+import { getSyncEpoch } from '../../sync/sync-epoch.ts';
 
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 
@@ -28,7 +28,7 @@ export async function createSession(
   deviceName: string | null,
 ): Promise<SessionTokens> {
   const now = clock.getTime();
-  const refreshToken = randomBytes(32).toString('base64url');
+  const refreshToken = generateRandomToken();
 
   const identity = await database
     .insertInto('devices')
@@ -94,8 +94,8 @@ export async function refreshSession(
   if (!identity) {
     // SESSION_ENDED makes the device erase its synced records. After a restore, which also
     // invalidates tokens, those can be the only copy.
-    const syncState = await database.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
-    const errorCode = syncEpoch === syncState.syncEpoch ? 'SESSION_ENDED' : 'UNAUTHENTICATED';
+    const isSameEpoch = syncEpoch === (await getSyncEpoch(database));
+    const errorCode = isSameEpoch ? 'SESSION_ENDED' : 'UNAUTHENTICATED';
     throw new ApiError(errorCode, 'refreshToken is unknown or expired');
   }
 

@@ -15,7 +15,8 @@ import { findBrief, insertBrief, requireBriefAccess } from './queries.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
-import type { UserScope } from '../../http/register-endpoint.ts';
+import { createArchivedError } from '../../http/require-access.ts';
+import type { UserScope } from '../../http/user-scope.ts';
 import { buildExcerpt } from '../assistant/excerpt/build-excerpt.ts';
 import type { ExcerptAppointment } from '../assistant/excerpt/event-section.ts';
 import { runAiTask } from '../assistant/run-ai-task.ts';
@@ -24,7 +25,7 @@ function requireBriefPlan({ id, plan, archived }: Child): void {
   if (!planLimits[plan].hasBriefs) {
     throw new ApiError('PLAN_LIMIT_REACHED', `plan=${plan} does not include briefs`);
   }
-  if (archived) throw new ApiError('CHILD_ARCHIVED', `childId=${id} is archived`);
+  if (archived) throw createArchivedError(id);
 }
 
 async function getAppointment(

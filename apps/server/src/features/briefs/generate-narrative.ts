@@ -7,8 +7,8 @@ import { narrativePrompt } from './prompts.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
-import type { UserScope } from '../../http/register-endpoint.ts';
 import { requireAccess } from '../../http/require-access.ts';
+import type { UserScope } from '../../http/user-scope.ts';
 import { buildExcerpt } from '../assistant/excerpt/build-excerpt.ts';
 import { runAiTask } from '../assistant/run-ai-task.ts';
 

@@ -70,3 +70,15 @@ export async function saveChildProfile(
     .onConflict((conflict) => conflict.column('childId').doUpdateSet(profile))
     .execute();
 }
+
+export async function listOwnedChildIds(
+  transaction: Transaction,
+  userId: string,
+): Promise<string[]> {
+  const children = await transaction
+    .selectFrom('children')
+    .select('id')
+    .where('ownerId', '=', userId)
+    .execute();
+  return children.map(({ id }) => id);
+}

@@ -1,34 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
 import { endpoints } from '@care/domain/api/endpoints';
-import { planLimits } from '@care/domain/plans/plan';
 import type { FastifyInstance } from 'fastify';
 
-import { getChild, insertChild, listChildren, saveChildProfile } from './queries.ts';
+import { requireChildCountWithinPlan } from './child-limit.ts';
+import {
+  getChild,
+  insertChild,
+  listChildren,
+  listOwnedChildIds,
+  saveChildProfile,
+} from './queries.ts';
 import type { ServerContext } from '../../context.ts';
-import type { Transaction } from '../../database/transaction.ts';
-import { ApiError } from '../../http/api-error.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireOwnerOfActiveChild } from '../../http/require-access.ts';
+import { getSyncEpoch } from '../../sync/sync-epoch.ts';
 import { getAccount, lockAccount } from '../account/queries.ts';
 import { listLeftChildIds, listReceivedInvitations } from '../memberships/queries.ts';
-
-async function requireChildCountWithinPlan(
-  transaction: Transaction,
-  userId: string,
-  now: Date,
-): Promise<void> {
-  const { plan } = await getAccount(transaction, userId, now);
-  const { childCount } = planLimits[plan];
-  const ownedChildren = await transaction
-    .selectFrom('children')
-    .select('id')
-    .where('ownerId', '=', userId)
-    .execute();
-  if (ownedChildren.length > childCount) {
-    throw new ApiError('PLAN_LIMIT_REACHED', `plan=${plan} allows childCount=${childCount}`);
-  }
-}
 
 export function registerChildRoutes(
   server: FastifyInstance,
@@ -37,10 +25,7 @@ export function registerChildRoutes(
   registerEndpoint(server, endpoints.listChildren, ({ userId, runTransaction }) =>
     runTransaction(async (transaction) => {
       const now = clock.getTime();
-      const { syncEpoch } = await transaction
-        .selectFrom('syncState')
-        .selectAll()
-        .executeTakeFirstOrThrow();
+      const syncEpoch = await getSyncEpoch(transaction);
       return {
         children: await listChildren(transaction, now),
         account: await getAccount(transaction, userId, now),
@@ -69,7 +54,8 @@ export function registerChildRoutes(
       });
       // Both checks follow the insert, so that a retry with the same id passes them.
       await requireOwnerOfActiveChild(transaction, childId);
-      await requireChildCountWithinPlan(transaction, userId, now);
+      const childCount = (await listOwnedChildIds(transaction, userId)).length;
+      await requireChildCountWithinPlan(transaction, { userId, childCount, now });
 
       await saveChildProfile(transaction, childId, profile);
       return getChild(transaction, childId, now);

@@ -2,18 +2,6 @@ import { sql } from 'kysely';
 
 import type { Transaction } from '../../database/transaction.ts';
 
-export async function listOwnedChildIds(
-  transaction: Transaction,
-  userId: string,
-): Promise<string[]> {
-  const children = await transaction
-    .selectFrom('children')
-    .select('id')
-    .where('ownerId', '=', userId)
-    .execute();
-  return children.map(({ id }) => id);
-}
-
 /** Returns the ids of the users whose sync manifest changes. */
 export async function markAccountDeleted(transaction: Transaction): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`select mark_account_deleted() as id`.execute(

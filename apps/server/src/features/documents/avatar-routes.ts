@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { deleteFilesJob } from './jobs.ts';
 import { savePendingUpload } from './pending-uploads.ts';
-import { receiveUpload, registerStreamingRoutes } from './receive-upload.ts';
+import { receiveUpload } from './receive-upload.ts';
 import { requireFileSize, requireImage, uploadRateLimit } from './upload-checks.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
@@ -14,6 +14,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit } from '../../http/rate-limit.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireChildAccess, requireOwnerOfActiveChild } from '../../http/require-access.ts';
+import { registerStreamingRoutes } from '../../http/streaming-routes.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 
 /** Every member may see the avatar, whatever their rights. */

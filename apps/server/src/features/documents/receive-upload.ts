@@ -2,7 +2,6 @@ import type { IncomingMessage } from 'node:http';
 
 import { FILE_HEADER_BYTES, type MimeType } from '@care/domain/documents/file-rules';
 import { MINUTE_MS } from '@care/domain/time/durations';
-import type { FastifyInstance } from 'fastify';
 
 import {
   discardPendingUpload,
@@ -33,19 +32,6 @@ interface UploadRequest {
   requireUploadAccess: (transaction: Transaction) => Promise<unknown>;
   /** Writes the row that references the file. */
   saveRecord: (transaction: Transaction, upload: ReceivedUpload) => Promise<void>;
-}
-
-/** Registers routes whose handlers stream the body from `request.raw`, whatever its Content-Type. */
-export function registerStreamingRoutes(
-  server: FastifyInstance,
-  registerRoutes: (streamingServer: FastifyInstance) => void,
-): void {
-  server.register((streamingServer, _options, done) => {
-    streamingServer.removeAllContentTypeParsers();
-    streamingServer.addContentTypeParser('*', (_request, _payload, onParsed) => onParsed(null));
-    registerRoutes(streamingServer);
-    done();
-  });
 }
 
 /** Streams exactly `sizeBytes` from `body` to `storageKey`, and returns the detected type. */

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { savePendingUpload } from './pending-uploads.ts';
 import { insertDocument, isDocumentIdUsed } from './queries.ts';
-import { receiveUpload, registerStreamingRoutes, type ReceivedUpload } from './receive-upload.ts';
+import { receiveUpload, type ReceivedUpload } from './receive-upload.ts';
 import { lockOwnerStorage, requireFreeStorage } from './storage-quota.ts';
 import {
   requireFileSize,
@@ -19,6 +19,7 @@ import { getDocumentKey } from '../../files/storage-keys.ts';
 import { consumeRateLimit } from '../../http/rate-limit.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireAccess } from '../../http/require-access.ts';
+import { registerStreamingRoutes } from '../../http/streaming-routes.ts';
 
 async function saveUploadedDocument(
   transaction: Transaction,

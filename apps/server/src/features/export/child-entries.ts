@@ -13,16 +13,19 @@ import { MISSING_FILE_NOTICE } from '@care/domain/export/readme';
 import { hasRight } from '@care/domain/memberships/rights';
 import { canViewCollection, COLLECTION_NAMES } from '@care/domain/sync/collections';
 
-import { readPages, readRecordPages, requireUnreducedRights, type ChildScope } from './queries.ts';
+import {
+  readPages,
+  readRecordPages,
+  requireUnreducedRights,
+  type ChildScope,
+} from './read-pages.ts';
 import { serializeCsv, serializeJsonArray } from './serializers.ts';
 import type { ZipEntry } from './zip-stream.ts';
 import type { FileStore } from '../../files/file-store.ts';
 import { getDocumentKey } from '../../files/storage-keys.ts';
 
 async function collectRows<Row>(pages: AsyncIterable<Row[]>): Promise<Row[]> {
-  const rows: Row[] = [];
-  for await (const page of pages) rows.push(...page);
-  return rows;
+  return (await Array.fromAsync(pages)).flat();
 }
 
 function createCsvEntry<Name extends CsvCollectionName>(

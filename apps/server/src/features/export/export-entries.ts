@@ -1,11 +1,11 @@
 import { getChildDirectoryName } from '@care/domain/export/file-names';
 import { EXPORT_README } from '@care/domain/export/readme';
 
+import { loadAccountDetails } from './account-queries.ts';
 import { listChildEntries } from './child-entries.ts';
-import { loadAccountDetails } from './queries.ts';
 import type { ZipEntry } from './zip-stream.ts';
 import type { ServerContext } from '../../context.ts';
-import type { UserScope } from '../../http/register-endpoint.ts';
+import type { UserScope } from '../../http/user-scope.ts';
 import { recordAuditEvent } from '../audit/queries.ts';
 import { listChildren } from '../children/queries.ts';
 

@@ -11,7 +11,7 @@ import { parse } from 'csv-parse/sync';
 import { describe, expect, test, vi } from 'vitest';
 import yauzl from 'yauzl';
 
-import { EXPORT_PAGE_SIZE, readRecordPages } from './queries.ts';
+import { EXPORT_PAGE_SIZE, readRecordPages } from './read-pages.ts';
 import {
   getManifest,
   listAuditEvents,

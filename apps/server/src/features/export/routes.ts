@@ -3,8 +3,8 @@ import { EXPORT_MIME_TYPE } from '@care/domain/export/endpoints';
 import { HOUR_MS } from '@care/domain/time/durations';
 import type { FastifyInstance } from 'fastify';
 
+import { estimateExportBytes } from './account-queries.ts';
 import { listExportEntries } from './export-entries.ts';
-import { estimateExportBytes } from './queries.ts';
 import { createZipStream } from './zip-stream.ts';
 import type { ServerContext } from '../../context.ts';
 import { signUrl, verifySignedUrl } from '../../files/signed-urls.ts';

@@ -3,8 +3,9 @@ import type { Medication } from '@care/domain/medications/medication';
 import { getLocalDate } from '@care/domain/time/time-zones';
 
 import type { CheckerResult, InteractionChecker } from './interaction-checker.ts';
-import { lockChecks, replaceFlags, storeCheck, type CheckScope } from './queries.ts';
+import { replaceFlags, storeCheck, type CheckScope } from './queries.ts';
 import { runCheck } from './run-check.ts';
+import { lockCollection } from '../../sync/versions.ts';
 import { loadMedicationRecords } from '../medications/queries.ts';
 
 interface ChildCheck extends CheckerResult<Medication> {
@@ -32,7 +33,10 @@ export async function refreshChildCheck(
   scope: CheckScope,
 ): Promise<ChildCheck> {
   // Locking before reading keeps a slow check from overwriting a newer one.
-  await lockChecks(scope);
+  await lockCollection(scope.transaction, {
+    childId: scope.childId,
+    collectionName: 'interactionChecks',
+  });
   const check = await checkChild(checker, scope);
 
   const flagIds = await replaceFlags(

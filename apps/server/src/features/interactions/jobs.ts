@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
-
 import { refreshChildCheck } from './child-check.ts';
 import type { ServerJob } from '../../context.ts';
+import { setTransactionUser } from '../../database/transaction.ts';
 
 export const checkInteractionsJob: ServerJob<{ childId: string }> = {
   name: 'checkInteractions',
@@ -17,7 +16,7 @@ export const checkInteractionsJob: ServerJob<{ childId: string }> = {
       if (!child) return null;
 
       // Reserving versions requires a user with meds:edit, so the job writes as the owner.
-      await sql`select set_config('app.user_id', ${child.ownerId}, true)`.execute(transaction);
+      await setTransactionUser(transaction, child.ownerId);
       return refreshChildCheck(interactionChecker, {
         transaction,
         childId,

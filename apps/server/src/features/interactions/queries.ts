@@ -26,11 +26,6 @@ type FlagFields = Pick<
   'medicationId' | 'otherMedicationId' | 'severity' | 'summary'
 >;
 
-/** Makes concurrent checks of the child wait until this transaction ends. */
-export async function lockChecks({ transaction, childId }: CheckScope): Promise<void> {
-  await reserveVersions(transaction, { childId, collectionName: 'interactionChecks' }, 0);
-}
-
 function buildCommonFields({
   childId,
   userId,

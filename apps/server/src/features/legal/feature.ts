@@ -26,7 +26,7 @@ export const legalFeature: Feature = {
       const page = renderLegalPage(legalDocument, { supportEmail, footerLinks });
       registerEndpoint(server, endpoint, ({ reply }) => {
         reply.type('text/html; charset=utf-8');
-        return Promise.resolve(page);
+        return page;
       });
     }
   },

@@ -8,6 +8,7 @@ import type { ServerContext } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
+import { requireSignedInDevice } from '../../http/user-scope.ts';
 import { notifyDevice } from '../../notifications/notify-device.ts';
 
 const TEST_NOTIFICATION_RATE_LIMIT: RateLimit = {
@@ -26,8 +27,7 @@ export function registerNotificationRoutes(server: FastifyInstance, context: Ser
     server,
     endpoints.sendTestNotification,
     async ({ userId, deviceId, runTransaction }) => {
-      // Rejects a device that has signed out.
-      await runTransaction(() => Promise.resolve());
+      await requireSignedInDevice(runTransaction);
       await consumeRateLimit(context, TEST_NOTIFICATION_RATE_LIMIT, userId);
 
       try {

@@ -9,23 +9,21 @@ export function registerAssociationRoutes(
   server: FastifyInstance,
   { appleTeamId, bundleId, androidCertificateFingerprints }: AppIdentity,
 ): void {
-  registerEndpoint(server, endpoints.getAppleAppSiteAssociation, () =>
-    Promise.resolve({ webcredentials: { apps: [`${appleTeamId}.${bundleId}`] } }),
-  );
+  registerEndpoint(server, endpoints.getAppleAppSiteAssociation, () => ({
+    webcredentials: { apps: [`${appleTeamId}.${bundleId}`] },
+  }));
 
-  registerEndpoint(server, endpoints.getAndroidAssetLinks, () =>
-    Promise.resolve([
-      {
-        relation: [
-          'delegate_permission/common.handle_all_urls',
-          'delegate_permission/common.get_login_creds',
-        ],
-        target: {
-          namespace: 'android_app',
-          package_name: bundleId,
-          sha256_cert_fingerprints: androidCertificateFingerprints,
-        },
+  registerEndpoint(server, endpoints.getAndroidAssetLinks, () => [
+    {
+      relation: [
+        'delegate_permission/common.handle_all_urls',
+        'delegate_permission/common.get_login_creds',
+      ],
+      target: {
+        namespace: 'android_app',
+        package_name: bundleId,
+        sha256_cert_fingerprints: androidCertificateFingerprints,
       },
-    ]),
-  );
+    },
+  ]);
 }

@@ -1,9 +1,8 @@
-import { randomBytes } from 'node:crypto';
-
 import { addMilliseconds, MINUTE_MS } from '@care/domain/time/durations';
 
 import type { ServerContext, ServerJob } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { generateRandomToken } from '../../http/random-token.ts';
 
 export const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 
@@ -12,7 +11,7 @@ export async function createChallenge(
   { database, clock }: ServerContext,
   userId: string | null,
 ): Promise<string> {
-  const challenge = randomBytes(32).toString('base64url');
+  const challenge = generateRandomToken();
   const expiresAt = addMilliseconds(clock.getTime(), CHALLENGE_LIFETIME_MS).toISOString();
   await database.insertInto('passkeyChallenges').values({ challenge, userId, expiresAt }).execute();
   return challenge;

@@ -1,15 +1,14 @@
 import { endpoints } from '@care/domain/api/endpoints';
-import { planLimits } from '@care/domain/plans/plan';
 import type { FastifyInstance } from 'fastify';
 
 import { applyPlan } from './apply-plan.ts';
 import { findEntitlement } from './queries.ts';
 import type { ServerContext } from '../../context.ts';
-import { ApiError } from '../../http/api-error.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireOwner } from '../../http/require-access.ts';
 import { getAccount } from '../account/queries.ts';
 import { getAiUsage } from '../assistant/usage-queries.ts';
+import { requireChildCountWithinPlan } from '../children/child-limit.ts';
 import { getUsedStorageBytes } from '../documents/storage-quota.ts';
 
 export function registerPlanRoutes(server: FastifyInstance, context: ServerContext): void {
@@ -34,11 +33,11 @@ export function registerPlanRoutes(server: FastifyInstance, context: ServerConte
       await runTransaction(async (transaction) => {
         for (const childId of childIds) await requireOwner(transaction, childId);
 
-        const { plan } = await getAccount(transaction, userId, clock.getTime());
-        const { childCount } = planLimits[plan];
-        if (new Set(childIds).size > childCount) {
-          throw new ApiError('PLAN_LIMIT_REACHED', `plan=${plan} allows childCount=${childCount}`);
-        }
+        await requireChildCountWithinPlan(transaction, {
+          userId,
+          childCount: new Set(childIds).size,
+          now: clock.getTime(),
+        });
       });
 
       await applyPlan(context, userId, childIds);

@@ -9,6 +9,7 @@ import type { ServerContext } from '../../context.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
+import { requireSignedInDevice } from '../../http/user-scope.ts';
 import { getAccount } from '../account/queries.ts';
 
 /** Protects the stores' API quotas, which all users share. */
@@ -40,8 +41,7 @@ export function registerPurchaseRoutes(server: FastifyInstance, context: ServerC
   const { billingProvider, clock } = context;
 
   registerEndpoint(server, endpoints.verifyPurchase, async ({ body, userId, runTransaction }) => {
-    // Refuses a signed-out device before the writes, which run outside row-level security.
-    await runTransaction(() => Promise.resolve());
+    await requireSignedInDevice(runTransaction);
     await consumeRateLimit(context, VERIFICATION_LIMIT, userId);
 
     const key = await billingProvider.verifyReceipt(body);

@@ -1,0 +1,14 @@
+import type { FastifyInstance } from 'fastify';
+
+/** Registers routes whose handlers stream the body from `request.raw`, whatever its Content-Type. */
+export function registerStreamingRoutes(
+  server: FastifyInstance,
+  registerRoutes: (streamingServer: FastifyInstance) => void,
+): void {
+  server.register((streamingServer, _options, done) => {
+    streamingServer.removeAllContentTypeParsers();
+    streamingServer.addContentTypeParser('*', (_request, _payload, onParsed) => onParsed(null));
+    registerRoutes(streamingServer);
+    done();
+  });
+}

@@ -2,7 +2,7 @@ import type { NameSuggestions } from '@care/domain/interactions/endpoints';
 import type {
   CheckerResult,
   InteractionChecker,
-  Named,
+  NamedItem,
 } from '@care/server/features/interactions/interaction-checker';
 
 export const FAKE_INTERACTION_SUMMARY = 'Ibuprofen with sertraline can make bleeding more likely.';
@@ -15,7 +15,7 @@ export class FakeInteractionChecker implements InteractionChecker {
     this.#isAvailable = isAvailable;
   }
 
-  checkMedications<Item extends Named>(medications: Item[]): CheckerResult<Item> {
+  checkMedications<Item extends NamedItem>(medications: Item[]): CheckerResult<Item> {
     if (!this.#isAvailable) throw new Error('FakeInteractionChecker has isAvailable=false');
 
     const a = medications.find(({ name }) => name === 'Sertraline' || name === 'Ibuprofen');

@@ -17,8 +17,8 @@ import { startServerForTest } from '../test/test-context.ts';
 const OWNER = ['owner'];
 const EDITORS = [...OWNER, 'edit'];
 const VIEWERS = [...EDITORS, 'view'];
-const CIRCLE = [...VIEWERS, 'none'];
-const USERS = [...CIRCLE, 'pending', 'revoked', 'expired', 'stranger'];
+const MEMBERS = [...VIEWERS, 'none'];
+const USERS = [...MEMBERS, 'pending', 'revoked', 'expired', 'nonMember'];
 /** `signedOut` is a signed-out device of the owner, with an unexpired access token. */
 const EVERYONE = [...USERS, 'signedOut'];
 
@@ -68,7 +68,7 @@ const ACCESS_MATRIX = [
       'suggestMedicationNames',
     ],
   ],
-  [CIRCLE, ['listMemberships', 'createAvatarUrl', 'downloadAvatar']],
+  [MEMBERS, ['listMemberships', 'createAvatarUrl', 'downloadAvatar']],
   [
     VIEWERS,
     [

@@ -9,10 +9,10 @@ const VIEW_RIGHTS = {
   profile: 'view',
 };
 
-/** Returns one user for each relation to the context's child. The stranger owns another child. */
+/** Returns one user for each relation to the context's child. The non-member owns another child. */
 export async function createAccessRoles({ owner, createUser, createMember }) {
-  const stranger = await createUser();
-  await stranger.createChild({ name: 'Noor' });
+  const nonMember = await createUser();
+  await nonMember.createChild({ name: 'Noor' });
 
   return {
     owner,
@@ -22,6 +22,6 @@ export async function createAccessRoles({ owner, createUser, createMember }) {
     pending: await createMember(OWNER_RIGHTS, { status: 'pending' }),
     revoked: await createMember(OWNER_RIGHTS, { status: 'revoked' }),
     expired: await createMember(OWNER_RIGHTS, { expiresAt: '2020-01-01T00:00:00Z' }),
-    stranger,
+    nonMember,
   };
 }

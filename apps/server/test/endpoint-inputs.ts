@@ -20,7 +20,7 @@ import { buildRecord } from '@care/domain/test/build-record';
 
 import { buildRegistrationBody, listPasskeys, registerPasskey } from './passkeys.ts';
 
-/** Stands for what a user typed, which no error may repeat. */
+/** A marker for user input, which no error may echo. */
 export const PRIVATE_TEXT = 'privatemarker';
 
 const ELIGIBILITY = { birthDate: '1988-04-12', region: 'CA-ON' };

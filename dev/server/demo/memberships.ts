@@ -7,7 +7,7 @@ import type { DemoFamily } from './demo-family.ts';
 import { createAccount } from '../accounts.ts';
 import { ApiUser, requireSuccess } from '../api-user.ts';
 
-/** Adds Priya, a therapist with an end date, and a pending invitation for a sitter. */
+/** Adds Priya, a therapist with an end date, and a pending invitation for a caregiver. */
 export async function seedMemberships({ context, owner, child, today }: DemoFamily): Promise<void> {
   const params = { childId: child.id };
   const therapist = new ApiUser(

@@ -9,7 +9,7 @@ import type { Database } from '../database/database.ts';
 /** Until then, the operator can reschedule the job. */
 const RETENTION_MS = 14 * DAY_MS;
 
-/** Deletes the jobs that have failed their last attempt, which graphile-worker keeps for ever. */
+/** Deletes the jobs that have failed their last attempt, which graphile-worker keeps indefinitely. */
 export const deleteDeadJobsJob: Job<{
   database: Database;
   clock: Clock;

@@ -15,7 +15,7 @@ export interface ChangeNotification {
 }
 
 /**
- * Tells open devices, on every server process, to sync. Call it after commit: `pg_notify` inside a
+ * Notifies connected devices, on every server process. Call it after commit: `pg_notify` inside a
  * write transaction serializes all commits. A failure only delays the sync, so it is logged.
  */
 export class ChangePublisher {

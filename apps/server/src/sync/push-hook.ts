@@ -21,7 +21,7 @@ export interface RecordRejection {
 }
 
 /** A feature's part in a push. Each method runs in its transaction, with the collection locked. */
-export interface PushHook<Name extends WritableCollectionName = WritableCollectionName> {
+interface PushHook<Name extends WritableCollectionName> {
   collectionName: Name;
   /** Applies rules that depend on stored rows. `records` have passed the schema. */
   findRejections?(scope: PushScope, records: PushedRecord<Name>[]): Promise<RecordRejection[]>;

@@ -113,10 +113,10 @@ test("pushing another family's record id leaves their record unchanged", async (
   const { owner, child, createUser } = await createTestContext();
   const note = buildNote({ text: 'original', updatedAt: EARLIER });
   await owner.seedRecords('notes', child.id, [note]);
-  const stranger = await createUser();
-  const otherChild = await stranger.createChild({ name: 'Other' });
+  const nonMember = await createUser();
+  const otherChild = await nonMember.createChild({ name: 'Other' });
 
-  await stranger.pushRecords('notes', otherChild.id, [
+  await nonMember.pushRecords('notes', otherChild.id, [
     { ...note, text: 'replaced', updatedAt: LATER },
   ]);
 

@@ -70,7 +70,7 @@ test('an upload whose server is killed can be repeated on the other server', asy
   await expectRecovery(context);
 });
 
-test('an upload whose server is killed leaves nothing after the clean-up job', async () => {
+test('an upload whose server is killed leaves nothing after the cleanup job', async () => {
   const context = await createFaultContext();
   await killServerDuringUpload(context);
 

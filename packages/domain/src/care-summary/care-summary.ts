@@ -21,7 +21,7 @@ import { formatMonthAndDay, formatTime } from '../time/format.ts';
 import { getLocalDateTime } from '../time/time-zones.ts';
 
 export const SUMMARY_HOUR_COUNTS = [24, 48, 72] as const;
-export const SUMMARY_AREAS = ['meds', 'calendar', 'notes'] as const;
+const SUMMARY_AREAS = ['meds', 'calendar', 'notes'] as const;
 
 export type SummaryArea = (typeof SUMMARY_AREAS)[number];
 
@@ -38,7 +38,7 @@ export interface SummaryRecords {
 interface SummaryInput extends SummaryRecords {
   child: SummaryChild;
   period: SummaryPeriod;
-  /** The areas that the user chose to leave out. */
+  /** The areas that the user excluded. */
   excludedAreas: SummaryArea[];
 }
 

@@ -48,7 +48,7 @@ export function getMoodByDay(
   return aggregateByDate(notes, (note) => note.moodScore, getMean);
 }
 
-/** A date with other notes only counts 0. A date without notes is unknown, and is left out. */
+/** A date with other notes only counts 0. A date without notes is unknown, and is omitted. */
 export function countBehaviourNotesByDay(
   notes: readonly Pick<CareNote, 'occurredDate' | 'category'>[],
 ): DailyValue[] {

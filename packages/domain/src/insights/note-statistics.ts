@@ -27,7 +27,7 @@ export interface MonthlyStatistics extends NoteStatistics {
   month: string;
 }
 
-export function countNotesByCategory(
+function countNotesByCategory(
   notes: readonly Pick<CareNote, 'category'>[],
 ): Record<NoteCategory, number> {
   const counts = { sleep: 0, food: 0, mood: 0, behaviour: 0, moment: 0 };

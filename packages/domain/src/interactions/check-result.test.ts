@@ -74,7 +74,7 @@ describe('getMedicationCheckResult', () => {
 });
 
 describe('getNameCheckResult', () => {
-  test('leaves out a pair of two other names', () => {
+  test('omits a pair of two other names', () => {
     const pairs = [{ a: 'Vyvanse', b: 'Prozac', ...interaction }];
 
     expect(getNameCheckResult({ pairs, unrecognizedNames: [] }, 'Advil').interactions).toEqual([]);

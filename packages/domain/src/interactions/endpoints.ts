@@ -9,7 +9,7 @@ import { createArrayField } from '../validation/fields.ts';
 export const MAXIMUM_CHECKED_NAME_COUNT = 50;
 
 /** `a` and `b` are names as sent, and `a` precedes `b` in the request. */
-export interface InteractionPair extends Interaction {
+interface InteractionPair extends Interaction {
   a: string;
   b: string;
 }

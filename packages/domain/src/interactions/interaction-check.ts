@@ -10,7 +10,7 @@ export interface CheckedMedication {
 
 /**
  * A child's last check; `id` is the child's id. Without it, a medication that has no flags could
- * not be told from one that was never checked.
+ * not be distinguished from one that was never checked.
  */
 export interface InteractionCheck extends BaseRecord, ServerFields, Authored {
   checkedMedications: CheckedMedication[];

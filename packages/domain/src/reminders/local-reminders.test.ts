@@ -28,13 +28,13 @@ test('schedules the 60 earliest reminders', () => {
   expect(upcoming).toEqual(reminders.slice(0, 60));
 });
 
-test('leaves out a reminder whose doses are all recorded', () => {
+test('omits a reminder whose doses are all recorded', () => {
   const reminder = buildReminder({ doses: [{ status: 'taken' }, { status: 'skipped' }] });
 
   expect(selectLocalReminders([reminder], device).upcoming).toEqual([]);
 });
 
-test("leaves out a reminder after the end of the user's membership", () => {
+test("omits a reminder after the end of the user's membership", () => {
   const reminder = buildReminder({ child: { accessExpiresAt: '2027-02-01T12:30:00.000Z' } });
 
   expect(selectLocalReminders([reminder], device).upcoming).toEqual([]);

@@ -104,7 +104,7 @@ const baseStyles = html`<style>
   }
 </style>`;
 
-/** Returns a self-contained HTML document that prints on Letter paper and also fits a phone. */
+/** Returns a self-contained HTML document that prints on Letter paper and fits a narrow screen. */
 export function renderPage({ title, subtitle, body, footer, styles }: PageOptions): string {
   return html`<!doctype html>
     <html lang="en-CA">

@@ -148,7 +148,7 @@ describe('medications', () => {
     expect(html).toContain('Feb 10, 2027: Stopped Biphentin');
   });
 
-  test('one that was stopped before the range is left out', () => {
+  test('one that was stopped before the range is omitted', () => {
     expect(renderWithStop({ startDate: '2027-01-10' })).not.toContain('Biphentin');
   });
 

@@ -13,7 +13,7 @@ import { MISSED_DOSE_EXPLANATION } from '../insights/labels.ts';
 import { DISCLAIMER } from '../legal/disclaimer.ts';
 import { formatAge, formatDate, formatDateRange } from '../time/format.ts';
 
-/** The text of an appointment brief. A blank section is left out. */
+/** The text of an appointment brief. A blank section is omitted. */
 export interface ReportBrief {
   /** For example, "Dr. Osei, Mar 3, 2027". */
   appointmentText: string;

@@ -10,7 +10,7 @@ create table documents (
 call define_collection('documents', 'documents', area => 'vault', author_column => 'uploaded_by');
 
 -- An upload that has a signed URL and has not ended. It uses no quota. The row is deleted in the
--- transaction that stores the file, so a row that remains tells the clean-up job what to delete.
+-- transaction that stores the file, so a row that remains tells the cleanup job what to delete.
 create table pending_uploads (
   id uuid primary key,
   child_id uuid not null references children on delete cascade,

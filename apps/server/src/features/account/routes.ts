@@ -10,7 +10,7 @@ export function registerAccountRoutes(
   server: FastifyInstance,
   { clock, changePublisher }: ServerContext,
 ): void {
-  /** The user's circles are notified too: they see the display name and the owner's consent. */
+  /** Also notifies the users of each accessible child, who see `displayName` and the consent. */
   async function changeAccount(
     { userId, runTransaction }: UserScope,
     changes: AccountChanges,

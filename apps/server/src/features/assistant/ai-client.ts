@@ -22,6 +22,6 @@ export type AiResult<Output = unknown> =
   | { status: 'refused' | 'invalidOutput' | 'unavailable'; reason: string };
 
 export interface AiClient {
-  /** Retries a rate limit, a server error or a timeout once, and gives up when `signal` aborts. */
+  /** Retries a rate limit, a server error or a timeout once, and stops when `signal` aborts. */
   generateOutput(request: AiRequest, signal: AbortSignal): Promise<AiResult>;
 }

@@ -52,7 +52,7 @@ export async function listChatMessages(
   };
 }
 
-/** Leaves out emergency exchanges: the user may have written them without consenting to AI. */
+/** Omits emergency exchanges: the user may have written them without consenting to AI. */
 export async function listReplayedMessages(
   transaction: Transaction,
   chatKey: ChatKey,

@@ -12,18 +12,18 @@ import { ApiError } from '../../http/api-error.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 
-const EMAIL_BURST_LIMIT: RateLimit = {
+const EMAIL_BURST_RATE_LIMIT: RateLimit = {
   name: 'signInCodeBurst',
   maximumCount: 5,
   windowMs: 15 * MINUTE_MS,
 };
-const EMAIL_DAILY_LIMIT: RateLimit = {
+const EMAIL_DAILY_RATE_LIMIT: RateLimit = {
   name: 'signInCodeDaily',
   maximumCount: 20,
   windowMs: DAY_MS,
 };
 // High, because a mobile carrier puts many users behind one address.
-const CLIENT_ADDRESS_LIMIT: RateLimit = {
+const CLIENT_ADDRESS_RATE_LIMIT: RateLimit = {
   name: 'signInAddress',
   maximumCount: 1000,
   windowMs: HOUR_MS,
@@ -58,9 +58,9 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
     endpoints.requestSignInCode,
     async ({ body, request }) => {
       const email = normalizeEmail(body.email);
-      await consumeRateLimit(context, CLIENT_ADDRESS_LIMIT, request.ip);
-      await consumeRateLimit(context, EMAIL_BURST_LIMIT, email);
-      await consumeRateLimit(context, EMAIL_DAILY_LIMIT, email);
+      await consumeRateLimit(context, CLIENT_ADDRESS_RATE_LIMIT, request.ip);
+      await consumeRateLimit(context, EMAIL_BURST_RATE_LIMIT, email);
+      await consumeRateLimit(context, EMAIL_DAILY_RATE_LIMIT, email);
 
       const signInCode = await createSignInCode(context, email);
       try {
@@ -81,7 +81,7 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
       requireEligibility(body, clock.getTime());
       if (!body.hasAcceptedTerms)
         throw new ApiError('NOT_ELIGIBLE', 'hasAcceptedTerms must be true');
-      await consumeRateLimit(context, CLIENT_ADDRESS_LIMIT, request.ip);
+      await consumeRateLimit(context, CLIENT_ADDRESS_RATE_LIMIT, request.ip);
 
       const email = normalizeEmail(body.email);
       const isRedeemed = await redeemSignInCode(context, email, body.signInCode.replace(/\D/g, ''));

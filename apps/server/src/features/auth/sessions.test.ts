@@ -24,8 +24,8 @@ test('an access token expires after 15 minutes', async () => {
 
 test('an access token with an altered subject is refused', async () => {
   const context = await createTestContext();
-  const stranger = await context.createUser();
-  const [header, , signature] = stranger.tokens.accessToken.split('.');
+  const nonMember = await context.createUser();
+  const [header, , signature] = nonMember.tokens.accessToken.split('.');
   const [, ownerPayload] = context.owner.tokens.accessToken.split('.');
 
   const response = await listChildren(context, {
@@ -86,7 +86,7 @@ test('signing out ends an unexpired access token', async () => {
   expect((await listChildren(context, context.owner.tokens)).statusCode).toBe(401);
 });
 
-test('the clean-up job deletes only expired devices', async () => {
+test('the cleanup job deletes only expired devices', async () => {
   const { clock, createUser, runJob, executeSql } = await createTestContext();
   clock.advanceTime(90 * DAY_MS);
   const recentUser = await createUser();

@@ -9,7 +9,7 @@ import type { MailMessage } from '../../mail/mailer.ts';
 const CODE_LIFETIME_MINUTES = 10;
 const MAXIMUM_ATTEMPT_COUNT = 5;
 
-export function hashEmail(serverSecret: string, email: string): string {
+function hashEmail(serverSecret: string, email: string): string {
   return computeKeyedHash(serverSecret, 'email', email);
 }
 

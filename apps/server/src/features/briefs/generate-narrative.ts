@@ -22,7 +22,7 @@ async function requireMinimumNoteCount(
     .select('id')
     .where('childId', '=', childId)
     .where('deletedAt', 'is', null)
-    .where((where) => where.between('occurredDate', startDate, endDate))
+    .where((expression) => expression.between('occurredDate', startDate, endDate))
     .limit(MINIMUM_NOTE_COUNT)
     .execute();
   if (notes.length < MINIMUM_NOTE_COUNT) {

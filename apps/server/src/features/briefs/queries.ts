@@ -8,7 +8,7 @@ import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { requireAccess } from '../../http/require-access.ts';
 
-const BRIEF_LIST_LIMIT = 500;
+const MAXIMUM_BRIEF_COUNT = 500;
 
 /** One user's briefs about one child. */
 interface BriefScope {
@@ -39,7 +39,7 @@ function selectBriefs(
 export function listBriefs(transaction: Transaction, scope: BriefScope): Promise<Brief[]> {
   return selectBriefs(transaction, scope)
     .orderBy('createdAt', 'desc')
-    .limit(BRIEF_LIST_LIMIT)
+    .limit(MAXIMUM_BRIEF_COUNT)
     .execute();
 }
 
@@ -80,7 +80,7 @@ export async function updateBrief(
   await transaction
     .updateTable('briefs')
     .set({ content: JSON.stringify(content), version })
-    .where((where) => where.and({ ...scope, id: briefId }))
+    .where((expression) => expression.and({ ...scope, id: briefId }))
     .execute();
   return { ...brief, content, version };
 }
@@ -91,6 +91,6 @@ export async function deleteBrief(
 ): Promise<void> {
   await transaction
     .deleteFrom('briefs')
-    .where((where) => where.and({ ...scope, id: briefId }))
+    .where((expression) => expression.and({ ...scope, id: briefId }))
     .execute();
 }

@@ -18,11 +18,11 @@ test('lists an owned child with every right and its collection versions', async 
   ]);
 });
 
-test('lists no child for a stranger', async () => {
+test('lists no child for a non-member', async () => {
   const { createUser } = await createTestContext();
-  const stranger = await createUser();
+  const nonMember = await createUser();
 
-  expect((await stranger.sendRequest(endpoints.listChildren)).body.children).toEqual([]);
+  expect((await nonMember.sendRequest(endpoints.listChildren)).body.children).toEqual([]);
 });
 
 test.each([
@@ -55,9 +55,9 @@ test('a retry with the same id returns the same child', async () => {
 
 test("creating a child with another family's id is forbidden", async () => {
   const { createUser, child } = await createTestContext();
-  const stranger = await createUser();
+  const nonMember = await createUser();
 
-  const response = await stranger.sendRequest(endpoints.createChild, {
+  const response = await nonMember.sendRequest(endpoints.createChild, {
     body: { ...profile, id: child.id },
   });
 

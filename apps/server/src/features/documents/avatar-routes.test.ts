@@ -43,7 +43,7 @@ test('an avatar URL stops working when its user is revoked', async () => {
   expect((await fetch(avatarUrl)).status).toBe(403);
 });
 
-test('a user outside the circle gets no avatar URL', async () => {
+test('a non-member gets no avatar URL', async () => {
   const { createUser, createAvatarUrl } = await createAvatarContext();
 
   await expect(createAvatarUrl(await createUser())).rejects.toThrow('FORBIDDEN');

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { deleteFilesJob } from './jobs.ts';
 import { savePendingUpload } from './pending-uploads.ts';
 import { receiveUpload } from './receive-upload.ts';
-import { requireFileSize, requireImage, uploadRateLimit } from './upload-checks.ts';
+import { requireFileSize, requireImage, UPLOAD_RATE_LIMIT } from './upload-checks.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { signUrl, verifySignedUrl } from '../../files/signed-urls.ts';
@@ -51,7 +51,7 @@ function registerAvatarWrites(server: FastifyInstance, context: ServerContext): 
     server,
     endpoints.createAvatarUpload,
     async ({ params: { childId }, body: { sizeBytes }, userId, deviceId, runTransaction }) => {
-      await consumeRateLimit(context, uploadRateLimit, userId);
+      await consumeRateLimit(context, UPLOAD_RATE_LIMIT, userId);
 
       const uploadId = await runTransaction(async (transaction) => {
         await requireOwnerOfActiveChild(transaction, childId);

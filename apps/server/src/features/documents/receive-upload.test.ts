@@ -15,7 +15,7 @@ import {
 } from '../../../test/document-context.ts';
 import { forkServer } from '../../../test/forked-server.ts';
 
-async function runLaterCleanUpJob({ clock, runJob }) {
+async function runLaterCleanupJob({ clock, runJob }) {
   clock.advanceTime(2 * HOUR_MS);
   await runJob('deleteAbandonedUploads');
 }
@@ -36,27 +36,27 @@ test('a client that disconnects leaves no row, quota or file', async () => {
   await expect.poll(context.getStorageState, WAIT_OPTIONS).toEqual(EMPTY_STORAGE);
 });
 
-test('the clean-up job deletes a file that was moved to its key without a commit', async () => {
+test('the cleanup job deletes a file that was moved to its key without a commit', async () => {
   const context = await createDocumentContext();
   await context.createUploadUrl();
   const [pendingUpload] = await context.executeSql('select storage_key from pending_uploads');
   await context.fileStore.writeFile(pendingUpload.storage_key, [PDF_CONTENT]);
 
-  await runLaterCleanUpJob(context);
+  await runLaterCleanupJob(context);
 
   expect(await context.getStorageState()).toEqual(EMPTY_STORAGE);
 });
 
-test('the clean-up job keeps a stored document', async () => {
+test('the cleanup job keeps a stored document', async () => {
   const context = await createDocumentContext();
   await context.addDocument();
 
-  await runLaterCleanUpJob(context);
+  await runLaterCleanupJob(context);
 
   expect(await context.listStorageKeys()).toHaveLength(1);
 });
 
-test('the clean-up job keeps an upload in progress', async () => {
+test('the cleanup job keeps an upload in progress', async () => {
   const context = await createDocumentContext();
   const upload = startPartialUpload(context.url + (await context.createUploadUrl()));
   await context.waitForTemporaryFiles();

@@ -5,7 +5,11 @@ import { ApiError } from '../../http/api-error.ts';
 import type { RateLimit } from '../../http/rate-limit.ts';
 
 /** For each user. It bounds the disk space of unfinished uploads, which use no quota. */
-export const uploadRateLimit: RateLimit = { name: 'upload', maximumCount: 200, windowMs: HOUR_MS };
+export const UPLOAD_RATE_LIMIT: RateLimit = {
+  name: 'upload',
+  maximumCount: 200,
+  windowMs: HOUR_MS,
+};
 
 export function requireFileSize(sizeBytes: number, maximumBytes: number): void {
   const errorCode = checkFileSize(sizeBytes, maximumBytes);

@@ -10,7 +10,7 @@ import {
   requireFileSize,
   requireImage,
   requireMimeType,
-  uploadRateLimit,
+  UPLOAD_RATE_LIMIT,
 } from './upload-checks.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
@@ -52,7 +52,7 @@ function registerUploadCreation(server: FastifyInstance, context: ServerContext)
       const { documentId, title, kind, docDate, sizeBytes, thumbnailBase64 } = body;
       const thumbnail = thumbnailBase64 === null ? null : Buffer.from(thumbnailBase64, 'base64');
       const now = context.clock.getTime();
-      await consumeRateLimit(context, uploadRateLimit, userId);
+      await consumeRateLimit(context, UPLOAD_RATE_LIMIT, userId);
 
       return runTransaction(async (transaction) => {
         await requireAccess(transaction, { childId, area: 'vault', level: 'edit' });

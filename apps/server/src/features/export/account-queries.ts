@@ -44,7 +44,7 @@ export async function loadAccountDetails(
   };
 }
 
-/** A collection's version stands in for its record count, which it never falls below. */
+/** Uses each collection's version as an upper bound of its record count. */
 export async function estimateExportBytes(transaction: Transaction): Promise<number> {
   const { recordCount, documentBytes } = await transaction
     .selectNoFrom([

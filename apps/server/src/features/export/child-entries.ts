@@ -68,7 +68,7 @@ function listJsonEntries(scope: ChildScope): ZipEntry[] {
   ];
 }
 
-/** Reads the avatar, of at most 1 MB, at once: only its content tells its file extension. */
+/** Buffers the avatar, of at most 1 MB, because its content determines its file extension. */
 async function createAvatarEntry(fileStore: FileStore, avatarKey: string): Promise<ZipEntry> {
   const content = await buffer(await fileStore.readFile(avatarKey));
   const mimeType = detectMimeType(content);

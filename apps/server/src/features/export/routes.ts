@@ -11,9 +11,13 @@ import { signUrl, verifySignedUrl } from '../../files/signed-urls.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 
-const DOWNLOAD_LIMIT: RateLimit = { name: 'exportDownload', maximumCount: 10, windowMs: HOUR_MS };
+const DOWNLOAD_RATE_LIMIT: RateLimit = {
+  name: 'exportDownload',
+  maximumCount: 10,
+  windowMs: HOUR_MS,
+};
 /** The app cannot read a download's `errorCode`, so the request for its URL is limited too. */
-const URL_LIMIT: RateLimit = { ...DOWNLOAD_LIMIT, name: 'exportUrl' };
+const URL_RATE_LIMIT: RateLimit = { ...DOWNLOAD_RATE_LIMIT, name: 'exportUrl' };
 
 export function registerExportRoutes(server: FastifyInstance, context: ServerContext): void {
   registerEndpoint(
@@ -21,7 +25,7 @@ export function registerExportRoutes(server: FastifyInstance, context: ServerCon
     endpoints.createExportUrl,
     async ({ userId, deviceId, runTransaction }) => {
       const estimatedBytes = await runTransaction(estimateExportBytes);
-      await consumeRateLimit(context, URL_LIMIT, userId);
+      await consumeRateLimit(context, URL_RATE_LIMIT, userId);
 
       const downloadUrl = signUrl(context, endpoints.downloadExport, { userId, deviceId });
       return { downloadUrl, estimatedBytes };
@@ -30,7 +34,7 @@ export function registerExportRoutes(server: FastifyInstance, context: ServerCon
 
   registerEndpoint(server, endpoints.downloadExport, async (input) => {
     const userScope = verifySignedUrl(context, input);
-    await consumeRateLimit(context, DOWNLOAD_LIMIT, userScope.userId);
+    await consumeRateLimit(context, DOWNLOAD_RATE_LIMIT, userScope.userId);
 
     const entries = await listExportEntries(context, userScope);
     input.reply.headers({ 'content-type': EXPORT_MIME_TYPE, 'content-disposition': 'attachment' });

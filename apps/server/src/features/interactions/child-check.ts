@@ -4,7 +4,7 @@ import { getLocalDate } from '@care/domain/time/time-zones';
 
 import type { CheckerResult, InteractionChecker } from './interaction-checker.ts';
 import { replaceFlags, storeCheck, type CheckScope } from './queries.ts';
-import { runCheck } from './run-check.ts';
+import { runInteractionCheck } from './run-check.ts';
 import { lockCollection } from '../../sync/versions.ts';
 import { loadMedicationRecords } from '../medications/queries.ts';
 
@@ -24,7 +24,7 @@ export async function checkChild(
   const medications = listMedicationsToCheck(records, getLocalDate(now, timeZone)).sort(
     (first, second) => first.name.localeCompare(second.name) || first.id.localeCompare(second.id),
   );
-  return { ...runCheck(checker, medications), medications, hasChanges: false };
+  return { ...runInteractionCheck(checker, medications), medications, hasChanges: false };
 }
 
 /** Checks the child's medications, and replaces the stored flags. Requires meds:edit. */

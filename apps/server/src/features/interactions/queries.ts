@@ -75,11 +75,11 @@ export async function replaceFlags(scope: CheckScope, flags: FlagFields[]): Prom
       .insertInto('interactionFlags')
       .values(changedFlags.map((flag, index) => ({ ...flag, version: firstVersion + index })))
       .onConflict((conflict) =>
-        conflict.columns(['childId', 'id']).doUpdateSet((row) => ({
-          updatedBy: row.ref('excluded.updatedBy'),
-          updatedAt: row.ref('excluded.updatedAt'),
-          deletedAt: row.ref('excluded.deletedAt'),
-          version: row.ref('excluded.version'),
+        conflict.columns(['childId', 'id']).doUpdateSet((expression) => ({
+          updatedBy: expression.ref('excluded.updatedBy'),
+          updatedAt: expression.ref('excluded.updatedAt'),
+          deletedAt: expression.ref('excluded.deletedAt'),
+          version: expression.ref('excluded.version'),
         })),
       )
       .execute();

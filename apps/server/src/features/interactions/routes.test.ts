@@ -93,7 +93,7 @@ describe('checking a child', () => {
     expect((await checkChild()).body.pairs).toHaveLength(1);
   });
 
-  test('leaves out a medication that has ended', async () => {
+  test('omits a medication that has ended', async () => {
     const { checkChild } = await createInteractingContext({ endDate: '2027-02-09' });
 
     expect((await checkChild()).body.pairs).toEqual([]);

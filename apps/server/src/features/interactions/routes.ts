@@ -3,7 +3,7 @@ import { canAccess } from '@care/domain/memberships/rights';
 import type { FastifyInstance } from 'fastify';
 
 import { checkChild, refreshChildCheck } from './child-check.ts';
-import { buildCheckResponse, runCheck } from './run-check.ts';
+import { buildCheckResponse, runInteractionCheck } from './run-check.ts';
 import type { ServerContext } from '../../context.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireAccess } from '../../http/require-access.ts';
@@ -16,7 +16,7 @@ export function registerInteractionRoutes(
   registerEndpoint(server, endpoints.checkInteractions, ({ body, runTransaction }) => {
     const medications = body.medicationNames.map((name) => ({ name }));
     return runTransaction(() =>
-      Promise.resolve(buildCheckResponse(runCheck(interactionChecker, medications))),
+      Promise.resolve(buildCheckResponse(runInteractionCheck(interactionChecker, medications))),
     );
   });
 

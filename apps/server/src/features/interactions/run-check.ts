@@ -3,11 +3,11 @@ import {
   type InteractionCheckResponse,
 } from '@care/domain/interactions/endpoints';
 
-import type { CheckerResult, InteractionChecker, Named } from './interaction-checker.ts';
+import type { CheckerResult, InteractionChecker, NamedItem } from './interaction-checker.ts';
 import { ApiError } from '../../http/api-error.ts';
 
 /** The number of pairs is quadratic, so medications past the limit are reported as unchecked. */
-export function runCheck<Item extends Named>(
+export function runInteractionCheck<Item extends NamedItem>(
   checker: InteractionChecker,
   medications: Item[],
 ): CheckerResult<Item> {
@@ -25,7 +25,7 @@ export function runCheck<Item extends Named>(
   }
 }
 
-export function buildCheckResponse(result: CheckerResult<Named>): InteractionCheckResponse {
+export function buildCheckResponse(result: CheckerResult<NamedItem>): InteractionCheckResponse {
   return {
     pairs: result.pairs.map((pair) => ({ ...pair, a: pair.a.name, b: pair.b.name })),
     unrecognizedNames: [...new Set(result.unrecognizedMedications.map(({ name }) => name))],

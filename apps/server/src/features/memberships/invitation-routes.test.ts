@@ -268,7 +268,7 @@ describe('accepting', () => {
     expect((await getManifest(invitee)).children).toEqual([]);
   });
 
-  test("12 circles leave the free plan's own child available", async () => {
+  test("12 memberships do not count against the free plan's child limit", async () => {
     const { createUser } = await createTestContext();
     const therapist = await createUser({ plan: 'free' });
     for (let index = 0; index < 12; index += 1) {

@@ -17,7 +17,7 @@ export async function createChallenge(
   return challenge;
 }
 
-/** Commits at once, so an attempt that then fails verification has also used the challenge. */
+/** Commits immediately, so an attempt that then fails verification has also used the challenge. */
 export async function redeemChallenge(
   { database, clock }: ServerContext,
   challenge: string,

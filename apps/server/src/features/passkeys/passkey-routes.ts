@@ -14,7 +14,7 @@ import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { getAccount, lockAccount } from '../account/queries.ts';
 
-const REGISTRATION_LIMIT: RateLimit = {
+const REGISTRATION_RATE_LIMIT: RateLimit = {
   name: 'passkeyRegistration',
   maximumCount: 30,
   windowMs: HOUR_MS,
@@ -61,7 +61,7 @@ export function registerPasskeyRoutes(server: FastifyInstance, context: ServerCo
         credentialIds: await listCredentialIds(transaction, userId),
       }));
       requireCountBelowMaximum(credentialIds);
-      await consumeRateLimit(context, REGISTRATION_LIMIT, userId);
+      await consumeRateLimit(context, REGISTRATION_RATE_LIMIT, userId);
 
       const challenge = await createChallenge(context, userId);
       return buildRegistrationOptions(context, challenge, { account, credentialIds });

@@ -140,7 +140,7 @@ test('rejects the passkey of a deleted account before its erasure', async () => 
   expect(await signIn()).toMatchObject(REJECTION);
 });
 
-test('the clean-up job deletes only expired challenges', async () => {
+test('the cleanup job deletes only expired challenges', async () => {
   const { buildSignInBody, clock, runJob, executeSql } = await createPasskeyContext();
   await buildSignInBody();
   clock.advanceTime(CHALLENGE_LIFETIME_MS);

@@ -10,7 +10,7 @@ import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { createSession } from '../auth/sessions.ts';
 
-const CLIENT_ADDRESS_LIMIT: RateLimit = {
+const CLIENT_ADDRESS_RATE_LIMIT: RateLimit = {
   name: 'passkeySignInAddress',
   maximumCount: 1000,
   windowMs: HOUR_MS,
@@ -20,7 +20,7 @@ export function registerSignInRoutes(server: FastifyInstance, context: ServerCon
   const { database, clock } = context;
 
   registerEndpoint(server, endpoints.startPasskeySignIn, async ({ request }) => {
-    await consumeRateLimit(context, CLIENT_ADDRESS_LIMIT, request.ip);
+    await consumeRateLimit(context, CLIENT_ADDRESS_RATE_LIMIT, request.ip);
     return buildAuthenticationOptions(context, await createChallenge(context, null));
   });
 

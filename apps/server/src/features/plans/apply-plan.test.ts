@@ -11,13 +11,13 @@ async function createDowngradedContext() {
   const { owner, purchasePlan, sendNotification, getManifest } = context;
   await registerPushToken(owner, 'owner-token');
   await purchasePlan();
-  const theo = await owner.createChild({ name: 'Theo' });
-  await owner.seedRecords('notes', theo.id, [buildNote()]);
+  const archivedChild = await owner.createChild({ name: 'Theo' });
+  await owner.seedRecords('notes', archivedChild.id, [buildNote()]);
   await sendNotification({ productId: null });
 
   return {
     ...context,
-    theo,
+    archivedChild,
     setActiveChildren: (childIds, user = owner) =>
       user.sendRequest(endpoints.setActiveChildren, { body: { childIds } }),
     listActiveNames: async () =>
@@ -27,17 +27,17 @@ async function createDowngradedContext() {
 
 describe('a downgrade', () => {
   test('makes the extra child read-only', async () => {
-    const { owner, theo } = await createDowngradedContext();
+    const { owner, archivedChild } = await createDowngradedContext();
 
-    const response = await owner.pushRecords('notes', theo.id, [buildNote()]);
+    const response = await owner.pushRecords('notes', archivedChild.id, [buildNote()]);
 
     expect(response.body.errorCode).toBe('CHILD_ARCHIVED');
   });
 
   test('deletes nothing', async () => {
-    const { owner, theo } = await createDowngradedContext();
+    const { owner, archivedChild } = await createDowngradedContext();
 
-    expect((await owner.pullRecords('notes', theo.id)).body.records).toHaveLength(1);
+    expect((await owner.pullRecords('notes', archivedChild.id)).body.records).toHaveLength(1);
   });
 
   test('tells the owner once, by push and by mail', async () => {
@@ -74,27 +74,27 @@ test('deleting the active child restores an archived sibling', async () => {
 
 describe('the choice of active children', () => {
   test('outlasts a later notification', async () => {
-    const { theo, setActiveChildren, sendNotification, listActiveNames } =
+    const { archivedChild, setActiveChildren, sendNotification, listActiveNames } =
       await createDowngradedContext();
 
-    await setActiveChildren([theo.id]);
+    await setActiveChildren([archivedChild.id]);
     await sendNotification({ productId: null });
 
     expect(await listActiveNames()).toEqual(['Theo']);
   });
 
   test('cannot exceed the plan', async () => {
-    const { child, theo, setActiveChildren } = await createDowngradedContext();
+    const { child, archivedChild, setActiveChildren } = await createDowngradedContext();
 
-    const response = await setActiveChildren([child.id, theo.id]);
+    const response = await setActiveChildren([child.id, archivedChild.id]);
 
     expect(response.body.errorCode).toBe('PLAN_LIMIT_REACHED');
   });
 
   test('is refused to a member', async () => {
-    const { theo, createMember, setActiveChildren } = await createDowngradedContext();
-    const member = await createMember({ notes: 'edit' }, { childId: theo.id });
+    const { archivedChild, createMember, setActiveChildren } = await createDowngradedContext();
+    const member = await createMember({ notes: 'edit' }, { childId: archivedChild.id });
 
-    expect((await setActiveChildren([theo.id], member)).body.errorCode).toBe('FORBIDDEN');
+    expect((await setActiveChildren([archivedChild.id], member)).body.errorCode).toBe('FORBIDDEN');
   });
 });

@@ -13,7 +13,7 @@ import { requireSignedInDevice } from '../../http/user-scope.ts';
 import { getAccount } from '../account/queries.ts';
 
 /** Protects the stores' API quotas, which all users share. */
-const VERIFICATION_LIMIT: RateLimit = {
+const VERIFICATION_RATE_LIMIT: RateLimit = {
   name: 'purchaseVerification',
   maximumCount: 60,
   windowMs: HOUR_MS,
@@ -42,7 +42,7 @@ export function registerPurchaseRoutes(server: FastifyInstance, context: ServerC
 
   registerEndpoint(server, endpoints.verifyPurchase, async ({ body, userId, runTransaction }) => {
     await requireSignedInDevice(runTransaction);
-    await consumeRateLimit(context, VERIFICATION_LIMIT, userId);
+    await consumeRateLimit(context, VERIFICATION_RATE_LIMIT, userId);
 
     const key = await billingProvider.verifyReceipt(body);
     const subscription = key && (await refreshSubscription(context, key, userId));

@@ -13,15 +13,16 @@ const MAXIMUM_VERIFICATION_AGE_MS = 7 * DAY_MS;
 const MAXIMUM_REFRESH_COUNT = 50;
 
 function listSubscriptionsToRefresh(database: Database, now: Date): Promise<SubscriptionKey[]> {
-  const getInstant = (offsetMs: number): string => addMilliseconds(now, offsetMs).toISOString();
+  const getOffsetInstant = (offsetMs: number): string =>
+    addMilliseconds(now, offsetMs).toISOString();
   return database
     .selectFrom('subscriptions')
     .select(['store', 'subscriptionId'])
-    .where('expiresAt', '>', getInstant(-REFRESH_AFTER_EXPIRY_MS))
+    .where('expiresAt', '>', getOffsetInstant(-REFRESH_AFTER_EXPIRY_MS))
     .where((expression) =>
       expression.or([
-        expression('expiresAt', '<', getInstant(REFRESH_BEFORE_EXPIRY_MS)),
-        expression('verifiedAt', '<', getInstant(-MAXIMUM_VERIFICATION_AGE_MS)),
+        expression('expiresAt', '<', getOffsetInstant(REFRESH_BEFORE_EXPIRY_MS)),
+        expression('verifiedAt', '<', getOffsetInstant(-MAXIMUM_VERIFICATION_AGE_MS)),
       ]),
     )
     .orderBy('expiresAt')

@@ -183,7 +183,7 @@ describe('figures', () => {
   });
 });
 
-test('a range leaves out the notes and figures outside it', async () => {
+test('a range omits the notes and figures outside it', async () => {
   const { owner, child, database, clock } = await createChatContext();
   const lastNote = buildNote({ occurredAt: '2027-01-01T04:59:00.000Z' });
   await owner.seedRecords('notes', child.id, [

@@ -33,7 +33,7 @@ export interface ExcerptRequest {
   appointment?: ExcerptAppointment;
 }
 
-/** Leaves out the name, the school and the date of birth. */
+/** Omits the name, the school and the date of birth. */
 function listProfileSections({ child, now, today }: ExcerptScope): ExcerptSection[] {
   const currentTime = {
     ...getLocalDateTime(now, child.timeZone),

@@ -6,7 +6,7 @@ import type { ExcerptSection } from './serialize-excerpt.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 
 /** More than the section can hold, so that reaching it marks the section as cut. */
-const EVENT_LIMIT = 60;
+const MAXIMUM_EVENT_COUNT = 60;
 
 export interface ExcerptAppointment {
   title: string;
@@ -19,7 +19,7 @@ export function createAppointmentSection(appointment: ExcerptAppointment): Excer
   return { name: 'appointment', maximumLength: 12_000, entries: [{ value: appointment }] };
 }
 
-/** Leaves out each event's location and notes. */
+/** Omits each event's location and notes. */
 export async function loadEventSection(
   transaction: Transaction,
   { child, today }: ExcerptScope,
@@ -31,7 +31,7 @@ export async function loadEventSection(
     .where('deletedAt', 'is', null)
     .where('startAt', '>=', getStartOfDay(today, child.timeZone).toISOString())
     .orderBy('startAt')
-    .limit(EVENT_LIMIT)
+    .limit(MAXIMUM_EVENT_COUNT)
     .execute();
 
   return {

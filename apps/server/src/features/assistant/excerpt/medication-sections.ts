@@ -64,7 +64,7 @@ export async function loadMedicationHistory(
   };
 }
 
-/** Stopped medications come last. Leaves out the prescriber. */
+/** Stopped medications come last. Omits the prescriber. */
 function listMedicationEntries(
   { medications, schedules, stops }: MedicationRecords,
   today: string,

@@ -9,8 +9,8 @@ import type { Tables } from '../../../database/database.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 
 /** More than any section can hold, so that reaching it marks the section as cut. */
-const NOTE_LIMIT = 400;
-const SEARCH_TERM_LIMIT = 16;
+const MAXIMUM_NOTE_COUNT = 400;
+const MAXIMUM_SEARCH_TERM_COUNT = 16;
 
 export type FigureNote = PatternNote & Pick<CareNote, 'durationMinutes'>;
 
@@ -52,7 +52,7 @@ export function listRecentNotes(
     .selectAll()
     .orderBy('occurredDate', 'desc')
     .orderBy('occurredAt', 'desc')
-    .limit(NOTE_LIMIT)
+    .limit(MAXIMUM_NOTE_COUNT)
     .execute();
 }
 
@@ -67,7 +67,7 @@ export function listPeriodNotes(
     .orderBy(sql`count(*) over (partition by text) > 1`)
     .orderBy(sql`row_number() over (partition by occurred_date order by length(text) desc)`)
     .orderBy('occurredAt', 'desc')
-    .limit(NOTE_LIMIT)
+    .limit(MAXIMUM_NOTE_COUNT)
     .execute();
 }
 
@@ -86,7 +86,7 @@ export async function listMatchingNotes(
       select rtrim(lexeme, 'i') as prefix, '\\m' || regexp_replace(lexeme, 'i$', '[iy]') as pattern
       from unnest(to_tsvector('english', ${question}))
       where length(lexeme) >= 2 and lexeme !~ '[[:punct:][:digit:][:space:]]'
-      order by positions[1] desc limit ${SEARCH_TERM_LIMIT}
+      order by positions[1] desc limit ${MAXIMUM_SEARCH_TERM_COUNT}
     ), candidates as materialized (
       select id, lower(concat_ws(' ', text, antecedent, caregiver_response, tags)) as searched_text
       from notes where child_id = ${child.id} and deleted_at is null and ${matchAnyRange([range])}
@@ -104,7 +104,7 @@ export async function listMatchingNotes(
     order by score * (1 + ${matchAnyRange(periods)}::int) desc, is_milestone desc, least(
       row_number() over (ties order by occurred_at), row_number() over (ties order by occurred_at desc)
     )
-    limit ${NOTE_LIMIT}
+    limit ${MAXIMUM_NOTE_COUNT}
   `.execute(transaction);
   return rows;
 }

@@ -9,7 +9,7 @@ import type { ExcerptEntry, ExcerptSection } from './serialize-excerpt.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 
 /** More than the section can hold, so that reaching it marks the section as cut. */
-const MEASUREMENT_LIMIT = 60;
+const MAXIMUM_MEASUREMENT_COUNT = 60;
 
 function createNoteEntry(note: CareNote, timeZone: string): ExcerptEntry {
   return {
@@ -48,7 +48,7 @@ async function loadMeasurementSection(
     .where('measuredDate', '>=', range.startDate)
     .where('measuredDate', '<=', range.endDate)
     .orderBy('measuredDate', 'desc')
-    .limit(MEASUREMENT_LIMIT)
+    .limit(MAXIMUM_MEASUREMENT_COUNT)
     .execute();
   return {
     name: 'measurements',

@@ -31,7 +31,7 @@ function serializeValue(value: object): string {
   );
 }
 
-/** Leaves out each entry that does not fit, and names its section in `cutSections`. */
+/** Omits each entry that does not fit, and names its section in `cutSections`. */
 export function serializeExcerpt(sections: ExcerptSection[]): Excerpt {
   const valuesBySection: Record<string, object[]> = {};
   const citations = new Map<string, Citation>();

@@ -23,7 +23,7 @@ import type { ExcerptSection } from './serialize-excerpt.ts';
 
 const RECENT_PERIOD_DAY_COUNTS = [7, 30];
 const PATTERN_DAY_COUNT = 90;
-const ANTECEDENT_LIMIT = 5;
+const MAXIMUM_ANTECEDENT_COUNT = 5;
 
 /** A source is null if the user may not view its area. */
 interface FigureSources {
@@ -42,7 +42,7 @@ function getNoteFigures(notes: FigureNote[], period: DateRange): object {
     ...getNoteStatistics(periodNotes),
     behaviour: {
       ...behaviour,
-      antecedentCounts: behaviour.antecedentCounts.slice(0, ANTECEDENT_LIMIT),
+      antecedentCounts: behaviour.antecedentCounts.slice(0, MAXIMUM_ANTECEDENT_COUNT),
     },
   };
 }

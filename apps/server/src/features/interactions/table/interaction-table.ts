@@ -19,7 +19,7 @@ export interface Composition {
   possibleIngredients: Ingredient[];
 }
 
-export interface Product extends Composition {
+interface Product extends Composition {
   names: string[];
 }
 
@@ -30,7 +30,7 @@ export interface ProductVariant {
   possibleIngredients: Ingredient[];
 }
 
-export interface IgnoredWords {
+interface IgnoredWords {
   kind: string;
   words: string[];
 }

@@ -2,7 +2,7 @@ import type { Composition } from './interaction-table.ts';
 import { splitWords, type NameIndex } from './name-index.ts';
 
 export interface ResolvedName extends Composition {
-  /** Words that could stand for a further ingredient. */
+  /** Words that could denote a further ingredient. */
   unknownWords: string[];
   /** True only with at least one ingredient and no unknown word. */
   isRecognized: boolean;
@@ -32,7 +32,7 @@ function splitPhrases(index: NameIndex, words: string[]): string[] {
   return [words.slice(0, wordCount).join(' '), ...splitPhrases(index, words.slice(wordCount))];
 }
 
-/** Finds every ingredient that `text` names or can stand for. It never guesses at a spelling. */
+/** Finds every ingredient that `text` names or can denote. It matches exact spellings only. */
 export function resolveName(index: NameIndex, text: string): ResolvedName {
   const { compositionsByName, kindsByIgnoredWord } = index;
   const words = dropAmounts(index, splitWords(text));

@@ -3,6 +3,7 @@ import { buildRequestPath, type Endpoint, type EndpointResponse } from '@care/do
 import { endpoints } from '@care/domain/api/endpoints';
 import type { SessionTokens } from '@care/domain/auth/endpoints';
 import type { Child, ChildProfile } from '@care/domain/children/child';
+import type { SyncManifest } from '@care/domain/children/endpoints';
 import type {
   CollectionName,
   PushedRecord,
@@ -93,6 +94,10 @@ export class ApiUser {
     if (refreshResponse.statusCode !== 200) return response;
     this.tokens = refreshResponse.body;
     return sendWithToken();
+  }
+
+  async getManifest(): Promise<SyncManifest> {
+    return requireSuccess(await this.sendRequest(endpoints.listChildren));
   }
 
   async createChild(profile: Partial<ChildProfile>): Promise<Child> {

@@ -8,10 +8,12 @@ import fastify from 'fastify';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { openSocket } from '../test/change-messages.ts';
-import { buildChatResult } from '../test/chat.ts';
+import { buildChatResult } from '../test/chat-context.ts';
 import { ensureTestDatabase } from '../test/databases.ts';
 import { startEntryPoint } from '../test/entry-point-process.ts';
+import { listenOnLoopback, LOOPBACK_HOST } from '../test/loopback-server.ts';
 import { createProductionEnvironment } from '../test/production-environment.ts';
+import { ELIGIBILITY, requestSignInCode } from '../test/sign-in.ts';
 
 const EMAIL = 'marker-parent@example.com';
 const SERVER_URL_PATTERN = /"serverUrl":"(.+?)"/;
@@ -52,11 +54,9 @@ async function startProductionServer({ onAiRequest } = {}) {
 }
 
 async function signInUser({ url, mailInbox }) {
-  requireSuccess(await sendRequest(url, endpoints.requestSignInCode, { body: { email: EMAIL } }));
-  const [signInCode] = mailInbox.listMessages(EMAIL)[0].text.match(/\d{6}/);
-  const eligibility = { birthDate: '1988-04-12', region: 'CA-ON', hasAcceptedTerms: true };
+  const signInCode = await requestSignInCode({ url, mailInbox }, EMAIL);
   const response = await sendRequest(url, endpoints.signInWithCode, {
-    body: { ...eligibility, email: EMAIL, signInCode },
+    body: { ...ELIGIBILITY, email: EMAIL, signInCode },
   });
   return new ApiUser(url, requireSuccess(response));
 }
@@ -105,11 +105,9 @@ test('exits with the list of missing settings, and no stack', async () => {
 });
 
 test('exits with one line if PostgreSQL is unreachable', async () => {
-  const listener = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
-  onTestFinished(() => listener.close());
-  await once(listener, 'listening');
+  const { port } = await listenOnLoopback(createServer((socket) => socket.destroy()));
   const environment = await createProductionEnvironment({
-    DATABASE_URL: `postgres://care:marker@127.0.0.1:${listener.address().port}/care`,
+    DATABASE_URL: `postgres://care:marker@${LOOPBACK_HOST}:${port}/care`,
   });
 
   const { exitCode, output } = await startEntryPoint('main.ts', environment).exit;

@@ -86,7 +86,7 @@ export async function createDocumentContext(options) {
       return url + requireSuccess(await user.sendRequest(endpoint, { params })).downloadUrl;
     },
 
-    listDocuments: async () => (await owner.pullRecords('documents', child.id)).body.records,
+    listDocuments: () => context.pullRecords('documents'),
 
     revokeMember: ({ membershipId }) =>
       executeSql("update memberships set status = 'revoked' where id = $1", [membershipId]),

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { requireSuccess } from '@care/dev-server/api-user';
-import { formatFakeReceipt } from '@care/dev-server/fake-receipt';
 import { SoftwareAuthenticator } from '@care/dev-server/software-authenticator';
 import { uploadAvatar, uploadDocument } from '@care/dev-server/uploads';
 import { endpoints } from '@care/domain/api/endpoints';
 import { OWNER_RIGHTS } from '@care/domain/memberships/rights';
 import { buildEvent } from '@care/domain/test/build-event';
 import { buildFileContent } from '@care/domain/test/build-file';
+import { buildMeasurement } from '@care/domain/test/build-measurement';
 import {
   buildDoseLog,
   buildMedication,
@@ -16,14 +16,14 @@ import {
   buildStop,
 } from '@care/domain/test/build-medication';
 import { buildNote } from '@care/domain/test/build-note';
-import { buildRecord } from '@care/domain/test/build-record';
 
 import { buildRegistrationBody, listPasskeys, registerPasskey } from './passkeys.ts';
+import { buildPurchaseBody } from './purchases.ts';
+import { ELIGIBILITY, requestSignInCode } from './sign-in.ts';
 
 /** A marker for user input, which no error may echo. */
 export const PRIVATE_TEXT = 'privatemarker';
 
-const ELIGIBILITY = { birthDate: '1988-04-12', region: 'CA-ON' };
 const ACCESS_GRANT = { rights: OWNER_RIGHTS, expiresAt: '2099-01-01T00:00:00.000Z' };
 const DOCUMENT_DETAILS = { title: PRIVATE_TEXT, kind: 'report', docDate: '2027-01-05' };
 const IMAGE = { content: buildFileContent('jpeg'), contentType: 'application/octet-stream' };
@@ -44,12 +44,6 @@ const buildUploadBody = () => ({
   sizeBytes: IMAGE.content.length,
   thumbnailBase64: null,
 });
-
-function buildPurchaseBody({ userId }) {
-  const expiresAt = '2099-01-01T00:00:00.000Z';
-  const receipt = formatFakeReceipt({ userId, productId: 'pro_yearly', expiresAt });
-  return { store: 'appStore', receipt };
-}
 
 async function sendAsOwner({ owner, defaultParams }, endpoint, body) {
   return requireSuccess(await owner.sendRequest(endpoint, { params: defaultParams, body }));
@@ -76,13 +70,10 @@ async function createSubscription(scenario) {
 export const inputBuilders = {
   checkEligibility: () => ({ body: ELIGIBILITY }),
   requestSignInCode: () => ({ body: { email: generateEmail() } }),
-  async signInWithCode({ sendAnonymousRequest, mailInbox }) {
+  async signInWithCode(scenario) {
     const email = generateEmail();
-    await sendAnonymousRequest(endpoints.requestSignInCode, { body: { email } });
-    const [signInCode] = mailInbox.listMessages(email)[0].text.match(/\d{6}/);
-    return {
-      body: { ...ELIGIBILITY, email, signInCode, hasAcceptedTerms: true, deviceName: PRIVATE_TEXT },
-    };
+    const signInCode = await requestSignInCode(scenario, email);
+    return { body: { ...ELIGIBILITY, email, signInCode, deviceName: PRIVATE_TEXT } };
   },
   refreshTokens: async ({ createUser }) => ({
     body: { refreshToken: (await createUser()).tokens.refreshToken, syncEpoch: randomUUID() },
@@ -170,10 +161,7 @@ export const inputBuilders = {
   'pull:notes': () => ({ query: { cursor: 0, limit: 10 } }),
   'push:notes': () => buildPushInput(buildNote({ text: PRIVATE_TEXT, tags: [PRIVATE_TEXT] })),
   'push:events': () => buildPushInput(buildEvent({ title: PRIVATE_TEXT })),
-  'push:measurements': () =>
-    buildPushInput(
-      buildRecord({ kind: 'weight', value: 30, unit: 'kg', measuredDate: '2027-01-05' }),
-    ),
+  'push:measurements': () => buildPushInput(buildMeasurement()),
   'push:medications': () => buildPushInput(buildMedication({ name: PRIVATE_TEXT })),
   'push:medicationSchedules': ({ medication }) =>
     buildPushInput(

@@ -32,7 +32,3 @@ export async function listAuditEvents(user, childId) {
   const { body } = await user.sendRequest(endpoints.listAuditEvents, { params: { childId } });
   return body.auditEvents;
 }
-
-export async function getManifest(user) {
-  return (await user.sendRequest(endpoints.listChildren)).body;
-}

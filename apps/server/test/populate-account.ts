@@ -1,9 +1,9 @@
 import { requireSuccess } from '@care/dev-server/api-user';
-import { formatFakeReceipt } from '@care/dev-server/fake-receipt';
 import { uploadAvatar, uploadDocument } from '@care/dev-server/uploads';
 import { endpoints } from '@care/domain/api/endpoints';
 import { buildEvent } from '@care/domain/test/build-event';
 import { buildFileContent } from '@care/domain/test/build-file';
+import { buildMeasurement } from '@care/domain/test/build-measurement';
 import {
   buildDoseLog,
   buildMedication,
@@ -12,9 +12,9 @@ import {
   buildStop,
 } from '@care/domain/test/build-medication';
 import { buildNote } from '@care/domain/test/build-note';
-import { buildRecord } from '@care/domain/test/build-record';
 
 import { registerPasskey } from './passkeys.ts';
+import { buildPurchaseBody } from './purchases.ts';
 
 /** Writes to every collection that a member can, and uploads a document with a thumbnail. */
 export async function populateCollections(user, childId) {
@@ -27,9 +27,7 @@ export async function populateCollections(user, childId) {
     // Two logs of one dose cause a duplicate dose alert.
     doseLogs: [buildDoseLog(medication), buildDoseLog(medication)],
     events: [buildEvent()],
-    measurements: [
-      buildRecord({ kind: 'weight', value: 30, unit: 'kg', measuredDate: '2027-01-05' }),
-    ],
+    measurements: [buildMeasurement()],
     notes: [buildNote()],
   };
   for (const [collectionName, records] of Object.entries(recordsByCollection)) {
@@ -79,13 +77,6 @@ export async function populateAccount({ runQueuedJobs }, owner, childId) {
   await sendRequest(endpoints.checkChildInteractions);
   await registerPasskey(owner);
   await sendRequest(endpoints.startPasskeyRegistration);
-  await sendRequest(endpoints.verifyPurchase, {
-    store: 'appStore',
-    receipt: formatFakeReceipt({
-      userId: owner.userId,
-      productId: 'core_yearly',
-      expiresAt: '2099-01-01T00:00:00.000Z',
-    }),
-  });
+  await sendRequest(endpoints.verifyPurchase, buildPurchaseBody(owner, 'core_yearly'));
   await runQueuedJobs();
 }

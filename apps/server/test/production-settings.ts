@@ -1,15 +1,12 @@
-import { generateKeyPairSync, type KeyObject } from 'node:crypto';
+import { generateKeyPairSync } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { rootCertificates } from 'node:tls';
 
 import { generateIdentity } from 'age-encryption';
 
+import { exportPrivateKey } from './export-private-key.ts';
 import { generateRandomToken } from '../src/http/random-token.ts';
-
-function exportPrivateKey({ privateKey }: { privateKey: KeyObject }): string {
-  return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
-}
 
 /** Writes self-made credentials into `directory`, and returns every required setting. */
 export async function writeProductionSettings(directory: string): Promise<Record<string, string>> {
@@ -19,14 +16,14 @@ export async function writeProductionSettings(directory: string): Promise<Record
   }
   const appleKeyPath = await writeCredential(
     'apple.p8',
-    exportPrivateKey(generateKeyPairSync('ec', { namedCurve: 'P-256' })),
+    exportPrivateKey(generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey),
   );
   const serviceAccountPath = await writeCredential(
     'google.json',
     JSON.stringify({
       project_id: 'test-project',
       client_email: 'server@example.com',
-      private_key: exportPrivateKey(generateKeyPairSync('rsa', { modulusLength: 2048 })),
+      private_key: exportPrivateKey(generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey),
     }),
   );
 

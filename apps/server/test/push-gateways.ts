@@ -2,15 +2,14 @@
 // `{ statusCode, body }`, or to null for a gateway that never answers.
 import 'reflect-metadata';
 import { generateKeyPairSync, KeyObject } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createSecureServer } from 'node:http2';
 import { json, text } from 'node:stream/consumers';
 
 import { SubjectAlternativeNameExtension, X509CertificateGenerator } from '@peculiar/x509';
-import { onTestFinished } from 'vitest';
 
-const HOST = '127.0.0.1';
+import { exportPrivateKey } from './export-private-key.ts';
+import { listenOnLoopback, LOOPBACK_HOST, sendJson } from './loopback-server.ts';
 
 export function buildPushMessage(overrides = {}) {
   return {
@@ -26,10 +25,6 @@ export function buildPushMessage(overrides = {}) {
   };
 }
 
-function exportPrivateKey(privateKey) {
-  return privateKey.export({ type: 'pkcs8', format: 'pem' });
-}
-
 async function createTlsCredentials() {
   const algorithm = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
   const keys = await crypto.subtle.generateKey(algorithm, true, ['sign', 'verify']);
@@ -37,30 +32,14 @@ async function createTlsCredentials() {
     name: 'CN=Loopback APNs',
     keys,
     signingAlgorithm: algorithm,
-    extensions: [new SubjectAlternativeNameExtension([{ type: 'ip', value: HOST }])],
+    extensions: [new SubjectAlternativeNameExtension([{ type: 'ip', value: LOOPBACK_HOST }])],
   });
   return { cert: certificate.toString(), key: exportPrivateKey(KeyObject.from(keys.privateKey)) };
-}
-
-function sendJson(response, { statusCode, body }) {
-  response.writeHead(statusCode, { 'content-type': 'application/json' }).end(JSON.stringify(body));
 }
 
 async function handleMessageRequest(gateway, request, response) {
   gateway.requests.push({ url: request.url, headers: request.headers, body: await json(request) });
   if (gateway.response) sendJson(response, gateway.response);
-}
-
-/** Listens until the test ends. */
-async function startListening(server) {
-  const sockets = [];
-  server.on('connection', (socket) => sockets.push(socket));
-  onTestFinished(() => {
-    server.close();
-    for (const socket of sockets) socket.destroy();
-  });
-  await once(server.listen(0, HOST), 'listening');
-  return { port: server.address().port, sockets };
 }
 
 export async function startApnsGateway() {
@@ -69,7 +48,7 @@ export async function startApnsGateway() {
   const server = createSecureServer(tlsCredentials, (request, response) =>
     handleMessageRequest(gateway, request, response),
   );
-  const { port, sockets } = await startListening(server);
+  const { port, sockets } = await listenOnLoopback(server);
 
   const gateway = {
     requests: [],
@@ -82,7 +61,7 @@ export async function startApnsGateway() {
       privateKey: exportPrivateKey(privateKey),
       bundleId: 'ca.childcarecompanion.app',
       environment: 'sandbox',
-      connectionOptions: { address: HOST, port, ca: [Buffer.from(tlsCredentials.cert)] },
+      connectionOptions: { address: LOOPBACK_HOST, port, ca: [Buffer.from(tlsCredentials.cert)] },
     },
   };
   return gateway;
@@ -99,11 +78,11 @@ export async function startFcmGateway() {
       body: { access_token: 'access-token', token_type: 'Bearer', expires_in: 3600 },
     });
   });
-  const { port } = await startListening(server);
+  const { port } = await listenOnLoopback(server);
   const sendToLoopback = (request, sendRequest) =>
     sendRequest({
       ...request,
-      url: `http://${HOST}:${port}${new URL(request.url).pathname}`,
+      url: `http://${LOOPBACK_HOST}:${port}${new URL(request.url).pathname}`,
       agent: undefined,
     });
 

@@ -14,14 +14,13 @@ export function getTorontoInstant(time, date = '2027-02-01') {
  */
 export async function createReminderContext({ schedule, ...options } = {}) {
   const context = await createTestContext({ now: getTorontoInstant('07:00'), ...options });
-  const { owner, child, clock, pushSender, runJob } = context;
-  const saveRecord = (collectionName, record) =>
-    owner.seedRecords(collectionName, child.id, [record]);
+  const { owner, clock, pushSender, runJob, seedRecords } = context;
+  const seedRecord = (collectionName, record) => seedRecords(collectionName, [record]);
 
   async function addMedication(scheduleOverrides, medicationOverrides) {
     const medication = buildMedication(medicationOverrides);
-    await saveRecord('medications', medication);
-    await saveRecord('medicationSchedules', buildSchedule(medication, scheduleOverrides));
+    await seedRecord('medications', medication);
+    await seedRecord('medicationSchedules', buildSchedule(medication, scheduleOverrides));
     return medication;
   }
 
@@ -36,5 +35,5 @@ export async function createReminderContext({ schedule, ...options } = {}) {
   await registerPushToken(owner, 'owner');
   const medication = await addMedication(schedule);
   await runJob('refreshReminders');
-  return { ...context, medication, saveRecord, addMedication, runJobsAt };
+  return { ...context, medication, seedRecord, addMedication, runJobsAt };
 }

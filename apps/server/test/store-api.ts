@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { onTestFinished } from 'vitest';
+import { listenOnLoopback, LOOPBACK_HOST, sendJson } from './loopback-server.ts';
 
 /**
  * Starts a loopback JSON API until the test ends. A path in `fixedBodies` answers with that body.
@@ -14,14 +13,8 @@ export async function startStoreApi(fixedBodies = {}) {
     if (!fixedBodies[path]) api.requests.push({ method, path, headers });
 
     const result = fixedBodies[path] ? { statusCode: 200, body: fixedBodies[path] } : api.response;
-    if (!result) return;
-    response.writeHead(result.statusCode, { 'content-type': 'application/json' });
-    response.end(JSON.stringify(result.body ?? {}));
+    if (result) sendJson(response, { body: {}, ...result });
   });
-  onTestFinished(() => {
-    server.close();
-    server.closeAllConnections();
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return Object.assign(api, { url: `http://127.0.0.1:${server.address().port}` });
+  const { port } = await listenOnLoopback(server);
+  return Object.assign(api, { url: `http://${LOOPBACK_HOST}:${port}` });
 }

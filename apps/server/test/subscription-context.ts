@@ -1,4 +1,3 @@
-import { requireSuccess } from '@care/dev-server/api-user';
 import { endpoints } from '@care/domain/api/endpoints';
 
 import { createTestContext } from './test-context.ts';
@@ -30,20 +29,17 @@ export async function createSubscriptionContext(options) {
 
   const submitReceipt = (user, receipt = DEFAULT_ID) =>
     user.sendRequest(endpoints.verifyPurchase, { body: { store: 'appStore', receipt } });
-  const getManifest = async (user = owner) =>
-    requireSuccess(await user.sendRequest(endpoints.listChildren));
 
   return {
     ...context,
     setStoreState,
     submitReceipt,
-    getManifest,
     purchasePlan: (state) => submitReceipt(owner, setStoreState(state)),
     /** Sets the store's state, and delivers a notification about it. */
     sendNotification: (state) =>
       sendAnonymousRequest(endpoints.receiveAppStoreNotification, {
         body: { signedPayload: setStoreState(state) },
       }),
-    getPlan: async (user) => (await getManifest(user)).account.plan,
+    getPlan: async (user = owner) => (await user.getManifest()).account.plan,
   };
 }

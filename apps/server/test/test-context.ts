@@ -1,4 +1,4 @@
-import { sendRequest } from '@care/dev-server/api-user';
+import { requireSuccess, sendRequest } from '@care/dev-server/api-user';
 import { CompiledQuery } from 'kysely';
 import { onTestFinished } from 'vitest';
 
@@ -23,10 +23,18 @@ export async function createTestContext({ now, owner, dependencies } = {}) {
   const server = await startServerForTest(dependencies);
   await clearDatabase(server.pool);
   if (now) server.clock.setTime(now);
+  const family = await createFamily(server, owner);
 
   return {
     ...server,
-    ...(await createFamily(server, owner)),
+    ...family,
+    /** Pushes `records` to `child` as `owner`. */
+    seedRecords: (collectionName, records) =>
+      family.owner.seedRecords(collectionName, family.child.id, records),
+    /** Pulls one page of `child` as `owner`, and returns its records. */
+    pullRecords: async (collectionName, query) =>
+      requireSuccess(await family.owner.pullRecords(collectionName, family.child.id, query))
+        .records,
     sendAnonymousRequest: (endpoint, input) => sendRequest(server.url, endpoint, input),
     /** Runs `statement` under the request role, as `user`, and returns the rows. */
     executeSqlAs: (user, statement, parameters = []) =>

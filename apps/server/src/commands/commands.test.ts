@@ -1,6 +1,5 @@
 import { parseEnv } from 'node:util';
 
-import { endpoints } from '@care/domain/api/endpoints';
 import { describe, expect, test } from 'vitest';
 
 import { startEntryPoint } from '../../test/entry-point-process.ts';
@@ -18,7 +17,7 @@ test('generate-keys prints keys that the configuration accepts', async () => {
 
 test('reset-sync-epoch changes the syncEpoch that devices receive', async () => {
   const { owner, databaseUrl } = await createTestContext();
-  const getSyncEpoch = async () => (await owner.sendRequest(endpoints.listChildren)).body.syncEpoch;
+  const getSyncEpoch = async () => (await owner.getManifest()).syncEpoch;
   const previousSyncEpoch = await getSyncEpoch();
 
   await startEntryPoint('commands/reset-sync-epoch.ts', { DATABASE_URL: databaseUrl }).exit;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createPolicyTestContext } from '../../test/row-level-security.ts';
+import { createPolicyContext } from '../../test/policy-context.ts';
 import { createTestContext } from '../../test/test-context.ts';
 
 test.each([
@@ -13,7 +13,7 @@ test.each([
   ['update devices set user_id = $1 returning id', []],
   ['delete from devices where user_id = $1 and user_id <> get_user_id() returning id', []],
 ])("with the owner's id, %s is permitted for %j", async (statement, expectedRoles) => {
-  const { owner, listPermittedRoles } = await createPolicyTestContext();
+  const { owner, listPermittedRoles } = await createPolicyContext();
 
   expect(await listPermittedRoles(statement, [owner.userId])).toEqual(expectedRoles);
 });

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { createPolicyTestContext } from '../../test/row-level-security.ts';
+import { createPolicyContext } from '../../test/policy-context.ts';
 
 const ACTIVE_ROLES = ['owner', 'edit', 'view', 'none'];
 
@@ -69,7 +69,7 @@ describe.each([
   },
 ])('$tableName', ({ cases }) => {
   test.each(cases)('%s is permitted for %j', async (statement, expectedRoles) => {
-    const { child, executeSql, listPermittedRoles } = await createPolicyTestContext();
+    const { child, executeSql, listPermittedRoles } = await createPolicyContext();
     await executeSql(buildAuditInsert('action', "'recordExported'"), [child.id]);
 
     expect(await listPermittedRoles(statement)).toEqual(expectedRoles);
@@ -77,7 +77,7 @@ describe.each([
 });
 
 test('a user cannot create a child for another owner', async () => {
-  const { owner, listPermittedRoles } = await createPolicyTestContext();
+  const { owner, listPermittedRoles } = await createPolicyContext();
   const statement = `
     with inserted as (
       insert into children (id, owner_id, name, time_zone, created_at)
@@ -88,7 +88,7 @@ test('a user cannot create a child for another owner', async () => {
 });
 
 test('accept_invitation ignores every user but the invited one', async () => {
-  const { roles, executeSql, executeSqlAs } = await createPolicyTestContext();
+  const { roles, executeSql, executeSqlAs } = await createPolicyContext();
   const { pending: invitee, ...otherRoles } = roles;
 
   for (const user of Object.values(otherRoles)) {
@@ -101,14 +101,14 @@ test('accept_invitation ignores every user but the invited one', async () => {
 });
 
 test('revoke_membership answers only the owner and the member', async () => {
-  const { roles, listPermittedRoles } = await createPolicyTestContext();
+  const { roles, listPermittedRoles } = await createPolicyContext();
   const statement = 'select where revoke_membership($1) is not null';
 
   expect(await listPermittedRoles(statement, [roles.view.membershipId])).toEqual(['owner', 'view']);
 });
 
 test('find_invitee_id answers only the owner', async () => {
-  const { roles, listPermittedRoles } = await createPolicyTestContext();
+  const { roles, listPermittedRoles } = await createPolicyContext();
   const statement = 'select where find_invitee_id($1) is not null';
 
   expect(await listPermittedRoles(statement, [roles.pending.membershipId])).toEqual(['owner']);

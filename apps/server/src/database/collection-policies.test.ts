@@ -2,7 +2,7 @@ import { OWNER_RIGHTS } from '@care/domain/memberships/rights';
 import { COLLECTION_NAMES, collections } from '@care/domain/sync/collections';
 import { describe, expect, test } from 'vitest';
 
-import { createPolicyTestContext } from '../../test/row-level-security.ts';
+import { createPolicyContext } from '../../test/policy-context.ts';
 
 /** Values for each table's required columns. A collection without an entry fails this file. */
 const tables = {
@@ -84,7 +84,7 @@ describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
   const updateStatement = buildUpdate('updated_by = get_user_id(), deleted_at = now()');
 
   async function createContextWithRecord() {
-    const context = await createPolicyTestContext();
+    const context = await createPolicyContext();
     await context.executeSqlAs(context.owner, insertStatement, [context.child.id]);
     return context;
   }
@@ -153,7 +153,7 @@ describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
 });
 
 test('meds:log permits inserts into doseLogs only', async () => {
-  const { child, createMember, isPermitted } = await createPolicyTestContext();
+  const { child, createMember, isPermitted } = await createPolicyContext();
   const member = await createMember({ meds: 'log' });
 
   const writableNames = [];
@@ -166,7 +166,7 @@ test('meds:log permits inserts into doseLogs only', async () => {
 
 test("nobody can select a deleted child's records", async () => {
   const { owner, child, executeSql, executeSqlAs, listPermittedRoles } =
-    await createPolicyTestContext();
+    await createPolicyContext();
   await executeSqlAs(owner, buildInsert('notes'), [child.id]);
 
   await executeSql('update children set deleted_at = now()');
@@ -175,7 +175,7 @@ test("nobody can select a deleted child's records", async () => {
 });
 
 test("advancing a collection's version needs its write level", async () => {
-  const { listPermittedRoles } = await createPolicyTestContext();
+  const { listPermittedRoles } = await createPolicyContext();
 
   expect(await listPermittedRoles("select advance_collection_version($1, 'notes', 1)")).toEqual([
     'owner',

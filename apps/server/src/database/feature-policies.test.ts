@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { createPolicyContext } from '../../test/policy-context.ts';
 import { populateAccount } from '../../test/populate-account.ts';
-import { createPolicyTestContext } from '../../test/row-level-security.ts';
 
 const EDITORS = ['owner', 'edit'];
 const VIEWERS = [...EDITORS, 'view'];
@@ -121,7 +121,7 @@ const casesBySubject = {
 };
 
 async function createPopulatedContext() {
-  const context = await createPolicyTestContext({
+  const context = await createPolicyContext({
     now: '2027-02-01T14:00:00Z',
     owner: { plan: 'core', hasAiConsent: true },
   });
@@ -144,7 +144,7 @@ test.each(Object.entries(casesBySubject))(
 );
 
 test("a member's mark_account_deleted leaves the owner's child", async () => {
-  const { owner, child, roles, executeSqlAs } = await createPolicyTestContext();
+  const { owner, child, roles, executeSqlAs } = await createPolicyContext();
 
   await executeSqlAs(roles.edit, 'select mark_account_deleted()');
 

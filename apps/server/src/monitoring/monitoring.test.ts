@@ -3,10 +3,11 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import { endpoints } from '@care/domain/api/endpoints';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createErrorReporter } from './error-reporter.ts';
 import { createLoggerOptions } from './logger-options.ts';
+import { listenOnLoopback, LOOPBACK_HOST } from '../../test/loopback-server.ts';
 import { createTestContext } from '../../test/test-context.ts';
 
 const MARKER = 'marker-maya-biphentin';
@@ -17,13 +18,10 @@ async function createMonitoredContext(dependencies = {}) {
   const sentryServer = createServer(async (request, response) => {
     envelopes.push(await text(request));
     response.end('{}');
-  }).listen(0, '127.0.0.1');
-  onTestFinished(() => sentryServer.close());
-  await once(sentryServer, 'listening');
+  });
+  const { port } = await listenOnLoopback(sentryServer);
 
-  const errorReporter = createErrorReporter(
-    `http://key@127.0.0.1:${sentryServer.address().port}/1`,
-  );
+  const errorReporter = createErrorReporter(`http://key@${LOOPBACK_HOST}:${port}/1`);
   const loggerOptions = {
     ...createLoggerOptions('trace', errorReporter),
     stream: { write: (line) => logLines.push(line) },

@@ -1,4 +1,3 @@
-import { endpoints } from '@care/domain/api/endpoints';
 import { buildNote } from '@care/domain/test/build-note';
 import { expect, test } from 'vitest';
 
@@ -68,8 +67,8 @@ test('a retry does not advance the collection version', async () => {
 
   await owner.pushRecords('notes', child.id, [note]);
 
-  const { body } = await owner.sendRequest(endpoints.listChildren);
-  expect(body.children[0].collectionVersions.notes).toBe(1);
+  const { children } = await owner.getManifest();
+  expect(children[0].collectionVersions.notes).toBe(1);
 });
 
 test('rejects an updatedAt over 5 minutes ahead', async () => {

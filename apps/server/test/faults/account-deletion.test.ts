@@ -28,8 +28,8 @@ test('a deletion request whose server is killed before the commit deletes nothin
   await lock.release();
 
   expect(await failure).toBeInstanceOf(TypeError);
-  const { body } = await user.sendRequest(endpoints.listChildren);
-  expect(body.children).toMatchObject([{ name: 'Leo' }]);
+  const { children } = await user.getManifest();
+  expect(children).toMatchObject([{ name: 'Leo' }]);
   await expectRecovery(context);
 });
 

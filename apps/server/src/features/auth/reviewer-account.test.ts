@@ -10,11 +10,11 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { openSocket } from '../../../test/change-messages.ts';
 import { PDF_CONTENT } from '../../../test/document-context.ts';
+import { ELIGIBILITY, requestSignInCode } from '../../../test/sign-in.ts';
 import { createTestContext } from '../../../test/test-context.ts';
 
 const REVIEWER_EMAIL = 'reviewer@example.com';
 const OTHER_EMAIL = 'parent@example.com';
-const ELIGIBILITY = { birthDate: '1988-04-12', region: 'CA-ON', hasAcceptedTerms: true };
 
 /** Creates a family with one document, and then blocks every address. */
 async function createBlockedContext({
@@ -45,8 +45,7 @@ describe('from a blocked address, the reviewer', () => {
     const body = { ...ELIGIBILITY, email: ' Reviewer@Example.com ' };
 
     requireSuccess(await sendAnonymousRequest(endpoints.checkEligibility, { body }));
-    requireSuccess(await sendAnonymousRequest(endpoints.requestSignInCode, { body }));
-    const [signInCode] = mailInbox.listMessages(REVIEWER_EMAIL)[0].text.match(/\d{6}/);
+    const signInCode = await requestSignInCode({ url, mailInbox }, body.email);
     const { body: tokens } = await sendAnonymousRequest(endpoints.signInWithCode, {
       body: { ...body, signInCode },
     });

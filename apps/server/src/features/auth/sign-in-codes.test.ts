@@ -3,24 +3,13 @@ import { endpoints } from '@care/domain/api/endpoints';
 import { MINUTE_MS } from '@care/domain/time/durations';
 import { expect, test } from 'vitest';
 
+import { ELIGIBILITY, requestSignInCode } from '../../../test/sign-in.ts';
 import { createTestContext, startServerForTest } from '../../../test/test-context.ts';
 
 const EMAIL = 'dana@example.com';
 
-async function requestCode({ sendAnonymousRequest, mailInbox }, email = EMAIL) {
-  await sendAnonymousRequest(endpoints.requestSignInCode, { body: { email } });
-  return mailInbox.listMessages(email).at(-1).text.match(/\d{6}/)[0];
-}
-
 function signIn({ sendAnonymousRequest }, signInCode, overrides = {}) {
-  const body = {
-    email: EMAIL,
-    signInCode,
-    birthDate: '1988-04-12',
-    region: 'CA-ON',
-    hasAcceptedTerms: true,
-    ...overrides,
-  };
+  const body = { ...ELIGIBILITY, email: EMAIL, signInCode, ...overrides };
   return sendAnonymousRequest(endpoints.signInWithCode, { body });
 }
 
@@ -29,7 +18,7 @@ const getWrongCode = (signInCode) => (signInCode === '000000' ? '000001' : '0000
 test('the mailed code creates the account and signs in', async () => {
   const context = await createTestContext();
 
-  const response = await signIn(context, await requestCode(context));
+  const response = await signIn(context, await requestSignInCode(context, EMAIL));
 
   expect(await context.executeSql('select id from users where email = $1', [EMAIL])).toEqual([
     { id: response.body.userId },
@@ -40,14 +29,14 @@ test('an address with capitals and spaces is the same account', async () => {
   const context = await createTestContext({ owner: { email: EMAIL } });
   const email = ' Dana@Example.COM ';
 
-  const response = await signIn(context, await requestCode(context, email), { email });
+  const response = await signIn(context, await requestSignInCode(context, email), { email });
 
   expect(response.body.userId).toBe(context.owner.userId);
 });
 
 test('a code pasted with spaces works', async () => {
   const context = await createTestContext();
-  const signInCode = await requestCode(context);
+  const signInCode = await requestSignInCode(context, EMAIL);
 
   const response = await signIn(context, ` ${signInCode.slice(0, 3)} ${signInCode.slice(3)}\n`);
 
@@ -56,7 +45,7 @@ test('a code pasted with spaces works', async () => {
 
 test('neither the code nor the address is stored', async () => {
   const context = await createTestContext();
-  const signInCode = await requestCode(context);
+  const signInCode = await requestSignInCode(context, EMAIL);
 
   const storedText = JSON.stringify(await context.executeSql('select * from sign_in_codes'));
 
@@ -65,7 +54,7 @@ test('neither the code nor the address is stored', async () => {
 
 test('a code works once, even when it is sent in parallel', async () => {
   const context = await createTestContext();
-  const signInCode = await requestCode(context);
+  const signInCode = await requestSignInCode(context, EMAIL);
 
   const responses = await Promise.all(Array.from({ length: 4 }, () => signIn(context, signInCode)));
 
@@ -74,7 +63,7 @@ test('a code works once, even when it is sent in parallel', async () => {
 
 test('a code expires after 10 minutes', async () => {
   const context = await createTestContext();
-  const signInCode = await requestCode(context);
+  const signInCode = await requestSignInCode(context, EMAIL);
 
   context.clock.advanceTime(10 * MINUTE_MS);
 
@@ -86,7 +75,7 @@ test.each([
   [5, 401],
 ])('after %i parallel wrong attempts, the right code gets %i', async (attemptCount, statusCode) => {
   const context = await createTestContext();
-  const signInCode = await requestCode(context);
+  const signInCode = await requestSignInCode(context, EMAIL);
 
   await Promise.all(
     Array.from({ length: attemptCount }, () => signIn(context, getWrongCode(signInCode))),
@@ -98,7 +87,7 @@ test.each([
 test("one address's code does not sign another in", async () => {
   const context = await createTestContext();
 
-  const response = await signIn(context, await requestCode(context), {
+  const response = await signIn(context, await requestSignInCode(context, EMAIL), {
     email: context.owner.email,
   });
 
@@ -112,7 +101,7 @@ test.each([
 ])('%s gets no account', async (_description, overrides) => {
   const context = await createTestContext({ now: '2027-02-01T15:00:00Z' });
 
-  const response = await signIn(context, await requestCode(context), overrides);
+  const response = await signIn(context, await requestSignInCode(context, EMAIL), overrides);
 
   expect(response.body.errorCode).toBe('NOT_ELIGIBLE');
   expect(await context.executeSql('select from users where email = $1', [EMAIL])).toEqual([]);

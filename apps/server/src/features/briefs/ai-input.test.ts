@@ -3,7 +3,7 @@ import { buildEvent } from '@care/domain/test/build-event';
 import { buildDoseLog, buildMedication, buildSchedule } from '@care/domain/test/build-medication';
 import { describe, expect, test } from 'vitest';
 
-import { createBriefContext } from '../../../test/briefs.ts';
+import { createBriefContext } from '../../../test/brief-context.ts';
 
 const MEMBER_RIGHTS = { calendar: 'view', insights: 'view', notes: 'view' };
 

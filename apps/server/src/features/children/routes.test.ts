@@ -11,9 +11,9 @@ test('lists an owned child with every right and its collection versions', async 
   const { owner, child } = await createTestContext();
   await owner.seedRecords('notes', child.id, [buildNote(), buildNote()]);
 
-  const { body } = await owner.sendRequest(endpoints.listChildren);
+  const { children } = await owner.getManifest();
 
-  expect(body.children).toMatchObject([
+  expect(children).toMatchObject([
     { id: child.id, rights: OWNER_RIGHTS, collectionVersions: { notes: 2 } },
   ]);
 });
@@ -22,7 +22,7 @@ test('lists no child for a non-member', async () => {
   const { createUser } = await createTestContext();
   const nonMember = await createUser();
 
-  expect((await nonMember.sendRequest(endpoints.listChildren)).body.children).toEqual([]);
+  expect((await nonMember.getManifest()).children).toEqual([]);
 });
 
 test.each([
@@ -40,7 +40,7 @@ test.each([
   expect(responses.filter(({ body }) => body.errorCode === 'PLAN_LIMIT_REACHED')).toHaveLength(
     8 - childCount,
   );
-  expect((await user.sendRequest(endpoints.listChildren)).body.children).toHaveLength(childCount);
+  expect((await user.getManifest()).children).toHaveLength(childCount);
 });
 
 test('a retry with the same id returns the same child', async () => {
@@ -72,11 +72,9 @@ test('a member without profile:view receives no profile fields', async () => {
   });
   const member = await createMember({ notes: 'edit' });
 
-  const { body } = await member.sendRequest(endpoints.listChildren);
+  const { children } = await member.getManifest();
 
-  expect(body.children).toMatchObject([
-    { name: 'Theo', diagnoses: [], school: null, birthDate: null },
-  ]);
+  expect(children).toMatchObject([{ name: 'Theo', diagnoses: [], school: null, birthDate: null }]);
 });
 
 test.each(['Mars/Olympus', '-05:00'])('refuses the time zone %s', async (timeZone) => {

@@ -6,7 +6,6 @@ import { buildNote } from '@care/domain/test/build-note';
 import { addMilliseconds, DAY_MS } from '@care/domain/time/durations';
 import { describe, expect, test } from 'vitest';
 
-import { getManifest } from '../../../test/memberships.ts';
 import { populateAccount } from '../../../test/populate-account.ts';
 import { createTestContext } from '../../../test/test-context.ts';
 import { loadInteractionChecker } from '../interactions/table-interaction-checker.ts';
@@ -20,13 +19,11 @@ async function createErasureContext(dependencies) {
     owner: { plan: 'core', hasAiConsent: true },
     dependencies,
   });
-  const { owner, child, clock, runJob } = context;
+  const { clock, runJob } = context;
 
   return {
     ...context,
-    seedRecords: (collectionName, records) => owner.seedRecords(collectionName, child.id, records),
-    pullRecords: async (collectionName, query) =>
-      (await owner.pullRecords(collectionName, child.id, query)).body.records,
+
     runErasure({ elapsedDayCount = 26 } = {}) {
       clock.setTime(addMilliseconds(DELETED_AT, elapsedDayCount * DAY_MS));
       return runJob('eraseDeletedRecords');
@@ -109,7 +106,7 @@ test('a device that has the tombstones pulls each erased copy once', async () =>
     { version: 3 },
     { version: 4 },
   ]);
-  expect((await getManifest(owner)).children[0].collectionVersions.medications).toBe(4);
+  expect((await owner.getManifest()).children[0].collectionVersions.medications).toBe(4);
 });
 
 test('an undo that was made offline restores the record after its erasure', async () => {

@@ -20,8 +20,7 @@ async function createAvatarContext() {
         { childId: child.id },
         { user, endpoint: endpoints.createAvatarUrl },
       ),
-    getAvatarKey: async () =>
-      (await owner.sendRequest(endpoints.listChildren)).body.children[0].avatarKey,
+    getAvatarKey: async () => (await owner.getManifest()).children[0].avatarKey,
   };
 }
 

@@ -13,8 +13,8 @@ function saveCard(user, child, body = card) {
 }
 
 async function getCard(user) {
-  const { body } = await user.sendRequest(endpoints.listChildren);
-  return body.children[0].emergencyCard;
+  const { children } = await user.getManifest();
+  return children[0].emergencyCard;
 }
 
 test("a member with profile:view receives the owner's card", async () => {

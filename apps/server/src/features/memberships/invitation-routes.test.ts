@@ -4,7 +4,6 @@ import { describe, expect, test } from 'vitest';
 
 import {
   acceptInvitation,
-  getManifest,
   inviteMember,
   listAuditEvents,
   resendInvitation,
@@ -38,7 +37,7 @@ describe('inviting', () => {
 
     const { body } = await inviteMember(owner, child.id, { inviteEmail: invitee.email });
 
-    const ownerView = [body, await getManifest(owner), await listAuditEvents(owner, child.id)];
+    const ownerView = [body, await owner.getManifest(), await listAuditEvents(owner, child.id)];
     expect(JSON.stringify(ownerView)).not.toContain(invitee.userId);
   });
 
@@ -46,7 +45,9 @@ describe('inviting', () => {
     const { owner, child, createUser } = await createTestContext();
     const { body } = await inviteMember(owner, child.id, { inviteEmail: 'sam@example.com' });
 
-    const manifest = await getManifest(await createUser({ email: 'sam@example.com' }));
+    const invitee = await createUser({ email: 'sam@example.com' });
+
+    const manifest = await invitee.getManifest();
 
     expect(manifest).toMatchObject({
       children: [],
@@ -265,7 +266,7 @@ describe('accepting', () => {
       revokeMembership(owner, invitee.membershipId),
     ]);
 
-    expect((await getManifest(invitee)).children).toEqual([]);
+    expect((await invitee.getManifest()).children).toEqual([]);
   });
 
   test("12 memberships do not count against the free plan's child limit", async () => {
@@ -280,6 +281,6 @@ describe('accepting', () => {
 
     await therapist.createChild({ name: 'Theo' });
 
-    expect((await getManifest(therapist)).children).toHaveLength(13);
+    expect((await therapist.getManifest()).children).toHaveLength(13);
   });
 });

@@ -7,7 +7,6 @@ import { describe, expect, test } from 'vitest';
 
 import {
   acceptInvitation,
-  getManifest,
   inviteMember,
   listMemberships,
   revokeMembership,
@@ -57,7 +56,7 @@ describe('changing access', () => {
 
     await updateMembership(owner, member.membershipId, { rights: {}, expiresAt });
 
-    expect((await getManifest(member)).children).toMatchObject([{ accessExpiresAt: expiresAt }]);
+    expect((await member.getManifest()).children).toMatchObject([{ accessExpiresAt: expiresAt }]);
   });
 
   test('is refused to the member', async () => {
@@ -112,7 +111,7 @@ describe('revoking', () => {
 
     await revokeMembership(owner, member.membershipId);
 
-    const [child] = (await getManifest(owner)).children;
+    const [child] = (await owner.getManifest()).children;
     expect(getContributorName(child, member.userId)).toBe('Rose');
   });
 
@@ -144,7 +143,7 @@ describe('revoking', () => {
 
     await revokeMembership(invitee, invitee.membershipId);
 
-    expect((await getManifest(invitee)).invitations).toEqual([]);
+    expect((await invitee.getManifest()).invitations).toEqual([]);
   });
 
   test('by the member moves the child to leftChildIds', async () => {
@@ -153,7 +152,7 @@ describe('revoking', () => {
 
     await revokeMembership(member, member.membershipId);
 
-    expect(await getManifest(member)).toMatchObject({ children: [], leftChildIds: [child.id] });
+    expect(await member.getManifest()).toMatchObject({ children: [], leftChildIds: [child.id] });
   });
 
   test('by the owner, after the member left and rejoined, leaves leftChildIds empty', async () => {
@@ -165,6 +164,6 @@ describe('revoking', () => {
 
     await revokeMembership(owner, body.id);
 
-    expect(await getManifest(member)).toMatchObject({ children: [], leftChildIds: [] });
+    expect(await member.getManifest()).toMatchObject({ children: [], leftChildIds: [] });
   });
 });

@@ -6,6 +6,7 @@ import { describe, expect, test } from 'vitest';
 
 import { AppStoreBillingProvider } from './app-store-billing-provider.ts';
 import { createAppStoreSigner } from '../../../test/app-store-signer.ts';
+import { exportPrivateKey } from '../../../test/export-private-key.ts';
 import { startStoreApi } from '../../../test/store-api.ts';
 
 const store = 'appStore';
@@ -31,7 +32,7 @@ async function createProviderContext({ timeoutMs } = {}) {
     ...APP_FIELDS,
     issuerId: 'issuer-id',
     keyId: 'KEY1234567',
-    privateKey: apiKeys.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+    privateKey: exportPrivateKey(apiKeys.privateKey),
     rootCertificates: [signer.rootCertificate],
     skipsRevocationCheck: true,
     connectionOptions: {

@@ -8,7 +8,7 @@ import { createSubscriptionContext } from '../../../test/subscription-context.ts
 /** The owner's Core plan was refunded, which archived Theo, who has one note. */
 async function createDowngradedContext() {
   const context = await createSubscriptionContext();
-  const { owner, purchasePlan, sendNotification, getManifest } = context;
+  const { owner, purchasePlan, sendNotification } = context;
   await registerPushToken(owner, 'owner-token');
   await purchasePlan();
   const archivedChild = await owner.createChild({ name: 'Theo' });
@@ -21,7 +21,9 @@ async function createDowngradedContext() {
     setActiveChildren: (childIds, user = owner) =>
       user.sendRequest(endpoints.setActiveChildren, { body: { childIds } }),
     listActiveNames: async () =>
-      (await getManifest()).children.filter(({ archived }) => !archived).map(({ name }) => name),
+      (await owner.getManifest()).children
+        .filter(({ archived }) => !archived)
+        .map(({ name }) => name),
   };
 }
 

@@ -5,6 +5,7 @@ import { SignJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
 
 import { GooglePlayBillingProvider } from './google-play-billing-provider.ts';
+import { exportPrivateKey } from '../../../test/export-private-key.ts';
 import { startStoreApi } from '../../../test/store-api.ts';
 
 const store = 'googlePlay';
@@ -38,7 +39,7 @@ async function createProviderContext({ fixedBodies = FIXED_BODIES, ...connection
   const provider = new GooglePlayBillingProvider({
     packageName,
     clientEmail: 'billing@care.example.com',
-    privateKey: serviceAccountKeys.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+    privateKey: exportPrivateKey(serviceAccountKeys.privateKey),
     notificationAudience: CLAIMS.aud,
     notificationSenderEmail: CLAIMS.email,
     jwksUrl: `${api.url}/certs`,

@@ -3,12 +3,12 @@ import { expect, test } from 'vitest';
 import { createSubscriptionContext, EXPIRES_AT } from '../../../test/subscription-context.ts';
 
 /** Runs the job at `time`, and returns the owner's sync manifest. */
-async function reconcilePlansAt({ clock, runJob, runQueuedJobs, getManifest }, time) {
+async function reconcilePlansAt({ owner, clock, runJob, runQueuedJobs }, time) {
   await runQueuedJobs();
   clock.setTime(time);
   await runJob('reconcilePlans');
   await runQueuedJobs();
-  return getManifest();
+  return owner.getManifest();
 }
 
 test.each([

@@ -18,11 +18,11 @@ test('a new medication queues a refresh, without waiting for the cron job', asyn
 });
 
 test('school days in February, with breaks on the 12th and 15th, give 18 reminders', async () => {
-  const { saveRecord, runJobsAt } = await createReminderContext({
+  const { seedRecord, runJobsAt } = await createReminderContext({
     schedule: { frequency: 'schoolDays' },
   });
-  await saveRecord('schoolBreaks', buildSchoolBreak('2027-02-12'));
-  await saveRecord('schoolBreaks', buildSchoolBreak('2027-02-15'));
+  await seedRecord('schoolBreaks', buildSchoolBreak('2027-02-12'));
+  await seedRecord('schoolBreaks', buildSchoolBreak('2027-02-15'));
 
   const daysWithoutReminder = [];
   for (const date of listDates({ startDate: '2027-02-01', endDate: '2027-02-28' })) {
@@ -34,39 +34,39 @@ test('school days in February, with breaks on the 12th and 15th, give 18 reminde
 });
 
 test("a school break entered on the day cancels that day's reminder", async () => {
-  const { saveRecord, runJobsAt } = await createReminderContext({
+  const { seedRecord, runJobsAt } = await createReminderContext({
     schedule: { frequency: 'schoolDays' },
   });
 
-  await saveRecord('schoolBreaks', buildSchoolBreak('2027-02-01'));
+  await seedRecord('schoolBreaks', buildSchoolBreak('2027-02-01'));
 
   expect(await runJobsAt('08:00')).toEqual([]);
 });
 
 test("a stop at noon cancels that evening's reminder", async () => {
-  const { medication, saveRecord, runJobsAt } = await createReminderContext({
+  const { medication, seedRecord, runJobsAt } = await createReminderContext({
     schedule: { times: ['19:00'] },
   });
   await runJobsAt('12:00');
 
-  await saveRecord('medicationStops', buildStop(medication, { startDate: '2027-02-01' }));
+  await seedRecord('medicationStops', buildStop(medication, { startDate: '2027-02-01' }));
 
   expect(await runJobsAt('19:00')).toEqual([]);
 });
 
 test('reminders resume after a stop of two weeks', async () => {
-  const { medication, saveRecord, runJobsAt } = await createReminderContext();
+  const { medication, seedRecord, runJobsAt } = await createReminderContext();
 
-  await saveRecord('medicationStops', buildStop(medication, { endDate: '2027-02-14' }));
+  await seedRecord('medicationStops', buildStop(medication, { endDate: '2027-02-14' }));
 
   expect(await runJobsAt('08:00', '2027-02-14')).toHaveLength(0);
   expect(await runJobsAt('08:00', '2027-02-15')).toHaveLength(1);
 });
 
 test('a change of times moves the reminder from its effective date', async () => {
-  const { medication, saveRecord, runJobsAt } = await createReminderContext();
+  const { medication, seedRecord, runJobsAt } = await createReminderContext();
 
-  await saveRecord(
+  await seedRecord(
     'medicationSchedules',
     buildSchedule(medication, { effectiveDate: '2027-02-02', times: ['09:00'] }),
   );
@@ -76,10 +76,10 @@ test('a change of times moves the reminder from its effective date', async () =>
 });
 
 test("turning a medication's reminders off cancels them", async () => {
-  const { medication, saveRecord, runJobsAt } = await createReminderContext();
+  const { medication, seedRecord, runJobsAt } = await createReminderContext();
   const updatedAt = getTorontoInstant('07:00');
 
-  await saveRecord('medications', { ...medication, reminders: false, updatedAt });
+  await seedRecord('medications', { ...medication, reminders: false, updatedAt });
 
   expect(await runJobsAt('08:00')).toEqual([]);
 });
@@ -97,11 +97,11 @@ test("reminders follow a change of the child's time zone", async () => {
 });
 
 test('an edit after a reminder was sent does not repeat it', async () => {
-  const { medication, saveRecord, runJobsAt } = await createReminderContext();
+  const { medication, seedRecord, runJobsAt } = await createReminderContext();
   await runJobsAt('08:00');
   const updatedAt = getTorontoInstant('08:00');
 
-  await saveRecord('medications', { ...medication, prescriber: 'Dr. Patel', updatedAt });
+  await seedRecord('medications', { ...medication, prescriber: 'Dr. Patel', updatedAt });
 
   expect(await runJobsAt('08:01')).toEqual([]);
 });

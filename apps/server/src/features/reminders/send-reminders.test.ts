@@ -29,9 +29,16 @@ async function startHangingRun() {
 
 describe('timing', () => {
   test('sends one reminder at the scheduled time', async () => {
+    const { runJobsAt } = await createReminderContext();
+
+    expect(await runJobsAt('07:59')).toHaveLength(0);
+    expect(await runJobsAt('08:00')).toHaveLength(1);
+    expect(await runJobsAt('08:01')).toHaveLength(0);
+  });
+
+  test('a reminder names the child and the time, and opens its doses', async () => {
     const { child, runJobsAt } = await createReminderContext();
 
-    expect(await runJobsAt('07:59')).toEqual([]);
     expect(await runJobsAt('08:00')).toEqual([
       {
         pushToken: 'owner',
@@ -44,7 +51,6 @@ describe('timing', () => {
         target: { route: '/doses?date=2027-02-01&time=08:00', childId: child.id },
       },
     ]);
-    expect(await runJobsAt('08:01')).toEqual([]);
   });
 
   test('sends one follow-up after 30 minutes', async () => {
@@ -76,28 +82,28 @@ describe('timing', () => {
 
 describe('dose status', () => {
   test.each(['taken', 'skipped'])('nobody is reminded of a dose that is %s', async (status) => {
-    const { medication, createMember, saveRecord, runJobsAt } = await createReminderContext();
+    const { medication, createMember, seedRecord, runJobsAt } = await createReminderContext();
     await registerPushToken(await createMember({ meds: 'log' }), 'member');
 
-    await saveRecord('doseLogs', buildDoseLog(medication, { status }));
+    await seedRecord('doseLogs', buildDoseLog(medication, { status }));
 
     expect(await runJobsAt('08:00')).toEqual([]);
     expect(await runJobsAt('08:30')).toEqual([]);
   });
 
   test('a dose whose log was undone gets its reminder', async () => {
-    const { medication, saveRecord, runJobsAt } = await createReminderContext();
+    const { medication, seedRecord, runJobsAt } = await createReminderContext();
     const deletedAt = getTorontoInstant('07:00');
 
-    await saveRecord('doseLogs', buildDoseLog(medication, { deletedAt }));
+    await seedRecord('doseLogs', buildDoseLog(medication, { deletedAt }));
 
     expect(await runJobsAt('08:00')).toHaveLength(1);
   });
 
   test("a log of Monday's dose leaves Tuesday's reminder", async () => {
-    const { medication, saveRecord, runJobsAt } = await createReminderContext();
+    const { medication, seedRecord, runJobsAt } = await createReminderContext();
 
-    await saveRecord('doseLogs', buildDoseLog(medication, { scheduledDate: '2027-02-01' }));
+    await seedRecord('doseLogs', buildDoseLog(medication, { scheduledDate: '2027-02-01' }));
 
     expect(await runJobsAt('08:00', '2027-02-02')).toHaveLength(1);
   });
@@ -113,9 +119,9 @@ describe('dose status', () => {
   });
 
   test('the follow-up covers only the medication that was not given', async () => {
-    const { addMedication, saveRecord, runJobsAt } = await createReminderContext();
+    const { addMedication, seedRecord, runJobsAt } = await createReminderContext();
 
-    await saveRecord('doseLogs', buildDoseLog(await addMedication({ times: ['08:00'] })));
+    await seedRecord('doseLogs', buildDoseLog(await addMedication({ times: ['08:00'] })));
 
     expect(await runJobsAt('08:30')).toMatchObject([
       { body: expect.stringMatching(/^1 medication /) },

@@ -3,16 +3,14 @@ import { buildSleepNote } from '@care/domain/test/build-dated-notes';
 import { buildEvent } from '@care/domain/test/build-event';
 import { listDates } from '@care/domain/time/dates';
 
-import { createChatContext } from './chat.ts';
+import { createChatContext } from './chat-context.ts';
 
 const LAST_WEEK = { startDate: '2027-01-26', endDate: '2027-02-01' };
 
 /** Like `createChatContext`, with the Core plan, an appointment tomorrow and a week of notes. */
 export async function createBriefContext(ownerOptions = {}) {
   const context = await createChatContext({ owner: { plan: 'core', ...ownerOptions } });
-  const { owner, child, params } = context;
-  const seedRecords = (collectionName, records) =>
-    owner.seedRecords(collectionName, child.id, records);
+  const { owner, params, seedRecords } = context;
   const event = buildEvent({ title: 'Paediatrician' });
   await seedRecords('events', [event]);
   await seedRecords(

@@ -3,7 +3,7 @@ import { createTestContext } from './test-context.ts';
 import { INSUFFICIENT_PRIVILEGE_SQLSTATE } from '../src/http/error-handler.ts';
 
 /** Adds `roles`, and functions that run plain SQL under the request role, to a test context. */
-export async function createPolicyTestContext(options) {
+export async function createPolicyContext(options) {
   const context = await createTestContext(options);
   const roles = await createAccessRoles(context);
 

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { CHANGES_PATH } from '@care/domain/sync/endpoints';
 import { expect, onTestFinished } from 'vitest';
 
-export const POLL_OPTIONS = { timeout: 20_000 };
 export const LISTENER_CONDITION =
   "datname = current_database() and query = 'listen changes' and state = 'idle'";
 
@@ -19,10 +18,7 @@ export function openSocket(server, accessToken) {
 /** Returns the array into which the user's messages arrive, once `listenerCount` servers listen. */
 export async function collectMessages(server, user, listenerCount = 1) {
   await expect
-    .poll(
-      () => server.executeSql(`select from pg_stat_activity where ${LISTENER_CONDITION}`),
-      POLL_OPTIONS,
-    )
+    .poll(() => server.executeSql(`select from pg_stat_activity where ${LISTENER_CONDITION}`))
     .toHaveLength(listenerCount);
   const messages = [];
   const socket = openSocket(server, user.tokens.accessToken);

@@ -8,14 +8,12 @@ import { requireSuccess } from '@care/dev-server/api-user';
 import { uploadDocument } from '@care/dev-server/uploads';
 import { endpoints } from '@care/domain/api/endpoints';
 import { buildFileContent } from '@care/domain/test/build-file';
-import { vi } from 'vitest';
 
 import { createTestContext } from './test-context.ts';
 import { getUsedStorageBytes } from '../src/features/documents/storage-quota.ts';
 
 export const PDF_CONTENT = buildFileContent('pdf');
 export const EMPTY_STORAGE = { documentCount: 0, pendingCount: 0, usedBytes: 0, storageKeys: [] };
-export const WAIT_OPTIONS = { timeout: 30_000 };
 
 /** Sends the first half of `content`. `statusCode` resolves to null if the connection closes. */
 export function startPartialUpload(url, content = PDF_CONTENT) {
@@ -91,11 +89,8 @@ export async function createDocumentContext(options) {
     revokeMember: ({ membershipId }) =>
       executeSql("update memberships set status = 'revoked' where id = $1", [membershipId]),
 
-    waitForTemporaryFiles: (fileCount = 1) =>
-      vi.waitUntil(async () => {
-        const storageKeys = await listStorageKeys();
-        return storageKeys.filter((key) => key.startsWith('temporary/')).length === fileCount;
-      }, WAIT_OPTIONS),
+    waitForTemporaryFile: () =>
+      expect.poll(listStorageKeys).toContainEqual(expect.stringMatching(/^temporary\//)),
 
     getStorageState: async () => ({
       documentCount: (await executeSql('select from documents')).length,

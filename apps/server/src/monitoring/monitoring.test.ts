@@ -104,9 +104,7 @@ test("the queue stores only the code of a job's error", async () => {
   await runFailingJob(context);
 
   await expect
-    .poll(() => context.executeSql('select last_error from graphile_worker.jobs'), {
-      timeout: 20_000,
-    })
+    .poll(() => context.executeSql('select last_error from graphile_worker.jobs'))
     .toEqual([{ last_error: 'code=22P02' }]);
 });
 

@@ -84,5 +84,5 @@ test('opens a new connection after a timeout', async () => {
   await expect(sender.sendNotification(buildPushMessage())).rejects.toThrow('reason=NoResponse');
   await expect(sender.sendNotification(buildPushMessage())).rejects.toThrow('reason=NoResponse');
 
-  await expect.poll(() => gateway.sockets.length, { timeout: 30_000 }).toBe(2);
+  await expect.poll(() => gateway.sockets.length).toBe(2);
 });

@@ -18,7 +18,7 @@ const notifyDeviceJob: Job<NotificationContext, DeviceNotification> = {
   },
 };
 
-/** The queue keeps a job after its last attempt, and a notification's text can name a child. */
+/** Unlike other dead jobs, a notification is not kept for rescheduling: it would be stale. */
 const deleteFailedNotificationsJob: Job<NotificationContext> = {
   name: 'deleteFailedNotifications',
   cronSchedule: '43 * * * *',

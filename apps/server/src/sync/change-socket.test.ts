@@ -1,12 +1,7 @@
 import { buildNote } from '@care/domain/test/build-note';
 import { expect, test } from 'vitest';
 
-import {
-  collectMessages,
-  LISTENER_CONDITION,
-  openSocket,
-  POLL_OPTIONS,
-} from '../../test/change-messages.ts';
+import { collectMessages, LISTENER_CONDITION, openSocket } from '../../test/change-messages.ts';
 import { createTestContext, startServerForTest } from '../../test/test-context.ts';
 
 test('a push to one server reaches a socket on another', async () => {
@@ -15,9 +10,7 @@ test('a push to one server reaches a socket on another', async () => {
 
   await owner.seedRecords('notes', child.id, [buildNote()]);
 
-  await expect
-    .poll(() => messages, POLL_OPTIONS)
-    .toContainEqual({ childId: child.id, collection: 'notes' });
+  await expect.poll(() => messages).toContainEqual({ childId: child.id, collection: 'notes' });
 });
 
 test('a member is not told about a collection that they cannot view', async () => {
@@ -28,9 +21,7 @@ test('a member is not told about a collection that they cannot view', async () =
   await changePublisher.publishChildChange(child.id, 'notes');
   await changePublisher.publishChildChange(child.id, 'events');
 
-  await expect
-    .poll(() => messages, POLL_OPTIONS)
-    .toEqual([{ childId: child.id, collection: 'events' }]);
+  await expect.poll(() => messages).toEqual([{ childId: child.id, collection: 'events' }]);
 });
 
 test('a batch tells each user only about the changes that they can view', async () => {
@@ -43,9 +34,7 @@ test('a batch tells each user only about the changes that they can view', async 
   changePublisher.queueChildChange(sibling.id, 'events');
   changePublisher.queueChildChange(child.id, 'events');
 
-  await expect
-    .poll(() => messages, POLL_OPTIONS)
-    .toEqual([{ childId: child.id, collection: 'events' }]);
+  await expect.poll(() => messages).toEqual([{ childId: child.id, collection: 'events' }]);
 });
 
 test('every socket is told to sync after the listener reconnects', async () => {
@@ -56,7 +45,7 @@ test('every socket is told to sync after the listener reconnects', async () => {
     `select pg_terminate_backend(pid) from pg_stat_activity where ${LISTENER_CONDITION}`,
   );
 
-  await expect.poll(() => messages, POLL_OPTIONS).toEqual([{}]);
+  await expect.poll(() => messages).toEqual([{}]);
 });
 
 test('a socket with an invalid token does not open', async () => {

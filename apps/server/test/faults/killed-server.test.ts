@@ -14,7 +14,7 @@ const REMINDER_COUNT = 2000;
 async function killServerDuringUpload(context, fields) {
   const [server] = context.cluster.servers;
   startPartialUpload(server.url + (await context.createUploadUrl(fields)));
-  await context.waitForTemporaryFiles();
+  await context.waitForTemporaryFile();
   await server.killProcess();
 }
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { validateInput } from './validate-input.ts';
 import { buildNote } from '../../test/build-note.ts';
 import { careNoteSchema } from '../notes/care-note.ts';
-import { validateInput } from './validate-input.ts';
 
 test('drops undeclared keys', () => {
   const note = buildNote();

@@ -4,14 +4,13 @@ import { join } from 'node:path';
 import { MEGABYTE } from '@care/domain/bytes/units';
 import { buildFileContent } from '@care/domain/test/build-file';
 import { HOUR_MS } from '@care/domain/time/durations';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import {
   createDocumentContext,
   EMPTY_STORAGE,
   PDF_CONTENT,
   startPartialUpload,
-  WAIT_OPTIONS,
 } from '../../../test/document-context.ts';
 import { forkServer } from '../../../test/forked-server.ts';
 
@@ -29,11 +28,11 @@ async function getStoredBytes({ fileDirectory, listStorageKeys }) {
 test('a client that disconnects leaves no row, quota or file', async () => {
   const context = await createDocumentContext();
   const upload = startPartialUpload(context.url + (await context.createUploadUrl()));
-  await context.waitForTemporaryFiles();
+  await context.waitForTemporaryFile();
 
   upload.disconnect();
 
-  await expect.poll(context.getStorageState, WAIT_OPTIONS).toEqual(EMPTY_STORAGE);
+  await expect.poll(context.getStorageState).toEqual(EMPTY_STORAGE);
 });
 
 test('the cleanup job deletes a file that was moved to its key without a commit', async () => {
@@ -59,7 +58,7 @@ test('the cleanup job keeps a stored document', async () => {
 test('the cleanup job keeps an upload in progress', async () => {
   const context = await createDocumentContext();
   const upload = startPartialUpload(context.url + (await context.createUploadUrl()));
-  await context.waitForTemporaryFiles();
+  await context.waitForTemporaryFile();
 
   await context.runJob('deleteAbandonedUploads');
 
@@ -98,7 +97,7 @@ test.for([
 
     const uploads = await Promise.all(Array.from({ length: uploadCount }, startUpload));
     const expectedBytes = content.length * (1 + 0.45 * uploadCount);
-    await vi.waitUntil(async () => (await getStoredBytes(context)) > expectedBytes, WAIT_OPTIONS);
+    await expect.poll(() => getStoredBytes(context)).toBeGreaterThan(expectedBytes);
     const heldBytes = (await server.runCommand('measureMemory')).liveBytes - idleMemory.liveBytes;
     await Promise.all(uploads.map((upload) => upload.sendRemainder()));
 

@@ -105,7 +105,7 @@ test('a member who is revoked during the transfer stores nothing', async () => {
   const upload = startPartialUpload(
     context.url + (await context.createUploadUrl({ user: member })),
   );
-  await context.waitForTemporaryFiles();
+  await context.waitForTemporaryFile();
 
   await context.revokeMember(member);
 
@@ -141,7 +141,7 @@ test("a stalled attempt that ends after its retry leaves the retry's file intact
   const documentId = randomUUID();
   const stalledUrl = context.url + (await context.createUploadUrl({ documentId }));
   const stalledUpload = startPartialUpload(stalledUrl, buildFileContent('png'));
-  await context.waitForTemporaryFiles();
+  await context.waitForTemporaryFile();
   await context.sendContent(await context.createUploadUrl({ documentId }), PDF_CONTENT);
 
   expect(await stalledUpload.sendRemainder()).toBe(404);

@@ -7,22 +7,22 @@ import { buildCheckResponse, runInteractionCheck } from './run-check.ts';
 import type { ServerContext } from '../../context.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import { requireAccess } from '../../http/require-access.ts';
+import { requireSignedInDevice } from '../../http/user-scope.ts';
 
 export function registerInteractionRoutes(
   server: FastifyInstance,
   { interactionChecker, clock, changePublisher }: ServerContext,
 ): void {
-  // The next two handlers read no rows. Their transaction refuses a signed-out device.
-  registerEndpoint(server, endpoints.checkInteractions, ({ body, runTransaction }) => {
+  registerEndpoint(server, endpoints.checkInteractions, async ({ body, runTransaction }) => {
+    await requireSignedInDevice(runTransaction);
     const medications = body.medicationNames.map((name) => ({ name }));
-    return runTransaction(() =>
-      Promise.resolve(buildCheckResponse(runInteractionCheck(interactionChecker, medications))),
-    );
+    return buildCheckResponse(runInteractionCheck(interactionChecker, medications));
   });
 
-  registerEndpoint(server, endpoints.suggestMedicationNames, ({ body, runTransaction }) =>
-    runTransaction(() => Promise.resolve(interactionChecker.suggestNames(body.text))),
-  );
+  registerEndpoint(server, endpoints.suggestMedicationNames, async ({ body, runTransaction }) => {
+    await requireSignedInDevice(runTransaction);
+    return interactionChecker.suggestNames(body.text);
+  });
 
   registerEndpoint(
     server,

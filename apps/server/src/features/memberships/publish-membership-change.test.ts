@@ -1,7 +1,7 @@
 import { buildNote } from '@care/domain/test/build-note';
 import { expect, test } from 'vitest';
 
-import { collectMessages, POLL_OPTIONS } from '../../../test/change-messages.ts';
+import { collectMessages } from '../../../test/change-messages.ts';
 import { inviteMember, revokeMembership, updateMembership } from '../../../test/memberships.ts';
 import { createTestContext } from '../../../test/test-context.ts';
 
@@ -12,7 +12,7 @@ test("an invitation reaches the invited user's socket", async () => {
 
   await inviteMember(context.owner, context.child.id, { inviteEmail: invitee.email });
 
-  await expect.poll(() => messages, POLL_OPTIONS).toContainEqual({});
+  await expect.poll(() => messages).toContainEqual({});
 });
 
 test("a change of rights reaches the member's socket", async () => {
@@ -22,7 +22,7 @@ test("a change of rights reaches the member's socket", async () => {
 
   await updateMembership(context.owner, member.membershipId, { rights: { notes: 'view' } });
 
-  await expect.poll(() => messages, POLL_OPTIONS).toContainEqual({});
+  await expect.poll(() => messages).toContainEqual({});
 });
 
 test("an expiry reaches the member's socket", async () => {
@@ -32,7 +32,7 @@ test("an expiry reaches the member's socket", async () => {
 
   await context.runJob('revokeExpiredMemberships');
 
-  await expect.poll(() => messages, POLL_OPTIONS).toContainEqual({});
+  await expect.poll(() => messages).toContainEqual({});
 });
 
 test("a revocation is the last message about the child on the member's socket", async () => {
@@ -46,5 +46,5 @@ test("a revocation is the last message about the child on the member's socket", 
   // Messages arrive in order, so one about the note would precede this one.
   await changePublisher.publishUserChange(member.userId);
 
-  await expect.poll(() => messages, POLL_OPTIONS).toEqual([{}, {}]);
+  await expect.poll(() => messages).toEqual([{}, {}]);
 });

@@ -16,7 +16,7 @@ async function startHangingRun() {
   server.clock.setTime(SCHEDULED_AT);
 
   const run = server.runJob('sendReminders');
-  await vi.waitUntil(() => sendNotification.mock.calls.length > 0, { timeout: 30_000 });
+  await expect.poll(() => sendNotification).toHaveBeenCalled();
 
   /** Answers the gateway calls, and returns their messages when the job ends. */
   async function finishRun() {
@@ -181,7 +181,7 @@ describe('faults', () => {
 
     const { pool, finishRun } = await startHangingRun();
 
-    await expect.poll(() => pool.totalCount - pool.idleCount, { timeout: 30_000 }).toBe(0);
+    await expect.poll(() => pool.totalCount - pool.idleCount).toBe(0);
     await finishRun();
   });
 

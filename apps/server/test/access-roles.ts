@@ -9,7 +9,7 @@ const VIEW_RIGHTS = {
   profile: 'view',
 };
 
-/** Returns one user for each relation to the context's child. The non-member owns another child. */
+/** Returns one user for each relation to `child`. The non-member owns another child. */
 export async function createAccessRoles({ owner, createUser, createMember }) {
   const nonMember = await createUser();
   await nonMember.createChild({ name: 'Noor' });

@@ -8,6 +8,7 @@ import { requireSuccess } from '@care/dev-server/api-user';
 import { uploadDocument } from '@care/dev-server/uploads';
 import { endpoints } from '@care/domain/api/endpoints';
 import { buildFileContent } from '@care/domain/test/build-file';
+import { expect } from 'vitest';
 
 import { createTestContext } from './test-context.ts';
 import { getUsedStorageBytes } from '../src/features/documents/storage-quota.ts';

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { json } from 'node:stream/consumers';
 
 import { onTestFinished } from 'vitest';
 

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-/** Registers routes whose handlers stream the body from `request.raw`, whatever its Content-Type. */
+/** Registers routes whose handlers stream a body of any Content-Type from `request.raw`. */
 export function registerStreamingRoutes(
   server: FastifyInstance,
   registerRoutes: (streamingServer: FastifyInstance) => void,

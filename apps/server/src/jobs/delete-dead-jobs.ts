@@ -9,7 +9,7 @@ import type { Database } from '../database/database.ts';
 /** Until then, the operator can reschedule the job. */
 const RETENTION_MS = 14 * DAY_MS;
 
-/** Deletes the jobs that have failed their last attempt, which graphile-worker keeps indefinitely. */
+/** graphile-worker never deletes a job that has failed its last attempt. */
 export const deleteDeadJobsJob: Job<{
   database: Database;
   clock: Clock;

@@ -45,7 +45,7 @@ async function runUntilStopped(options: RunnerOptions, signal: AbortSignal): Pro
   // stop() rejects if the runner is already stopping.
   const stopRunner = (): void => void runner.stop().catch(() => {});
 
-  // A runner whose first query fails repeats that error indefinitely. The delay lets its LISTEN fail
+  // A runner whose first query fails never recovers. The delay lets its LISTEN fail
   // first: a stop during that failure releases one connection twice, which ends the process.
   const stopAfterDelay = (): void => void setTimeout(RESTART_DELAY_MS).then(stopRunner);
   const { events } = runner;

@@ -34,7 +34,7 @@ export async function expectConvergence({ databaseUrl, child, devices, savedReco
 }
 
 /** A reminder that is due now must pass through the job queue to the gateway, once. */
-export async function expectReminderDelivery({ pool, clock, cluster }) {
+async function expectReminderDelivery({ pool, clock, cluster }) {
   const countReminders = () =>
     cluster.pushMessages.filter(({ notificationId }) => notificationId).length;
   const expectedCount = countReminders() + 1;

@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 
-import { onTestFinished } from 'vitest';
+import { listenOnLoopback, LOOPBACK_HOST } from '../loopback-server.ts';
 
 /**
  * Starts a TCP proxy on loopback, and returns its URL. It forwards each connection to the current
@@ -18,7 +17,6 @@ export async function startProxy(getTargetUrl) {
     // An error destroys both sockets, which is how the client learns of it.
     pipeline(clientSocket, targetSocket, clientSocket, () => {});
   });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void proxy.close());
-  return `http://127.0.0.1:${proxy.address().port}`;
+  const { port } = await listenOnLoopback(proxy);
+  return `http://${LOOPBACK_HOST}:${port}`;
 }

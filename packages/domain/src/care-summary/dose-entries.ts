@@ -20,7 +20,7 @@ import { filterByMedication, type MedicationRecords } from '../medications/medic
 import { listRelatedLogWarnings } from '../medications/scheduled-dose-warnings.ts';
 import { formatCount } from '../text/format-count.ts';
 import { addDays } from '../time/dates.ts';
-import { addMilliseconds } from '../time/durations.ts';
+import { addMilliseconds, DAY_MS } from '../time/durations.ts';
 import { getLocalDate, getLocalDateTime } from '../time/time-zones.ts';
 
 const { poisonCentre } = EMERGENCY_NUMBERS;

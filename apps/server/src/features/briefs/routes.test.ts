@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { endpoints } from '@care/domain/api/endpoints';
 import { buildBehaviourNote } from '@care/domain/test/build-dated-notes';
 import { buildEvent } from '@care/domain/test/build-event';
 import { describe, expect, test } from 'vitest';

@@ -25,7 +25,9 @@ import type { FileStore } from '../../files/file-store.ts';
 import { getDocumentKey } from '../../files/storage-keys.ts';
 
 async function collectRows<Row>(pages: AsyncIterable<Row[]>): Promise<Row[]> {
-  return (await Array.fromAsync(pages)).flat();
+  const rows: Row[] = [];
+  for await (const page of pages) rows.push(...page);
+  return rows;
 }
 
 function createCsvEntry<Name extends CsvCollectionName>(

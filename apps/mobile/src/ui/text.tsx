@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text as PaperText } from 'react-native-paper';
 
 import { useAppTheme } from './theme.ts';
@@ -30,6 +30,7 @@ interface Props {
 
 /** Keeps "20 mg" and "7:45 a.m." on one line. */
 function insertNonBreakingSpaces(node: ReactNode): ReactNode {
+  if (Array.isArray(node)) return node.map(insertNonBreakingSpaces);
   return typeof node === 'string'
     ? node.replace(/(\d) (mg|mcg|mL|[ap]\.m\.)/g, '$1\u00A0$2')
     : node;
@@ -56,7 +57,7 @@ export function Text({
       ]}
       {...textProps}
     >
-      {Children.map(children, insertNonBreakingSpaces)}
+      {insertNonBreakingSpaces(children)}
     </PaperText>
   );
 }

@@ -38,7 +38,7 @@ function InsightCards({ data, rangeKey }: { data: Insights; rangeKey: RangeKey }
             icon="ruler"
             title="Measurements"
             description="Weight, height, pulse, blood pressure"
-            onPress={() => router.push('/measurements')}
+            onPress={() => router.navigate('/measurements')}
           />
         </ListCard>
       )}

@@ -34,7 +34,7 @@ function PlanLimitState(): ReactElement {
         <Button
           variant="filled"
           label="See plans"
-          onPress={() => router.push('/plans?limit=insights')}
+          onPress={() => router.navigate('/plans?limit=insights')}
         />
       )}
     </EmptyState>

@@ -36,7 +36,7 @@ export function PatternsSection({ patterns, rangeKey }: Props): ReactElement {
             title={title}
             description={description}
             onPress={() =>
-              router.push({ pathname: '/pattern', params: { patternId: id, rangeKey } })
+              router.navigate({ pathname: '/pattern', params: { patternId: id, rangeKey } })
             }
           />
         ))}

@@ -21,7 +21,7 @@ import { getMoodIcon } from '../notes/note-icons.ts';
 import { listNoteValues } from '../reports/queries.ts';
 
 function openInsights(): void {
-  router.push('/insights');
+  router.navigate('/insights');
 }
 
 function WeekChart({ days }: { days: DaySummary[] }): ReactElement {

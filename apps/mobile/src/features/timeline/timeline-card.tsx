@@ -28,7 +28,7 @@ export function TimelineCard({ entry }: { entry: TimelineEntry }): ReactElement 
 
   return (
     <ListCard>
-      <TouchableRipple role="button" onPress={() => router.push(route)}>
+      <TouchableRipple role="button" onPress={() => router.navigate(route)}>
         <Row gap="medium" align="flex-start" isPadded>
           <LeadingIcon
             name={entryIcons[kind]}

@@ -4,6 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import { addCleanup } from './cleanups.ts';
 import { HeadlessDevice } from './headless-device.ts';
 import { NodeDatabaseStorage } from './node-database-storage.ts';
+import { waitForHandshakes } from './observed-web-socket.ts';
 import { sessionListeners } from '../src/session-listeners.ts';
 
 class TestDevice extends HeadlessDevice {
@@ -20,6 +21,9 @@ class TestDevice extends HeadlessDevice {
     this.deviceId = deviceId;
     await this.sessionManager.saveEligibility({ birthDate: '1988-04-12', region: 'CA-ON' });
     await this.sessionManager.signIn({ userId, accessToken, refreshToken });
+    await this.runSync();
+    // The socket starts another sync when it opens, which must not overlap the test's first step.
+    await waitForHandshakes();
     await this.runSync();
   }
 

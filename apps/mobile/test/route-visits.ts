@@ -16,7 +16,7 @@ export const EXPECTED_TEXTS_BY_URL = {
   '/brief-editor?briefId={briefId}': 'Edit brief',
   '/briefs': 'Saved briefs',
   '/care-summary': 'Doses due',
-  '/check-medicine': /Nothing is saved/,
+  '/interaction-check': /Nothing is saved/,
   '/child-editor': "Child's name",
   '/child-profile': 'Time zone',
   '/delete-account': /record is erased/,

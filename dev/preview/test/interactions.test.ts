@@ -35,8 +35,8 @@ test('a parent sees a flag on saving, on the medication, and for another medicin
   await preview.pressButton(/Check another medicine/);
   await preview.typeText('Name', 'Tylenol Cold');
   await preview.pressButton('Check');
-  await preview.captureScreen('check-medicine', 'Tylenol Cold with APO-Fluoxetine');
+  await preview.captureScreen('interaction-check', 'Tylenol Cold with APO-Fluoxetine');
   await preview.typeText('Name', 'Cough syrup');
   await preview.pressButton('Check');
-  await preview.captureScreen('check-medicine-unrecognized', "We don't recognize this name");
+  await preview.captureScreen('interaction-check-unrecognized', "We don't recognize this name");
 });

@@ -4,8 +4,9 @@ import type { Invitation } from '@care/domain/memberships/invitation';
 import { createContext } from 'react';
 
 import type { Session } from './session.ts';
+import { saveSetting } from './use-setting.ts';
 import type { Database } from '../database/database.ts';
-import { getSetting, setSetting, type Setting } from '../database/settings.ts';
+import { getSetting, type Setting } from '../database/settings.ts';
 import { useRequiredContext } from '../services/use-required-context.ts';
 import { accountSetting, invitationsSetting, listChildren } from '../sync/manifest.ts';
 
@@ -39,12 +40,8 @@ export function loadAccountState(database: Database): Promise<AccountState | nul
   });
 }
 
-export async function selectChild(
-  { database, invalidateTables }: Session,
-  childId: string,
-): Promise<void> {
-  await setSetting(database, selectedChildIdSetting, childId);
-  await invalidateTables(['settings']);
+export function selectChild(session: Session, childId: string): Promise<void> {
+  return saveSetting(session, selectedChildIdSetting, childId);
 }
 
 export function useAccountState(): AccountState {

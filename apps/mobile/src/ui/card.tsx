@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { CORNER_RADIUS, spacing, useAppTheme } from './theme.ts';
+import { BORDER_WIDTH, CORNER_RADIUS, spacing, useAppTheme } from './theme.ts';
 
 /** A surface that holds ListRows, with a divider between each two. */
 export function ListCard({ children }: { children: ReactNode }): ReactElement {
@@ -33,6 +33,6 @@ export function Card({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: CORNER_RADIUS, borderWidth: 1, overflow: 'hidden' },
+  card: { borderRadius: CORNER_RADIUS, borderWidth: BORDER_WIDTH, overflow: 'hidden' },
   content: { padding: spacing.medium, gap: spacing.small },
 });

@@ -26,18 +26,18 @@ export function ConfirmSheet({
   onConfirm,
   onDismiss,
 }: Props): ReactElement {
-  const confirmation = useSubmitAction(async () => onConfirm());
+  const confirmAction = useSubmitAction(async () => onConfirm());
 
   return (
     <Sheet title={title} onDismiss={onDismiss}>
       <Text>{message}</Text>
-      {confirmation.errorNotice}
+      {confirmAction.errorNotice}
       <Column>
         <Button
           variant={isDestructive ? 'destructive' : 'filled'}
           label={confirmLabel}
-          isLoading={confirmation.isRunning}
-          onPress={confirmation.run}
+          isLoading={confirmAction.isRunning}
+          onPress={confirmAction.run}
         />
         <Button variant="text" label={cancelLabel} onPress={onDismiss} />
       </Column>

@@ -8,7 +8,7 @@ import { IconButton } from './button.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { CORNER_RADIUS, spacing, useAppTheme } from './theme.ts';
+import { BORDER_WIDTH, CORNER_RADIUS, spacing, useAppTheme } from './theme.ts';
 import { useServices } from '../services/services.ts';
 
 /** Paper's TextInput without its border. */
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: CORNER_RADIUS,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     overflow: 'hidden',
   },
   target: {

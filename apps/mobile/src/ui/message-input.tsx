@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
-import { MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
+import { BORDER_WIDTH, MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
 
 interface Props {
   label: string;
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderRadius: MINIMUM_TARGET_SIZE / 2,
   },
   input: {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -9,20 +8,15 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button.tsx';
+import { closeScreen } from './close-screen.ts';
 import { Text } from './text.tsx';
-import { MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
+import { BORDER_WIDTH, MINIMUM_TARGET_SIZE, spacing, useAppTheme } from './theme.ts';
 
 /** Lets the end of the content scroll clear of a FloatingButton. */
 export const CONTENT_BOTTOM_PADDING = 2 * MINIMUM_TARGET_SIZE;
 
 /** The distance from the caret to the keyboard: a footer, and the hint below a field. */
 const CARET_OFFSET = 2.5 * MINIMUM_TARGET_SIZE;
-
-/** A screen that a notification or a link opened has nothing below it, so it returns to Home. */
-export function closeScreen(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 /** A bar that stays below scrolling content. */
 export function Footer({ children }: { children: ReactNode }): ReactElement {
@@ -120,7 +114,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.small,
-    borderTopWidth: 1,
+    borderTopWidth: BORDER_WIDTH,
   },
   content: {
     flexGrow: 1,

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button.tsx';
 import { Text } from './text.tsx';
-import { BACKDROP_COLOR, spacing, useAppTheme } from './theme.ts';
+import { BACKDROP_COLOR, BORDER_WIDTH, spacing, useAppTheme } from './theme.ts';
 import { dismissToasts, ToastHost } from './toast.tsx';
 
 interface Props {
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: BACKDROP_COLOR },
   sheet: {
     flexShrink: 1,
-    borderTopWidth: 1,
+    borderTopWidth: BORDER_WIDTH,
     borderTopLeftRadius: spacing.large,
     borderTopRightRadius: spacing.large,
   },

@@ -4,7 +4,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from './icon.tsx';
-import { CORNER_RADIUS, spacing, useAppTheme } from './theme.ts';
+import { BORDER_WIDTH, CORNER_RADIUS, spacing, useAppTheme } from './theme.ts';
 
 /** The largest scale at which five labels fit on a 320-point screen. */
 const MAXIMUM_LABEL_SCALE = 1.15;
@@ -74,7 +74,7 @@ export function TabBar({ tabs, selectedName, onSelect }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  bar: { flexDirection: 'row', borderTopWidth: BORDER_WIDTH },
   tab: { flex: 1, alignItems: 'center', gap: spacing.tiny, paddingVertical: spacing.small },
   indicator: {
     paddingHorizontal: spacing.medium,

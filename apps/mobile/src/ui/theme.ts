@@ -10,6 +10,8 @@ import {
 export const spacing = { tiny: 4, small: 8, medium: 16, large: 24, huge: 32 } as const;
 export const iconSizes = { small: 16, medium: 24, large: 40 } as const;
 export const avatarSizes = { small: 40, large: 88 } as const;
+export const BORDER_WIDTH = 1;
+export const DOT_SIZE = 6;
 export const CORNER_RADIUS = 16;
 export const MINIMUM_TARGET_SIZE = 48;
 

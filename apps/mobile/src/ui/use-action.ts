@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { showToast } from './toast.tsx';
 import { getErrorMessage } from '../api/error-messages.ts';
-import { RequestError } from '../api/request-error.ts';
+import { reportUnexpectedError } from '../api/request-error.ts';
 import { useServices } from '../services/services.ts';
 
 export interface Action<Args extends unknown[] = []> {
@@ -17,7 +17,7 @@ function showErrorToast(error: unknown): void {
 
 /** Wraps what a tap does. A failure shows as a toast, unless `onError` handles it. */
 export function useAction<Args extends unknown[] = []>(
-  perform: (...args: Args) => Promise<unknown>,
+  performAction: (...args: Args) => Promise<unknown>,
   onError: (error: unknown) => void = showErrorToast,
 ): Action<Args> {
   const { errorReporter } = useServices();
@@ -30,9 +30,9 @@ export function useAction<Args extends unknown[] = []>(
     isRunningRef.current = true;
     setIsRunning(true);
     try {
-      await perform(...args);
+      await performAction(...args);
     } catch (error) {
-      if (!(error instanceof RequestError)) errorReporter.reportError(error);
+      reportUnexpectedError(errorReporter, error);
       onError(error);
     } finally {
       isRunningRef.current = false;

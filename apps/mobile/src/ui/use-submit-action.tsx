@@ -4,16 +4,20 @@ import { Notice } from './notice.tsx';
 import { useAction, type Action } from './use-action.ts';
 import { getErrorMessage } from '../api/error-messages.ts';
 
+export interface SubmitAction<Args extends unknown[] = []> extends Action<Args> {
+  errorNotice: ReactElement | null;
+}
+
 /** Like `useAction`, for a form or a sheet: the failure stays on screen as `errorNotice`. */
 export function useSubmitAction<Args extends unknown[] = []>(
-  perform: (...args: Args) => Promise<unknown>,
+  performAction: (...args: Args) => Promise<unknown>,
   describeError: (error: unknown) => string = getErrorMessage,
-): Action<Args> & { errorNotice: ReactElement | null } {
+): SubmitAction<Args> {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const action = useAction(
     (...args: Args) => {
       setErrorMessage(null);
-      return perform(...args);
+      return performAction(...args);
     },
     (error) => setErrorMessage(describeError(error)),
   );

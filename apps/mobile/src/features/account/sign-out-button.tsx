@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useUnsyncedData } from './unsynced-data.ts';
+import { useUnsyncedData } from './use-unsynced-data.ts';
 import { useSession, useSessionManager } from '../../session/session-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';

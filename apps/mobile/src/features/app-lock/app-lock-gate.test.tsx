@@ -1,12 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { setAppLockEnabled } from './lock-setting.ts';
+import { appLockSetting } from './lock-setting.ts';
 import { LOCK_TIMEOUT_MS } from './lock-state.ts';
 import { pressButton, pressControl, typeText } from '../../../test/interactions.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
+import { saveSetting } from '../../session/use-setting.ts';
 
 const LOCK_TITLE = 'Child Care Companion is locked';
 
@@ -14,7 +15,7 @@ async function createLockContext({ isEnabled = true, result = 'authenticated' } 
   const { server, owner } = await createTestContext();
   const device = await createDevice(server, owner);
   const { biometrics, deviceClock } = device.services;
-  await setAppLockEnabled(device.session, isEnabled);
+  await saveSetting(device.session, appLockSetting, isEnabled);
   biometrics.result = result;
 
   const listeners = new Set();

@@ -2,10 +2,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import { LockScreen } from './lock-screen.tsx';
-import { useAppLockSetting } from './lock-setting.ts';
+import { appLockSetting } from './lock-setting.ts';
 import { applyAppState, type LockState } from './lock-state.ts';
 import { WindowOverlay } from './window-overlay.tsx';
 import { useServices } from '../../services/services.ts';
+import { useSetting } from '../../session/use-setting.ts';
 import { AppLogo } from '../../ui/app-logo.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 
@@ -62,7 +63,7 @@ function BackgroundLock({ isEnabled, children }: LockProps): ReactElement {
 
 export function AppLockGate({ children }: { children: ReactNode }): ReactElement {
   return (
-    <QueryContent query={useAppLockSetting()}>
+    <QueryContent query={useSetting(appLockSetting)}>
       {(isEnabled) => (
         <LaunchLock isEnabled={isEnabled}>
           <BackgroundLock isEnabled={isEnabled}>{children}</BackgroundLock>

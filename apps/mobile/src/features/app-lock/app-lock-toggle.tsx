@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { setAppLockEnabled, useAppLockSetting } from './lock-setting.ts';
+import { appLockSetting } from './lock-setting.ts';
 import { useSession } from '../../session/session-context.ts';
+import { saveSetting, useSetting } from '../../session/use-setting.ts';
 import { showToast } from '../../ui/toast.tsx';
 import { ToggleRow } from '../../ui/toggle-row.tsx';
 import { useAction } from '../../ui/use-action.ts';
 
 export function AppLockToggle(): ReactElement {
   const session = useSession();
-  const settingQuery = useAppLockSetting();
+  const settingQuery = useSetting(appLockSetting);
 
   const toggleAction = useAction(async (isEnabled: boolean) => {
     const promptMessage = isEnabled ? 'Turn on the app lock' : 'Turn off the app lock';
@@ -17,7 +18,7 @@ export function AppLockToggle(): ReactElement {
     if (result === 'unavailable' && isEnabled) {
       showToast("First set a passcode in your phone's settings.");
     } else if (result !== 'failed') {
-      await setAppLockEnabled(session, isEnabled);
+      await saveSetting(session, appLockSetting, isEnabled);
     }
   });
 

@@ -5,21 +5,16 @@ import { Chat } from './chat.tsx';
 import { getMessageDraftKey, type MessageDraft } from './queries.ts';
 import { useAiAvailability } from './use-ai-availability.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
-import { loadDraft } from '../../session/drafts.ts';
-import { useLocalQuery } from '../../session/use-local-query.ts';
+import { useInitialDraft } from '../../session/use-initial-draft.ts';
+import { closeScreen } from '../../ui/close-screen.ts';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
-import { closeScreen, Screen } from '../../ui/screen.tsx';
+import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 
 function ChatLoader(): ReactElement {
   const { id: childId } = useSelectedChild();
-  const draftQuery = useLocalQuery({
-    key: ['messageDraft', childId],
-    // Read once: the chat then holds the text that the user is typing.
-    tables: [],
-    runQuery: (database) => loadDraft<MessageDraft>(database, getMessageDraftKey(childId)),
-  });
+  const draftQuery = useInitialDraft<MessageDraft>(getMessageDraftKey(childId));
 
   return <QueryContent query={draftQuery}>{(draft) => <Chat initialDraft={draft} />}</QueryContent>;
 }

@@ -56,12 +56,12 @@ export function MessageList({ messages, pendingText, onLoadEarlier }: Props): Re
   const [initialMessageId] = useState(lastMessage?.id);
 
   // Scrolls to the start of the reply, not its end: an emergency's call buttons come first.
-  const revealReply = useEffectEvent(() => {
+  const scrollToReply = useEffectEvent(() => {
     if (!lastMessage || lastMessage.id === initialMessageId) return;
     void listRef.current?.scrollToIndex({ index: messages.length - 1 });
     AccessibilityInfo.announceForAccessibility(lastMessage.content);
   });
-  useEffect(() => revealReply(), [lastMessage?.id]);
+  useEffect(() => scrollToReply(), [lastMessage?.id]);
   useEffect(() => {
     if (pendingText) listRef.current?.scrollToEnd({ animated: false });
   }, [pendingText]);

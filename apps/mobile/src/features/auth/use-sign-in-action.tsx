@@ -6,11 +6,9 @@ import { hasErrorCode, type RequestError } from '../../api/request-error.ts';
 import { Button } from '../../ui/button.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
-import type { Action } from '../../ui/use-action.ts';
-import { useSubmitAction } from '../../ui/use-submit-action.tsx';
+import { useSubmitAction, type SubmitAction } from '../../ui/use-submit-action.tsx';
 
-interface SignInAction extends Action {
-  errorNotice: ReactElement | null;
+interface SignInAction extends SubmitAction {
   /** Replaces the whole screen when it is not null. */
   blockingScreen: ReactElement | null;
 }
@@ -54,14 +52,14 @@ function NotAvailableScreen({
  * With `onSelectReviewer`, a region error also offers the store reviewers' sign-in.
  */
 export function useSignInAction(
-  perform: () => Promise<void>,
+  performAction: () => Promise<void>,
   onSelectReviewer?: () => void,
 ): SignInAction {
   const [blockingError, setBlockingError] = useState<RequestError | null>(null);
 
   const action = useSubmitAction(async () => {
     try {
-      await perform();
+      await performAction();
       setBlockingError(null);
     } catch (error) {
       const isBlocking = hasErrorCode(error, 'NOT_ELIGIBLE', 'REGION_BLOCKED');

@@ -15,21 +15,21 @@ interface Props {
 
 export function AvatarButtons({ hasAvatar, onChange }: Props): ReactElement {
   const { files } = useServices();
-  const picker = useFilePicker(async ({ uri, thumbnailBase64 }) => {
+  const pickAction = useFilePicker(async ({ uri, thumbnailBase64 }) => {
     files.deleteFile(uri);
     if (thumbnailBase64) await onChange(thumbnailBase64);
   });
   const removeAction = useAction(async () => onChange(null));
 
-  if (picker.isRunning || removeAction.isRunning) {
+  if (pickAction.isRunning || removeAction.isRunning) {
     return <ActivityIndicator aria-label="Updating the photo" style={styles.buttons} />;
   }
 
   return (
     <View style={styles.container}>
       <View style={styles.buttons}>
-        <Button variant="text" label="Take photo" onPress={() => picker.run('camera')} />
-        <Button variant="text" label="Choose photo" onPress={() => picker.run('library')} />
+        <Button variant="text" label="Take photo" onPress={() => pickAction.run('camera')} />
+        <Button variant="text" label="Choose photo" onPress={() => pickAction.run('library')} />
         {hasAvatar && (
           <Button
             variant="text"
@@ -39,7 +39,7 @@ export function AvatarButtons({ hasAvatar, onChange }: Props): ReactElement {
           />
         )}
       </View>
-      {picker.errorNotice}
+      {pickAction.errorNotice}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { canAccess } from '@care/domain/memberships/rights';
 import { formatRelativeDate } from '@care/domain/time/format';
-import { getInstant, getLocalDate } from '@care/domain/time/time-zones';
+import { getLocalDate, getStartOfDay } from '@care/domain/time/time-zones';
 import { useState, type ReactElement } from 'react';
 
 import { EventRow } from './event-row.tsx';
@@ -41,7 +41,7 @@ export function AgendaView({
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   async function listEntries(database: Database): Promise<AgendaEntry[]> {
-    const startAt = getInstant({ date: today, time: '00:00' }, timeZone);
+    const startAt = getStartOfDay(today, timeZone);
     const overdueTasks = await listOverdueTasks(database, childId, startAt);
     const events = await listEventsFrom(database, childId, { startAt, limit });
     return [

@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 
 import { AgendaView } from './agenda-view.tsx';
 import { MonthView } from './month-view.tsx';
-import { useTimeZoneHint } from './use-time-zone-hint.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useToday } from '../../session/use-now.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { FloatingButton } from '../../ui/floating-button.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useTimeZoneHint } from '../children/use-time-zone-hint.ts';
 import { SyncNotices } from '../sync-status/sync-notices.tsx';
 
 /** Shows the month or, with the parameter `view=agenda`, the agenda. */

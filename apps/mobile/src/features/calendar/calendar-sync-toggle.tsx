@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useDeviceCalendars } from './use-device-calendars.ts';
 import type { DeviceCalendar } from '../../services/calendar-service.ts';
 import { useServices } from '../../services/services.ts';
-import { Button } from '../../ui/button.tsx';
 import { ListCard } from '../../ui/card.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { SystemSettingsButton } from '../../ui/system-settings-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ToggleRow } from '../../ui/toggle-row.tsx';
 import { useSubmitAction } from '../../ui/use-submit-action.tsx';
@@ -54,15 +54,13 @@ function SyncProblemNotice({
   calendars,
   calendarId,
 }: Pick<Props, 'calendarId'> & { calendars: DeviceCalendar[] | null }): ReactElement | null {
-  const { linkOpener } = useServices();
-
   if (calendars === null)
     return (
       <Notice
         tone="caution"
         message="Calendar access is off. Allow full access in Settings to sync."
       >
-        <Button label="Open Settings" onPress={() => void linkOpener.openSettings()} />
+        <SystemSettingsButton />
       </Notice>
     );
   if (calendars.length === 0)

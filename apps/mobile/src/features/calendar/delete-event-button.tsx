@@ -7,7 +7,7 @@ import type { SeriesScope } from './save-event.ts';
 import { SeriesScopeSheet } from './series-scope-sheet.tsx';
 import { useSession } from '../../session/session-context.ts';
 import { IconButton } from '../../ui/button.tsx';
-import { closeScreen } from '../../ui/screen.tsx';
+import { closeScreen } from '../../ui/close-screen.ts';
 import { showToast } from '../../ui/toast.tsx';
 import { useAction } from '../../ui/use-action.ts';
 

@@ -5,7 +5,6 @@ import { getLocalDate } from '@care/domain/time/time-zones';
 import type { ReactElement } from 'react';
 
 import type { EventDetails } from './event-details.ts';
-import { useTimeZoneHint } from './use-time-zone-hint.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useNow } from '../../session/use-now.ts';
 import { Badge, PendingBadge } from '../../ui/badge.tsx';
@@ -13,6 +12,7 @@ import { Card } from '../../ui/card.tsx';
 import { Icon, type IconName } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useTimeZoneHint } from '../children/use-time-zone-hint.ts';
 
 function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (

@@ -10,7 +10,13 @@ import { IconButton } from '../../ui/button.tsx';
 import { ListCard } from '../../ui/card.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { CORNER_RADIUS, MINIMUM_TARGET_SIZE, spacing, useAppTheme } from '../../ui/theme.ts';
+import {
+  CORNER_RADIUS,
+  DOT_SIZE,
+  MINIMUM_TARGET_SIZE,
+  spacing,
+  useAppTheme,
+} from '../../ui/theme.ts';
 
 /** At a larger scale, the numbers of adjacent days run together on a 320-point screen. */
 const MAXIMUM_DAY_SCALE = 1.4;
@@ -126,8 +132,6 @@ export function MonthGrid({ selectedDate, today, countEvents, onSelectDate }: Pr
     </ListCard>
   );
 }
-
-const DOT_SIZE = 1.5 * spacing.tiny;
 
 const styles = StyleSheet.create({
   grid: { padding: spacing.tiny },

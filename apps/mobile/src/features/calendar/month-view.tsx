@@ -1,7 +1,7 @@
 import { groupEventsByDate } from '@care/domain/calendar/event-dates';
 import { addDays, getMonthRange } from '@care/domain/time/dates';
 import { formatRelativeDate } from '@care/domain/time/format';
-import { getInstant } from '@care/domain/time/time-zones';
+import { getStartOfDay } from '@care/domain/time/time-zones';
 import type { ReactElement } from 'react';
 
 import { EventRow } from './event-row.tsx';
@@ -31,8 +31,8 @@ export function MonthView({ header, today, selectedDate, onSelectDate }: Props):
     tables: ['events'],
     runQuery: async (database) => {
       const events = await listEvents(database, childId, {
-        startAt: getInstant({ date: monthRange.startDate, time: '00:00' }, timeZone),
-        endAt: getInstant({ date: addDays(monthRange.endDate, 1), time: '00:00' }, timeZone),
+        startAt: getStartOfDay(monthRange.startDate, timeZone),
+        endAt: getStartOfDay(addDays(monthRange.endDate, 1), timeZone),
       });
       return groupEventsByDate(events, monthRange, timeZone);
     },

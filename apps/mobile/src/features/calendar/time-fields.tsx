@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { getMovedEnd, type EventFormValues, type StartValues } from './event-form.ts';
-import { useTimeZoneHint } from './use-time-zone-hint.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { DateTimeInput } from '../../ui/date-time-input.tsx';
 import { DateTimeField } from '../../ui/form/date-time-field.tsx';
 import { FieldFrame } from '../../ui/form/field-frame.tsx';
 import { FieldRow } from '../../ui/form/field-row.tsx';
+import { useTimeZoneHint } from '../children/use-time-zone-hint.ts';
 
 export function TimeFields({ control }: { control: Control<EventFormValues> }): ReactElement {
   const { timeZone } = useSelectedChild();

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '../../ui/chip.tsx';
 import { FieldFrame } from '../../ui/form/field-frame.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { useTimeZoneHint } from '../calendar/use-time-zone-hint.ts';
+import { useTimeZoneHint } from '../children/use-time-zone-hint.ts';
 
 const areaLabels: Record<SummaryArea, string> = {
   meds: 'Meds',

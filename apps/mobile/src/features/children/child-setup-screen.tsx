@@ -10,7 +10,6 @@ import {
 import { hasErrorCode } from '../../api/request-error.ts';
 import { selectChild, useAccountState } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
-import { IconButton } from '../../ui/button.tsx';
 import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
@@ -18,6 +17,7 @@ import { showToast } from '../../ui/toast.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { AvatarPicker } from '../avatars/avatar-picker.tsx';
 import { uploadAvatar } from '../avatars/upload-avatar.ts';
+import { SettingsButton } from '../settings/settings-button.tsx';
 
 interface Props {
   /** No screen lies below this one. */
@@ -44,7 +44,7 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
   });
 
   // It continues after this screen closes, and its failure does not undo the child.
-  const avatarUpload = useAction(uploadAvatar, () =>
+  const uploadAction = useAction(uploadAvatar, () =>
     showToast("The photo didn't upload. You can add it in Child profile."),
   );
 
@@ -52,7 +52,7 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
     try {
       if (displayName) await api.sendRequest(endpoints.setDisplayName, { body: { displayName } });
       await api.sendRequest(endpoints.createChild, { body: { ...profile, id: childId } });
-      if (avatarBase64) avatarUpload.run(session, childId, avatarBase64);
+      if (avatarBase64) uploadAction.run(session, childId, avatarBase64);
       await selectChild(session, childId);
       await syncEngine.requestSync();
     } catch (error) {
@@ -70,15 +70,7 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
       onSave={createChild}
       isFinished={children.some(({ id }) => id === childId)}
       navigation={isFirstRun ? 'none' : 'close'}
-      headerActions={
-        isFirstRun && (
-          <IconButton
-            icon="cog-outline"
-            label="Settings"
-            onPress={() => router.navigate('/settings')}
-          />
-        )
-      }
+      headerActions={isFirstRun && <SettingsButton />}
     >
       {notices}
       {needsDisplayName && (

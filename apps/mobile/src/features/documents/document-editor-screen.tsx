@@ -3,12 +3,9 @@ import type { Document } from '@care/domain/documents/document';
 import type { ReactElement } from 'react';
 
 import { DocumentFields } from './document-fields.tsx';
-import {
-  documentFormSchema,
-  useReviewTaskWriter,
-  type DocumentFormValues,
-} from './document-form.ts';
-import { RouteDocument } from './route-document.tsx';
+import { documentFormSchema, type DocumentFormValues } from './document-form.ts';
+import { DocumentLoader } from './document-loader.tsx';
+import { useReviewTaskWriter } from './use-review-task-writer.ts';
 import { useSession } from '../../session/session-context.ts';
 import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
@@ -43,8 +40,8 @@ function DocumentEditor({ document }: { document: Document }): ReactElement {
 
 export function DocumentEditorScreen(): ReactElement {
   return (
-    <RouteDocument requiredLevel="edit">
+    <DocumentLoader requiredLevel="edit">
       {(document) => <DocumentEditor document={document} />}
-    </RouteDocument>
+    </DocumentLoader>
   );
 }

@@ -15,7 +15,7 @@ async function deleteUnreferencedImages({ database }: Session): Promise<void> {
   `.execute(database);
 }
 
-/** Deletes the uploads that arrived without a response, and those to a vault that is now hidden. */
+/** Deletes the uploads that arrived without a response, and those for which `vault: view` is lost. */
 async function deleteObsoleteUploads({ database, invalidateTables }: Session): Promise<void> {
   const hiddenChildIds = (await listChildren(database))
     .filter(({ rights }) => !hasRight(rights, 'vault', 'view'))

@@ -7,13 +7,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeDocument } from './describe-document.ts';
+import { DocumentLoader } from './document-loader.tsx';
 import { DocumentViewer } from './document-viewer.tsx';
-import { RouteDocument } from './route-document.tsx';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
 import { IconButton } from '../../ui/button.tsx';
+import { closeScreen } from '../../ui/close-screen.ts';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
-import { closeScreen, Screen } from '../../ui/screen.tsx';
+import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { showToast } from '../../ui/toast.tsx';
@@ -87,9 +88,9 @@ function DocumentContent({ document }: { document: Document }): ReactElement {
 
 export function DocumentScreen(): ReactElement {
   return (
-    <RouteDocument requiredLevel="view">
+    <DocumentLoader requiredLevel="view">
       {(document) => <DocumentContent document={document} />}
-    </RouteDocument>
+    </DocumentLoader>
   );
 }
 

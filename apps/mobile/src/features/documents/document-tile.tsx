@@ -12,7 +12,7 @@ import { documentKindIcons } from './document-icons.ts';
 import { useCachedImage } from './use-cached-image.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
-import { CORNER_RADIUS, spacing, useAppTheme } from '../../ui/theme.ts';
+import { BORDER_WIDTH, CORNER_RADIUS, spacing, useAppTheme } from '../../ui/theme.ts';
 
 function Thumbnail({ document }: { document: Document }): ReactElement {
   const { colors } = useAppTheme();
@@ -70,7 +70,7 @@ export function DocumentTile({ document }: { document: Document }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, borderRadius: CORNER_RADIUS, borderWidth: 1 },
+  tile: { flexGrow: 1, borderRadius: CORNER_RADIUS, borderWidth: BORDER_WIDTH },
   thumbnail: {
     aspectRatio: 3 / 2,
     alignItems: 'center',

@@ -39,10 +39,10 @@ function ChosenFileCard({
 }
 
 export function FileInput({ file, onChange }: Props): ReactElement {
-  const picker = useFilePicker(onChange);
+  const pickAction = useFilePicker(onChange);
 
   if (file) return <ChosenFileCard file={file} onRemove={() => onChange(null)} />;
-  if (picker.isRunning) {
+  if (pickAction.isRunning) {
     return (
       <ListCard>
         <ListRow title="Getting your file ready" leading={<ActivityIndicator aria-hidden />} />
@@ -52,25 +52,25 @@ export function FileInput({ file, onChange }: Props): ReactElement {
 
   return (
     <Column>
-      {picker.errorNotice}
+      {pickAction.errorNotice}
       <ListCard>
         <ListRow
           icon="camera-outline"
           title="Take a photo"
           description="Needs your permission to use the camera"
-          onPress={() => picker.run('camera')}
+          onPress={() => pickAction.run('camera')}
         />
         <ListRow
           icon="image-outline"
           title="Choose a photo"
           description="Its location is removed"
-          onPress={() => picker.run('library')}
+          onPress={() => pickAction.run('library')}
         />
         <ListRow
           icon="folder-outline"
           title="Choose a file"
           description="PDF or image, up to 25 MB"
-          onPress={() => picker.run('files')}
+          onPress={() => pickAction.run('files')}
         />
       </ListCard>
     </Column>

@@ -5,15 +5,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { DocumentFields } from './document-fields.tsx';
-import {
-  documentFormSchema,
-  useReviewTaskWriter,
-  type DocumentFormValues,
-} from './document-form.ts';
+import { documentFormSchema, type DocumentFormValues } from './document-form.ts';
 import { FileInput } from './file-input.tsx';
 import type { PreparedFile } from './prepare-file.ts';
 import { insertUpload } from './queries.ts';
 import { useUploadStarter } from './upload-attempts.ts';
+import { useReviewTaskWriter } from './use-review-task-writer.ts';
 import type { DocumentUpload } from '../../database/tables/documents.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';

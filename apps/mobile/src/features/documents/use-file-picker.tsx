@@ -3,22 +3,18 @@ import { useState, type ReactElement } from 'react';
 import { prepareFile, type PreparedFile } from './prepare-file.ts';
 import type { FileSource } from '../../services/media-service.ts';
 import { useServices } from '../../services/services.ts';
-import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { useAction, type Action } from '../../ui/use-action.ts';
-import { useSubmitAction } from '../../ui/use-submit-action.tsx';
+import { SystemSettingsButton } from '../../ui/system-settings-button.tsx';
+import { useSubmitAction, type SubmitAction } from '../../ui/use-submit-action.tsx';
 
 function CameraDeniedNotice(): ReactElement {
-  const { linkOpener } = useServices();
-  const settingsAction = useAction(() => linkOpener.openSettings());
-
   return (
     <Notice
       tone="caution"
       icon="camera-off-outline"
       message="To take a photo, allow the camera in your phone's Settings."
     >
-      <Button label="Open Settings" onPress={settingsAction.run} />
+      <SystemSettingsButton />
     </Notice>
   );
 }
@@ -26,7 +22,7 @@ function CameraDeniedNotice(): ReactElement {
 /** Picks, checks and compresses a file. `errorNotice` explains a refusal. */
 export function useFilePicker(
   onFilePrepared: (file: PreparedFile) => Promise<void> | void,
-): Action<[FileSource]> & { errorNotice: ReactElement | null } {
+): SubmitAction<[FileSource]> {
   const services = useServices();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 

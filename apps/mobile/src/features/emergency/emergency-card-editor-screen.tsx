@@ -11,10 +11,10 @@ import type { ReactElement } from 'react';
 
 import { ContactFields } from './contact-fields.tsx';
 import { useAccountState } from '../../session/account-context.ts';
-import { deleteDraft, loadDraft, type DraftKey } from '../../session/drafts.ts';
+import { deleteDraft, type DraftKey } from '../../session/drafts.ts';
 import { useSession } from '../../session/session-context.ts';
 import { useFormDraft } from '../../session/use-form-draft.ts';
-import { useLocalQuery } from '../../session/use-local-query.ts';
+import { useInitialDraft } from '../../session/use-initial-draft.ts';
 import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
@@ -78,11 +78,7 @@ export function EmergencyCardEditorScreen(): ReactElement {
   const { childId = '' } = useLocalSearchParams<{ childId?: string }>();
   const child = useAccountState().children.find(({ id }) => id === childId);
   const draftKey = { childId, key: 'emergencyCard' };
-  const draftQuery = useLocalQuery({
-    key: ['emergencyCardDraft', childId],
-    tables: [],
-    runQuery: (database) => loadDraft<EmergencyCard>(database, draftKey),
-  });
+  const draftQuery = useInitialDraft<EmergencyCard>(draftKey);
 
   if (!child?.isOwner || child.archived) return <NoAccessScreen />;
   return (

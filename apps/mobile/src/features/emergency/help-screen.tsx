@@ -20,7 +20,7 @@ function getChildLabel(child: Child, children: Child[]): string {
 export function HelpScreen(): ReactElement {
   const { children, selectedChildId } = useAccountState();
   const [childId, setChildId] = useState(selectedChildId);
-  // The selected child comes first, so that its chip is in view among a dozen.
+  // The selected child comes first, so that its chip is visible without scrolling.
   const permittedChildren = children
     .filter(({ rights }) => hasRight(rights, 'profile', 'view'))
     .sort(

@@ -13,7 +13,7 @@ import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
-import { useUnsyncedData } from '../account/unsynced-data.ts';
+import { useUnsyncedData } from '../account/use-unsynced-data.ts';
 
 function ExportProgress({ state }: { state: ExportState }): ReactElement {
   if (state.status !== 'downloading') return <ProgressBar label="Getting ready" fraction={0} />;

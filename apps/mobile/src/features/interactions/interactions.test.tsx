@@ -77,7 +77,7 @@ test('a flag follows a rename made on another device', async () => {
 describe('Check another medicine', () => {
   test('shows a flag without saving the name', async () => {
     const { child, device } = await createContextWithDevice();
-    await renderApp(device, '/check-medicine');
+    await renderApp(device, '/interaction-check');
 
     await typeText('Name', 'Ibu');
     await pressButton('Use the name Ibuprofen');
@@ -89,7 +89,7 @@ describe('Check another medicine', () => {
 
   test('hides a result once the name changes', async () => {
     const { device } = await createContextWithDevice();
-    await renderApp(device, '/check-medicine');
+    await renderApp(device, '/interaction-check');
     await typeText('Name', 'Tylenol');
     await pressButton('Check');
     await screen.findByText('Nothing found in our list');
@@ -101,7 +101,7 @@ describe('Check another medicine', () => {
 
   test('applies a correction only when it is pressed', async () => {
     const { device } = await createContextWithDevice();
-    await renderApp(device, '/check-medicine');
+    await renderApp(device, '/interaction-check');
 
     await typeText('Name', 'Ibuprofin');
     await screen.findByText('Did you mean Ibuprofen?');

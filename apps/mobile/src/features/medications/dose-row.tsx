@@ -3,7 +3,7 @@ import { getDoseStatus } from '@care/domain/medications/dose-status';
 import type { Dose } from '@care/domain/medications/doses';
 import { listRelatedLogWarnings } from '@care/domain/medications/scheduled-dose-warnings';
 import { canAccess } from '@care/domain/memberships/rights';
-import { formatRelativeDate, formatTime, getTimeZoneLabel } from '@care/domain/time/format';
+import { formatRelativeDate, formatTime } from '@care/domain/time/format';
 import { useState, type ReactElement } from 'react';
 
 import { DoseButtons } from './dose-buttons.tsx';
@@ -14,24 +14,24 @@ import { DoseWarningNotices } from './dose-warning-notices.tsx';
 import { LateRecordingSheet } from './late-recording-sheet.tsx';
 import type { LocalDoseLog, LocalMedicationRecords } from './queries.ts';
 import { buildRecording, useRecordDose } from './use-record-dose.tsx';
-import { useServices } from '../../services/services.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
 import { useNow, useToday } from '../../session/use-now.ts';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
+import { useTimeZoneHint } from '../children/use-time-zone-hint.ts';
 
 /** Adds the date unless it is `referenceDate`, and the child's time zone if the device is in another. */
 function useTimingText({ scheduledDate, scheduledTime }: Dose, referenceDate?: string): string {
   const { timeZone } = useSelectedChild();
-  const { getDeviceTimeZone } = useServices();
+  const timeZoneHint = useTimeZoneHint();
   const today = useToday(timeZone);
   const datePrefix =
     scheduledDate === (referenceDate ?? today)
       ? ''
       : `${formatRelativeDate(scheduledDate, today)}, `;
-  const zoneSuffix = getDeviceTimeZone() === timeZone ? '' : ` ${getTimeZoneLabel(timeZone)}`;
+  const zoneSuffix = timeZoneHint ? ` ${timeZoneHint}` : '';
   return datePrefix + formatTime(scheduledTime) + zoneSuffix;
 }
 

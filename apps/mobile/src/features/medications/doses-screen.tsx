@@ -11,8 +11,8 @@ import { object } from 'yup';
 
 import { DoseRow } from './dose-row.tsx';
 import { DuplicateDoseNotices } from './duplicate-dose-notices.tsx';
-import { NoSchoolButton } from './no-school-button.tsx';
 import type { LocalMedicationRecords } from './queries.ts';
+import { SchoolBreakButton } from './school-break-button.tsx';
 import { useIsRefreshingStaleData } from './use-is-refreshing-stale-data.ts';
 import { useRecordsAroundDate } from './use-recent-records.ts';
 import { selectChild, useSelectedChild } from '../../session/account-context.ts';
@@ -100,7 +100,7 @@ function ScheduledDoses({ date, time }: LocalDateTime): ReactElement {
           <SyncNotices />
           <DuplicateDoseNotices records={records} startDate={date} />
           <DoseList date={date} time={time} records={records} />
-          {date === today && <NoSchoolButton records={records} />}
+          {date === today && <SchoolBreakButton records={records} />}
           <HomeButton />
         </ScrollContent>
       )}

@@ -5,11 +5,11 @@ import { formatAmount, formatDoseLog } from '@care/domain/medications/labels';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
 import { useState, type ReactElement } from 'react';
 
-import { getSetting, setSetting, type Setting } from '../../database/settings.ts';
+import type { Setting } from '../../database/settings.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
-import { useLocalQuery } from '../../session/use-local-query.ts';
 import { useToday } from '../../session/use-now.ts';
+import { saveSetting, useSetting } from '../../session/use-setting.ts';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -101,20 +101,15 @@ export function DuplicateDoseNotices({
   startDate: string;
 }): ReactElement[] {
   const { timeZone } = useSelectedChild();
-  const { database, invalidateTables } = useSession();
-  const dismissedQuery = useLocalQuery({
-    key: ['dismissedDuplicateLogIds'],
-    tables: ['settings'],
-    runQuery: () => getSetting(database, dismissedLogIdsSetting),
-  });
+  const session = useSession();
+  const dismissedQuery = useSetting(dismissedLogIdsSetting);
   const dismissedIds = dismissedQuery.data ?? [];
-  const dismissAction = useAction(async ({ doseLogs }: DuplicateDose) => {
-    await setSetting(database, dismissedLogIdsSetting, [
+  const dismissAction = useAction(({ doseLogs }: DuplicateDose) =>
+    saveSetting(session, dismissedLogIdsSetting, [
       ...dismissedIds,
       ...doseLogs.map(({ id }) => id),
-    ]);
-    await invalidateTables(['settings']);
-  });
+    ]),
+  );
   if (dismissedQuery.isPending) return [];
 
   return listDuplicateDoses(records, timeZone)

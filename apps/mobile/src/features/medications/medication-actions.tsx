@@ -11,9 +11,9 @@ import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
 import { useToday } from '../../session/use-now.ts';
 import { Button } from '../../ui/button.tsx';
+import { closeScreen } from '../../ui/close-screen.ts';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { Column } from '../../ui/layout.tsx';
-import { closeScreen } from '../../ui/screen.tsx';
 
 function DeleteButton({
   label,

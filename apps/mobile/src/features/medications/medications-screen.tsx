@@ -69,7 +69,7 @@ function RelatedLinks({ records }: Props): ReactElement {
       <ListRow
         icon="magnify"
         title="Check another medicine"
-        onPress={() => router.navigate('/check-medicine')}
+        onPress={() => router.navigate('/interaction-check')}
       />
     </ListCard>
   );

@@ -1,19 +1,19 @@
 import { formatAmount } from '@care/domain/medications/labels';
 import { MAXIMUM_TIME_COUNT } from '@care/domain/medications/medication-schedule';
-import { formatTime, getTimeZoneLabel } from '@care/domain/time/format';
+import { formatTime } from '@care/domain/time/format';
 import { useState, type ReactElement } from 'react';
 import { useController, useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { createOverrideValues, type MedicationFormValues } from './medication-form.ts';
 import { useServices } from '../../services/services.ts';
-import { useSelectedChild } from '../../session/account-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { DateTimeInput } from '../../ui/date-time-input.tsx';
 import { FieldFrame } from '../../ui/form/field-frame.tsx';
 import { NumberField } from '../../ui/form/number-field.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ToggleRow } from '../../ui/toggle-row.tsx';
+import { useTimeZoneHint } from '../children/use-time-zone-hint.ts';
 
 interface Props {
   control: Control<MedicationFormValues>;
@@ -27,8 +27,8 @@ function useOverrideHint(control: Props['control']): string {
 
 /** Edits `times`, and the `doseOverrides` that follow them. */
 export function TimesField({ control }: Props): ReactElement {
-  const { timeZone } = useSelectedChild();
-  const { DateTimePicker, getDeviceTimeZone } = useServices();
+  const timeZoneHint = useTimeZoneHint();
+  const { DateTimePicker } = useServices();
   const { field, fieldState } = useController({ control, name: 'times' });
   const [isAddingTime, setIsAddingTime] = useState(false);
   const times = field.value;
@@ -54,7 +54,7 @@ export function TimesField({ control }: Props): ReactElement {
   return (
     <>
       <FieldFrame
-        label={getDeviceTimeZone() === timeZone ? 'Times' : `Times (${getTimeZoneLabel(timeZone)})`}
+        label={timeZoneHint ? `Times (${timeZoneHint})` : 'Times'}
         errorMessage={fieldState.error?.message}
       >
         <Column>

@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { CurrentDosesCard } from './current-doses-card.tsx';
 import { DuplicateDoseNotices } from './duplicate-dose-notices.tsx';
 import { InventoryNotices } from './inventory-notices.tsx';
-import { NoSchoolButton } from './no-school-button.tsx';
 import { RECENT_DAY_COUNT, type LocalMedicationRecords } from './queries.ts';
+import { SchoolBreakButton } from './school-break-button.tsx';
 import { useRecentRecords } from './use-recent-records.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useNow, useToday } from '../../session/use-now.ts';
@@ -38,7 +38,7 @@ function TodaysDoses({ records }: { records: LocalMedicationRecords }): ReactEle
           }}
         >
           <CurrentDosesCard records={records} />
-          <NoSchoolButton records={records} />
+          <SchoolBreakButton records={records} />
         </Section>
       )}
       <InventoryNotices records={records} />

@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,12 +12,13 @@ import {
   type RemovedChild,
 } from './removed-children.ts';
 import { useAccountState } from '../../session/account-context.ts';
-import { Button, IconButton } from '../../ui/button.tsx';
+import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { QueryContent } from '../../ui/query-content.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { ChildSetupScreen } from '../children/child-setup-screen.tsx';
+import { SettingsButton } from '../settings/settings-button.tsx';
 import { UnsavedWritesNotice } from '../sync-status/sync-notices.tsx';
 
 function AccessRemovedScreen({
@@ -53,17 +54,7 @@ function FirstRunScreen(): ReactElement {
   return (
     <>
       {showsInvitations && (
-        <Screen
-          title="You're invited"
-          navigation="none"
-          headerActions={
-            <IconButton
-              icon="cog-outline"
-              label="Settings"
-              onPress={() => router.navigate('/settings')}
-            />
-          }
-        >
+        <Screen title="You're invited" navigation="none" headerActions={<SettingsButton />}>
           <InvitationList
             footer={
               <Column isPadded>

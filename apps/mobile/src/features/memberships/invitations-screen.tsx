@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { InvitationList } from './invitation-list.tsx';
 import { selectChild, useAccountState } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
-import { closeScreen, Screen } from '../../ui/screen.tsx';
+import { closeScreen } from '../../ui/close-screen.ts';
+import { Screen } from '../../ui/screen.tsx';
 import { useAction } from '../../ui/use-action.ts';
 
 export function InvitationsScreen(): ReactElement {

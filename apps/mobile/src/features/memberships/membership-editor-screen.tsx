@@ -4,7 +4,7 @@ import { getEndDate, type Membership } from '@care/domain/memberships/membership
 import type { ReactElement } from 'react';
 
 import { AccessFields } from './access-fields.tsx';
-import { ArchivedCircleNotice } from './archived-circle-notice.tsx';
+import { ArchivedMembershipsNotice } from './archived-memberships-notice.tsx';
 import {
   buildAccessGrant,
   useMembershipForm,
@@ -43,7 +43,7 @@ function MembershipEditor({ membership }: { membership: Membership }): ReactElem
   return (
     <EditorScreen title="Change access" form={form} onSave={saveAccess}>
       <Text>{`${getMemberName(child, membership)}, in ${child.name}'s circle`}</Text>
-      {child.archived && <ArchivedCircleNotice />}
+      {child.archived && <ArchivedMembershipsNotice />}
       <AccessFields control={form.control} maximumGrant={child.archived ? membership : undefined} />
     </EditorScreen>
   );

@@ -3,7 +3,7 @@ import type { Membership } from '@care/domain/memberships/membership';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ArchivedCircleNotice } from './archived-circle-notice.tsx';
+import { ArchivedMembershipsNotice } from './archived-memberships-notice.tsx';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { ListCard } from '../../ui/card.tsx';
 import { FloatingButton } from '../../ui/floating-button.tsx';
@@ -55,7 +55,7 @@ export function MembershipList({ memberships }: { memberships: Membership[] }): 
         )}
         ListHeaderComponent={
           <Column gap="medium">
-            {child.archived && <ArchivedCircleNotice />}
+            {child.archived && <ArchivedMembershipsNotice />}
             <ListCard>
               <ListRow
                 icon="history"

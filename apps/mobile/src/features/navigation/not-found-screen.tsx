@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../ui/button.tsx';
-import { closeScreen, Screen, ScrollContent } from '../../ui/screen.tsx';
+import { closeScreen } from '../../ui/close-screen.ts';
+import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 
 export function NotFoundScreen(): ReactElement {

@@ -2,7 +2,7 @@ import { canAccess } from '@care/domain/memberships/rights';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NoteContent } from './note-card.tsx';
+import { NoteView } from './note-card.tsx';
 import { findRecord } from '../../database/records.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
@@ -28,7 +28,7 @@ export function NoteScreen(): ReactElement {
           note ? (
             <ScrollContent>
               <ListCard>
-                <NoteContent note={note} />
+                <NoteView note={note} />
               </ListCard>
               {canAccess(child, 'notes', 'edit') && (
                 <Button

@@ -9,7 +9,7 @@ import { Button } from '../../ui/button.tsx';
 import { DateTimeInput } from '../../ui/date-time-input.tsx';
 import { FieldFrame } from '../../ui/form/field-frame.tsx';
 import { FieldRow } from '../../ui/form/field-row.tsx';
-import { useTimeZoneHint } from '../calendar/use-time-zone-hint.ts';
+import { useTimeZoneHint } from '../children/use-time-zone-hint.ts';
 
 const DEFAULT_BEDTIME = '20:30';
 

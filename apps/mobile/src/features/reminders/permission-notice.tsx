@@ -36,13 +36,13 @@ export function PermissionNotice({
   permissions: NotificationPermissions;
 }): ReactElement {
   const session = useSession();
-  const request = useAction(() => requestMissingPermission(session, permissions));
+  const requestAction = useAction(() => requestMissingPermission(session, permissions));
   const { buttonLabel, ...explanation } =
     explanationsByNotificationStatus[permissions.notificationStatus];
 
   return (
     <Notice tone="caution" {...explanation}>
-      <Button label={buttonLabel} isLoading={request.isRunning} onPress={request.run} />
+      <Button label={buttonLabel} isLoading={requestAction.isRunning} onPress={requestAction.run} />
     </Notice>
   );
 }

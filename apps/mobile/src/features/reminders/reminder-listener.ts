@@ -27,7 +27,7 @@ function getClockOffsetMs({ clock, services }: Session): number {
   return Math.round(offsetMs / MINUTE_MS) * MINUTE_MS;
 }
 
-/** An Android phone without Google Play services is online, but never gets a token. */
+/** An Android device without Google Play services is online, but never gets a token. */
 async function canReceivePush({ syncEngine, services }: Session): Promise<boolean> {
   if (!syncEngine.status.getState().isOnline) return false;
   return (await services.notifications.getPushRegistration()) !== null;

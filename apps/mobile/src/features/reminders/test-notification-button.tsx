@@ -36,7 +36,7 @@ export function TestNotificationButton({ canSchedule }: { canSchedule: boolean }
         : `${PUSH_FAILURE_TEXT} Close the app fully, open it and try again.`,
     );
   }
-  const action = useAction(sendTests, (error) =>
+  const sendAction = useAction(sendTests, (error) =>
     addResultLine(`${PUSH_FAILURE_TEXT} ${getErrorMessage(error)}`),
   );
 
@@ -45,8 +45,8 @@ export function TestNotificationButton({ canSchedule }: { canSchedule: boolean }
       <Button
         label="Send a test"
         icon="bell-ring-outline"
-        isLoading={action.isRunning}
-        onPress={action.run}
+        isLoading={sendAction.isRunning}
+        onPress={sendAction.run}
       />
       {resultLines.length > 0 && <Notice message={resultLines.join(' ')} />}
     </>

@@ -7,7 +7,7 @@ import { Row } from '../layout.tsx';
 import { FieldFrame } from './field-frame.tsx';
 import type { FieldProps } from './use-schema-form.ts';
 
-export interface Choice<Value = string | number> {
+interface Choice<Value = string | number> {
   value: Value;
   label: string;
   icon?: IconName;
@@ -32,7 +32,8 @@ export function ChoiceField<Values extends FieldValues>({
 
   return (
     <FieldFrame
-      label={isOptional ? `${label} (optional)` : label}
+      label={label}
+      isOptional={isOptional}
       hint={hint}
       errorMessage={fieldState.error?.message}
     >

@@ -20,7 +20,8 @@ export function DateTimeField<Values extends FieldValues>({
 
   return (
     <FieldFrame
-      label={isOptional ? `${label} (optional)` : label}
+      label={label}
+      isOptional={isOptional}
       hint={hint}
       errorMessage={fieldState.error?.message}
     >

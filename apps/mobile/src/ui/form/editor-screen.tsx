@@ -1,10 +1,11 @@
 import { usePreventRemove } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '../button.tsx';
+import { closeScreen } from '../close-screen.ts';
 import { ConfirmSheet } from '../confirm-sheet.tsx';
-import { closeScreen, Screen, ScrollContent } from '../screen.tsx';
+import { Screen, ScrollContent } from '../screen.tsx';
 import { useSubmitAction } from '../use-submit-action.tsx';
 import { FieldFrame } from './field-frame.tsx';
 
@@ -15,8 +16,6 @@ interface Props<Values extends FieldValues> {
   /** The editor closes afterwards, unless this returns "keepOpen". A rejection keeps the input. */
   onSave: (values: Values) => Promise<'keepOpen' | void>;
   onDiscard?: () => Promise<void>;
-  /** Replaces going back, once the editor has saved or discarded. */
-  onClose?: () => void;
   /** Closes without asking, for example after the record was deleted. */
   isFinished?: boolean;
   navigation?: 'close' | 'none';
@@ -31,7 +30,6 @@ export function EditorScreen<Values extends FieldValues>({
   saveLabel = 'Save',
   onSave,
   onDiscard,
-  onClose = closeScreen,
   isFinished = false,
   navigation = 'close',
   headerActions,
@@ -43,9 +41,8 @@ export function EditorScreen<Values extends FieldValues>({
 
   usePreventRemove(isDirty && !isClosing, () => setStep('confirmingDiscard'));
   // An effect, because the guard above is lifted only by a render.
-  const closeEditor = useEffectEvent(onClose);
   useEffect(() => {
-    if (isClosing) closeEditor();
+    if (isClosing) closeScreen();
   }, [isClosing]);
 
   const saveAction = useSubmitAction(() =>

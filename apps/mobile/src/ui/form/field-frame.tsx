@@ -6,17 +6,24 @@ import { useAppTheme } from '../theme.ts';
 
 interface Props {
   label?: string;
+  isOptional?: boolean;
   hint?: string;
   errorMessage?: string;
   children: ReactNode;
 }
 
 /** The label above an input, and the error or the hint below it. */
-export function FieldFrame({ label, hint, errorMessage, children }: Props): ReactElement {
+export function FieldFrame({
+  label,
+  isOptional,
+  hint,
+  errorMessage,
+  children,
+}: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Column gap="tiny">
-      {label ? <Text variant="label">{label}</Text> : null}
+      {label ? <Text variant="label">{isOptional ? `${label} (optional)` : label}</Text> : null}
       {children}
       {errorMessage ? (
         <Text variant="secondary" role="alert" color={colors.error}>

@@ -31,11 +31,7 @@ export function NumberField<Values extends FieldValues>({
     fieldState.error && isUnreadable ? result.message : fieldState.error?.message;
 
   return (
-    <FieldFrame
-      label={isOptional ? `${label} (optional)` : label}
-      hint={hint}
-      errorMessage={errorMessage}
-    >
+    <FieldFrame label={label} isOptional={isOptional} hint={hint} errorMessage={errorMessage}>
       <TextInput
         label={label}
         inputMode="decimal"

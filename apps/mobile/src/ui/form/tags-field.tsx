@@ -29,7 +29,7 @@ export function TagsField<Values extends FieldValues>({
     .find(Boolean);
 
   return (
-    <FieldFrame label={`${label} (optional)`} hint={hint} errorMessage={firstError?.message}>
+    <FieldFrame label={label} isOptional hint={hint} errorMessage={firstError?.message}>
       {suggestions.length > 0 && (
         <Row isWrapping>
           {suggestions.map((tag) => (

@@ -23,7 +23,8 @@ export function TextField<Values extends FieldValues>({
 
   return (
     <FieldFrame
-      label={isOptional ? `${label} (optional)` : label}
+      label={label}
+      isOptional={isOptional}
       hint={hint}
       errorMessage={fieldState.error?.message}
     >

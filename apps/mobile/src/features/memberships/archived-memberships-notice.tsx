@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '../../ui/notice.tsx';
 
-export function ArchivedCircleNotice(): ReactElement {
+export function ArchivedMembershipsNotice(): ReactElement {
   return (
     <Notice
       icon="lock-outline"

@@ -1,1 +1,0 @@
-export { CheckMedicineScreen as default } from '../../../features/interactions/check-medicine-screen.tsx';

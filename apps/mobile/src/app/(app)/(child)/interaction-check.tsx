@@ -1,0 +1,1 @@
+export { InteractionCheckScreen as default } from '../../../features/interactions/interaction-check-screen.tsx';

@@ -1,5 +1,6 @@
 import { test } from 'vitest';
 
+import { addChild } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 
 async function sendMessage(preview, text) {
@@ -10,8 +11,7 @@ async function sendMessage(preview, text) {
 test("a new user's update becomes two notes, which reach a second device", async () => {
   const email = 'assistant-parent@example.com';
   const preview = await openPreview({ email });
-  await preview.typeText("Child's name", 'Noor');
-  await preview.pressButton('Save');
+  await addChild(preview, 'Noor');
   await preview.pressButton('Tell the assistant');
   const secondDevice = await openPreview({
     email,

@@ -1,6 +1,7 @@
 import { ensureTestDatabase, executeSql } from '@care/server/test/databases';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { addChild, openFromMore } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 import { renderPdf } from './render-pdf.ts';
 
@@ -15,8 +16,7 @@ test("the demo family's brief is drafted, edited and shared as one page", async 
   onTestFinished(resetDemoConsent);
   const preview = await openPreview({ email: 'dana@example.com' });
   const { page } = preview;
-  await preview.pressControl('tab', 'More');
-  await preview.pressButton(/Appointment briefs/);
+  await openFromMore(preview, /Appointment briefs/);
   await preview.pressButton('Turn on AI features');
   await preview.pressButton('Allow');
   await preview.expectText('Look back over');
@@ -62,10 +62,8 @@ test('a user without consent finds how to turn briefs on', async () => {
     colorScheme: 'dark',
     viewport: { width: 320, height: 568 },
   });
-  await preview.typeText("Child's name", 'Noor');
-  await preview.pressButton('Save');
-  await preview.pressControl('tab', 'More');
-  await preview.pressButton(/Appointment briefs/);
+  await addChild(preview, 'Noor');
+  await openFromMore(preview, /Appointment briefs/);
   await preview.captureScreen('briefs-consent', 'Briefs are turned off');
 
   await preview.pressButton('Turn on AI features');

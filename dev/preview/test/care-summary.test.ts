@@ -11,6 +11,7 @@ import {
 import { buildNote } from '@care/domain/test/build-note';
 import { expect, test } from 'vitest';
 
+import { openFromMore } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 import { renderPdf } from './render-pdf.ts';
 
@@ -54,8 +55,7 @@ test("the demo family's care summary opens", async () => {
   const preview = await openPreview({ email: 'dana@example.com' });
   await preview.expectText(/Mood · /);
 
-  await preview.pressControl('tab', 'More');
-  await preview.pressButton(/Handoff/);
+  await openFromMore(preview, /Handoff/);
   await preview.captureScreen('care-summary', 'Doses due');
 
   await preview.pressControl('checkbox', 'Meds');

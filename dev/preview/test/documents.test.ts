@@ -2,6 +2,7 @@ import { drawPng } from '@care/dev-server/demo/draw-png';
 import { PORTRAIT_DRAWING, TRAIN_DRAWING } from '@care/dev-server/demo/drawings';
 import { expect, test } from 'vitest';
 
+import { openFromMore } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 
 const MAXIMUM_BLANK_SCREENSHOT_BYTES = 10_000;
@@ -21,14 +22,9 @@ async function waitForPdfPage({ page }) {
     .toBeGreaterThan(MAXIMUM_BLANK_SCREENSHOT_BYTES);
 }
 
-async function openDocuments(preview) {
-  await preview.pressControl('tab', 'More');
-  await preview.pressButton(/Vault/);
-}
-
 test("the demo family's documents open", async () => {
   const preview = await openPreview({ email: 'dana@example.com' });
-  await openDocuments(preview);
+  await openFromMore(preview, /Vault/);
   await preview.page
     .getByRole('button', { name: /^Train/ })
     .locator('img')
@@ -52,7 +48,7 @@ test('a new user adds an avatar and a photo, which uploads on a retry', async ()
   await pickDrawing(preview, 'Choose photo', PORTRAIT_DRAWING);
   await preview.captureScreen('child-setup-avatar', 'Remove');
   await preview.pressButton('Save');
-  await openDocuments(preview);
+  await openFromMore(preview, /Vault/);
   await preview.captureScreen('vault-empty', 'Add your first document');
 
   await preview.pressButton('Add document');

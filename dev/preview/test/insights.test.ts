@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { openFromMore } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 import { renderPdf } from './render-pdf.ts';
 
@@ -44,8 +45,7 @@ test("the demo family's timeline and measurements open on a small dark screen", 
     colorScheme: 'dark',
     viewport: { width: 320, height: 700 },
   });
-  await preview.pressControl('tab', 'More');
-  await preview.pressButton(/Timeline/);
+  await openFromMore(preview, /Timeline/);
   await preview.captureScreen('timeline', 'Sat through a haircut');
   await preview.pressButton('Back');
 

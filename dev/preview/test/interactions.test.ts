@@ -1,11 +1,11 @@
 import { test } from 'vitest';
 
+import { addChild } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 
 test('a parent sees a flag on saving, on the medication, and for another medicine', async () => {
   const preview = await openPreview({ email: 'interactions-parent@example.com' });
-  await preview.typeText("Child's name", 'Noor');
-  await preview.pressButton('Save');
+  await addChild(preview, 'Noor');
   await preview.pressControl('tab', 'Meds');
 
   await preview.pressButton(/Add.* medication/);

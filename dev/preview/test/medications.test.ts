@@ -1,6 +1,7 @@
 import { getLocalDate, ONTARIO_TIME_ZONE } from '@care/domain/time/time-zones';
 import { inject, test } from 'vitest';
 
+import { addChild } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 
 test("the demo family's medications, history and school breaks open", async () => {
@@ -50,8 +51,7 @@ test('a new user adds, stops and restarts a medication', async () => {
     colorScheme: 'dark',
     viewport: { width: 320, height: 693 },
   });
-  await preview.typeText("Child's name", 'Noor');
-  await preview.pressButton('Save');
+  await addChild(preview, 'Noor');
   await preview.pressControl('tab', 'Meds');
   await preview.captureScreen('medications-empty', 'No active medications');
 

@@ -1,11 +1,11 @@
 import { test } from 'vitest';
 
+import { openFromMore } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 
 test('a new user is invited, joins and is removed', async () => {
   const owner = await openPreview({ email: 'dana@example.com' });
-  await owner.pressControl('tab', 'More');
-  await owner.pressButton(/Care circle/);
+  await openFromMore(owner, /Care circle/);
   await owner.captureScreen('memberships', 'Pending invitations');
 
   await owner.pressButton('Invite');
@@ -24,8 +24,7 @@ test('a new user is invited, joins and is removed', async () => {
   await member.captureScreen('invitation', "Join Maya's care circle");
   await member.typeText('Your name', 'Alex');
   await member.pressButton('Accept invitation for Maya');
-  await member.pressControl('tab', 'More');
-  await member.pressButton(/Care circle/);
+  await openFromMore(member, /Care circle/);
   await member.captureScreen('own-membership', 'Leave this circle');
   await member.pressButton('Back');
 

@@ -1,5 +1,6 @@
 import { test } from 'vitest';
 
+import { addChild } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 
 test('a new user adds a child and a first note', async () => {
@@ -8,8 +9,7 @@ test('a new user adds a child and a first note', async () => {
   await preview.signIn('new-parent@example.com');
   await preview.captureScreen('child-setup', 'Tell us about your child');
 
-  await preview.typeText("Child's name", 'Noor');
-  await preview.pressButton('Save');
+  await addChild(preview, 'Noor');
   await preview.captureScreen('home-empty', 'Add your first note');
 
   await preview.pressButton(/Add your first note/);

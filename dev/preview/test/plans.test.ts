@@ -1,12 +1,8 @@
 import { ensureTestDatabase, executeSql } from '@care/server/test/databases';
 import { test } from 'vitest';
 
+import { addChild } from './flows.ts';
 import { openPreview } from './preview-page.ts';
-
-async function addChild(preview, name) {
-  await preview.typeText("Child's name", name);
-  await preview.pressButton('Save');
-}
 
 test('an owner subscribes to add a child, and chooses the active one after expiry', async () => {
   const preview = await openPreview({ email: 'subscriber@example.com' });

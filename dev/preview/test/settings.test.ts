@@ -1,11 +1,11 @@
 import { inject, test } from 'vitest';
 
+import { openFromMore } from './flows.ts';
 import { openPreview } from './preview-page.ts';
 
 test('Settings and the screens that it links to open', async () => {
   const preview = await openPreview({ email: 'dana@example.com' });
-  await preview.pressControl('tab', 'More');
-  await preview.pressButton(/^Settings/);
+  await openFromMore(preview, /^Settings/);
   await preview.captureScreen('settings', 'App lock');
 
   await preview.pressButton(/dana@example.com/);
@@ -48,8 +48,7 @@ test("a child's deletion opens on a small screen in dark mode", async () => {
     viewport: { width: 320, height: 700 },
   });
 
-  await preview.pressControl('tab', 'More');
-  await preview.pressButton(/^Child profile/);
+  await openFromMore(preview, /^Child profile/);
   await preview.pressButton(/^Delete/);
   await preview.captureScreen('delete-child-dark', 'circle loses access');
 });

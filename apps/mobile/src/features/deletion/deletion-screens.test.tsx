@@ -7,16 +7,25 @@ import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
 
-test('account deletion first offers the export, names the members and warns of the subscription', async () => {
-  const { server, owner, createMember } = await createTestContext({ owner: { plan: 'core' } });
+test('account deletion names the members who lose access', async () => {
+  const { server, owner, createMember } = await createTestContext();
   await createMember({ notes: 'view' }, { displayName: 'Sam' });
   await createMember({ notes: 'view' }, { email: 'rose@example.com', status: 'pending' });
 
   await renderApp(await createDevice(server, owner), '/delete-account');
 
   expect(await screen.findByText('Sam, rose@example.com (invited)')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Export your data' })).toBeVisible();
-  expect(screen.getByText(/does not cancel a subscription/)).toBeVisible();
+});
+
+test.each([
+  ['offers the export', 'Export your data'],
+  ['warns of the subscription', /does not cancel a subscription/],
+])('account deletion first %s', async (_description, expectedText) => {
+  const { server, owner } = await createTestContext({ owner: { plan: 'core' } });
+
+  await renderApp(await createDevice(server, owner), '/delete-account');
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
 test('an account deletion that fails offline keeps the user signed in', async () => {

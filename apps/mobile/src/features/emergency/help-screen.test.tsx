@@ -72,7 +72,7 @@ test('a member without profile:view gets no card', async () => {
   expect(screen.queryByText('Emergency card')).not.toBeOnTheScreen();
 });
 
-test('a member with profile:view prints the card in airplane mode, but cannot edit it', async () => {
+test('a member with profile:view prints the card in airplane mode', async () => {
   const { server, owner, child, createMember } = await createTestContext();
   await saveAllergies(owner, child, 'Penicillin');
   const device = await createDevice(server, await createMember({ profile: 'view' }));
@@ -83,7 +83,15 @@ test('a member with profile:view prints the card in airplane mode, but cannot ed
   await pressButton('Print');
 
   expect(device.services.printing.printedPages).toEqual([expect.stringContaining('Penicillin')]);
-  expect(screen.queryByRole('button', { name: 'Edit the card' })).not.toBeOnTheScreen();
+});
+
+test('a member with profile:view cannot edit the card', async () => {
+  const { server, createMember } = await createTestContext();
+  await renderApp(await createDevice(server, await createMember({ profile: 'view' })), '/help');
+
+  await screen.findByRole('button', { name: 'Print' });
+
+  expect(screen.queryByRole('button', { name: /the card$/ })).not.toBeOnTheScreen();
 });
 
 test('the card opens from the VPN screen', async () => {

@@ -1,4 +1,3 @@
-import type { Dose } from '@care/domain/medications/doses';
 import { canAccess } from '@care/domain/memberships/rights';
 import { addDays, addMonths, getStartOfMonth } from '@care/domain/time/dates';
 import { getMonthName } from '@care/domain/time/format';

@@ -30,21 +30,20 @@ test('a medication added offline is listed with its schedule', async () => {
   expect(await screen.findByText('2.5 mg · Fri at 7:30 p.m.')).toBeVisible();
 });
 
-test('an invalid dose is rejected with its reason', async () => {
+test.each([
+  ['', 'Enter a number'],
+  ['0', 'Enter an amount above 0'],
+  ['-1', 'Enter an amount above 0'],
+  ['1,000', 'Enter 1 or 1000, without the comma'],
+  ['1 2', 'Enter one number, such as 10 or 2.5'],
+])('the dose "%s" is rejected with "%s"', async (text, expectedMessage) => {
   const { device } = await createMedicationContext({ now });
   await renderApp(device, '/medication-editor');
-  await pressButton('Save');
-  await screen.findByText('Enter a number');
 
-  for (const [text, expectedMessage] of [
-    ['0', 'Enter an amount above 0'],
-    ['1,000', 'Enter 1 or 1000, without the comma'],
-    ['-1', 'Enter an amount above 0'],
-    ['1 2', 'Enter one number, such as 10 or 2.5'],
-  ]) {
-    await typeText('Dose', text);
-    expect(await screen.findByText(expectedMessage)).toBeVisible();
-  }
+  await typeText('Dose', text);
+  await pressButton('Save');
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
 
 test("changing the time after today's dose was taken adds no second dose today", async () => {

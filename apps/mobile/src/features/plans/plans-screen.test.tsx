@@ -20,8 +20,8 @@ async function purchaseDuringOutage({ server, device }) {
   await pressButton(CORE_MONTHLY_BUTTON);
 }
 
-test('a purchase changes the plan, and is then finished', async () => {
-  const { device, purchases } = await createPlansContext();
+test('a purchase changes the plan', async () => {
+  const { device } = await createPlansContext();
   await renderApp(device, '/plans');
 
   await pressButton(CORE_MONTHLY_BUTTON);
@@ -29,6 +29,15 @@ test('a purchase changes the plan, and is then finished', async () => {
 
   expect(await screen.findByText('Your plan: Core')).toBeVisible();
   expect(await screen.findByText('0 of 300 assistant requests')).toBeVisible();
+});
+
+test('a verified purchase is finished', async () => {
+  const { device, purchases } = await createPlansContext();
+  await renderApp(device, '/plans');
+
+  await pressButton(CORE_MONTHLY_BUTTON);
+  await pressButton('Done');
+
   expect(purchases.unfinishedPurchases).toEqual([]);
 });
 

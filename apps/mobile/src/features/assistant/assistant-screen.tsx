@@ -8,7 +8,7 @@ import { useSelectedChild } from '../../session/account-context.ts';
 import { useInitialDraft } from '../../session/use-initial-draft.ts';
 import { closeScreen } from '../../ui/close-screen.ts';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
-import { QueryContent } from '../../ui/query-content.tsx';
+import { QueryScreen } from '../../ui/query-screen.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 
@@ -16,7 +16,7 @@ function ChatLoader(): ReactElement {
   const { id: childId } = useSelectedChild();
   const draftQuery = useInitialDraft<MessageDraft>(getMessageDraftKey(childId));
 
-  return <QueryContent query={draftQuery}>{(draft) => <Chat initialDraft={draft} />}</QueryContent>;
+  return <QueryScreen query={draftQuery}>{(draft) => <Chat initialDraft={draft} />}</QueryScreen>;
 }
 
 export function AssistantScreen(): ReactElement {

@@ -12,7 +12,7 @@ import { useLocalQuery } from '../../session/use-local-query.ts';
 import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
-import { QueryContent } from '../../ui/query-content.tsx';
+import { QueryScreen } from '../../ui/query-screen.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { NoteFields } from '../notes/note-fields.tsx';
@@ -72,7 +72,7 @@ export function NoteProposalEditorScreen(): ReactElement {
 
   if (!canAccess(child, 'notes', 'edit')) return <NoAccessScreen />;
   return (
-    <QueryContent query={initialQuery}>
+    <QueryScreen query={initialQuery}>
       {({ proposal, draft }) =>
         proposal ? (
           <NoteProposalEditor proposal={proposal} draftKey={draftKey} draft={draft} />
@@ -82,6 +82,6 @@ export function NoteProposalEditorScreen(): ReactElement {
           </Screen>
         )
       }
-    </QueryContent>
+    </QueryScreen>
   );
 }

@@ -16,7 +16,7 @@ import type { Database } from '../../database/database.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { loadDraft } from '../../session/drafts.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
-import { QueryContent } from '../../ui/query-content.tsx';
+import { QueryScreen } from '../../ui/query-screen.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 
@@ -70,9 +70,9 @@ export function BriefLoader({
 
   return (
     <BriefAccessGuard>
-      <QueryContent query={detailsQuery}>
+      <QueryScreen query={detailsQuery}>
         {(details) => (details ? children(details) : <MissingBriefScreen />)}
-      </QueryContent>
+      </QueryScreen>
     </BriefAccessGuard>
   );
 }

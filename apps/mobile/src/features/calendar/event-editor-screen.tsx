@@ -14,7 +14,7 @@ import { loadDraft } from '../../session/drafts.ts';
 import { useSession } from '../../session/session-context.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
-import { QueryContent } from '../../ui/query-content.tsx';
+import { QueryScreen } from '../../ui/query-screen.tsx';
 
 /** Edits the event `eventId` or, without that parameter, a new event on `date` or today. */
 export function EventEditorScreen(): ReactElement {
@@ -59,8 +59,8 @@ export function EventEditorScreen(): ReactElement {
 
   if (!canAccess(child, 'calendar', 'edit')) return <NoAccessScreen />;
   return (
-    <QueryContent query={initialQuery}>
+    <QueryScreen query={initialQuery}>
       {(editorProps) => (editorProps ? <EventEditor {...editorProps} /> : <MissingEventScreen />)}
-    </QueryContent>
+    </QueryScreen>
   );
 }

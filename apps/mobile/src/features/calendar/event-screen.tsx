@@ -17,7 +17,7 @@ import { Button, IconButton } from '../../ui/button.tsx';
 import { Card, ListCard } from '../../ui/card.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
-import { QueryContent } from '../../ui/query-content.tsx';
+import { QueryScreen } from '../../ui/query-screen.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAction } from '../../ui/use-action.ts';
@@ -99,8 +99,8 @@ export function EventScreen(): ReactElement {
 
   if (!canAccess(child, 'calendar', 'view')) return <NoAccessScreen />;
   return (
-    <QueryContent query={detailsQuery}>
+    <QueryScreen query={detailsQuery}>
       {(details) => (details ? <EventView {...details} /> : <MissingEventScreen />)}
-    </QueryContent>
+    </QueryScreen>
   );
 }

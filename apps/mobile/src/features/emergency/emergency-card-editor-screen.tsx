@@ -19,7 +19,7 @@ import { EditorScreen } from '../../ui/form/editor-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
-import { QueryContent } from '../../ui/query-content.tsx';
+import { QueryScreen } from '../../ui/query-screen.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const TEXT_FIELDS = [
@@ -82,8 +82,8 @@ export function EmergencyCardEditorScreen(): ReactElement {
 
   if (!child?.isOwner || child.archived) return <NoAccessScreen />;
   return (
-    <QueryContent query={draftQuery}>
+    <QueryScreen query={draftQuery}>
       {(draft) => <EmergencyCardEditor child={child} draftKey={draftKey} draft={draft} />}
-    </QueryContent>
+    </QueryScreen>
   );
 }

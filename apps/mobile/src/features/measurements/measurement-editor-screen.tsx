@@ -9,7 +9,7 @@ import { listRecords } from '../../database/records.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
-import { QueryContent } from '../../ui/query-content.tsx';
+import { QueryScreen } from '../../ui/query-screen.tsx';
 
 /** Edits the measurement `measurementId` of `kind` or, without that parameter, a new one. */
 export function MeasurementEditorScreen(): ReactElement {
@@ -26,7 +26,7 @@ export function MeasurementEditorScreen(): ReactElement {
 
   if (!canAccess(child, 'notes', 'edit')) return <NoAccessScreen />;
   return (
-    <QueryContent query={seriesQuery}>
+    <QueryScreen query={seriesQuery}>
       {(series) => (
         <MeasurementEditor
           kind={kind}
@@ -34,6 +34,6 @@ export function MeasurementEditorScreen(): ReactElement {
           defaultUnit={series.at(-1)?.unit ?? unitsByKind[kind][0]}
         />
       )}
-    </QueryContent>
+    </QueryScreen>
   );
 }

@@ -10,7 +10,7 @@ import { useSelectedChild } from '../../session/account-context.ts';
 import { loadDraft } from '../../session/drafts.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
-import { QueryContent } from '../../ui/query-content.tsx';
+import { QueryScreen } from '../../ui/query-screen.tsx';
 
 /** Edits the note `noteId` or, without that parameter, a new note. */
 export function NoteEditorScreen(): ReactElement {
@@ -33,8 +33,8 @@ export function NoteEditorScreen(): ReactElement {
 
   if (!canAccess(child, 'notes', 'edit')) return <NoAccessScreen />;
   return (
-    <QueryContent query={initialQuery}>
+    <QueryScreen query={initialQuery}>
       {(initialState) => <NoteEditor {...initialState} />}
-    </QueryContent>
+    </QueryScreen>
   );
 }

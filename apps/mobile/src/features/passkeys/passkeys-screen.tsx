@@ -36,8 +36,25 @@ export function PasskeysScreen(): ReactElement {
     await passkeysQuery.refetch();
   }, describeAddError);
 
+  const footer = passkeysQuery.data && (
+    <>
+      {addAction.errorNotice}
+      {passkeysQuery.data.passkeys.length < MAXIMUM_PASSKEY_COUNT ? (
+        <Button
+          variant="filled"
+          icon="plus"
+          label="Add a passkey"
+          isLoading={addAction.isRunning}
+          onPress={addAction.run}
+        />
+      ) : (
+        <Text variant="secondary">To add another passkey, remove one first.</Text>
+      )}
+    </>
+  );
+
   return (
-    <Screen title="Passkeys">
+    <Screen title="Passkeys" footer={footer}>
       <QueryContent query={passkeysQuery}>
         {({ passkeys }) => (
           <ScrollContent>
@@ -60,18 +77,6 @@ export function PasskeysScreen(): ReactElement {
                   ))}
                 </ListCard>
               </>
-            )}
-            {addAction.errorNotice}
-            {passkeys.length < MAXIMUM_PASSKEY_COUNT ? (
-              <Button
-                variant="filled"
-                icon="plus"
-                label="Add a passkey"
-                isLoading={addAction.isRunning}
-                onPress={addAction.run}
-              />
-            ) : (
-              <Text variant="secondary">To add another passkey, remove one first.</Text>
             )}
           </ScrollContent>
         )}

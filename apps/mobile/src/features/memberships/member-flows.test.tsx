@@ -1,10 +1,5 @@
 import { buildNote } from '@care/domain/test/build-note';
-import {
-  getManifest,
-  inviteMember,
-  revokeMembership,
-  updateMembership,
-} from '@care/server/test/memberships';
+import { inviteMember, revokeMembership, updateMembership } from '@care/server/test/memberships';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, typeText, waitForTextRemoval } from '../../../test/interactions.ts';
@@ -36,7 +31,7 @@ describe('an invitation', () => {
     await pressButton('Accept invitation for Maya');
 
     expect(await screen.findByText(NOTE_TEXT)).toBeVisible();
-    expect((await getManifest(member)).account.displayName).toBe('Rose');
+    expect((await member.getManifest()).account.displayName).toBe('Rose');
   });
 
   test('that arrives during Child setup and is declined keeps what was typed', async () => {

@@ -1,5 +1,5 @@
 import { presetRights } from '@care/domain/memberships/presets';
-import { acceptInvitation, getManifest, listMemberships } from '@care/server/test/memberships';
+import { acceptInvitation, listMemberships } from '@care/server/test/memberships';
 import { screen } from '@testing-library/react-native';
 
 import { pickDateOrTime, pressButton, pressControl, typeText } from '../../../test/interactions.ts';
@@ -36,7 +36,7 @@ test('an owner without a display name must enter one to invite', async () => {
   await pressButton('Send invitation');
 
   expect(await screen.findByText('Pending invitations')).toBeVisible();
-  expect((await getManifest(owner)).account.displayName).toBe('Dana');
+  expect((await owner.getManifest()).account.displayName).toBe('Dana');
 });
 
 test('an invitation that cannot be sent keeps the input and says why', async () => {

@@ -26,8 +26,10 @@ export default defineConfig(
   globalIgnores(['**/.expo/', '**/dist/', '**/android/', '**/ios/', '**/expo-env.d.ts']),
   expoConfig,
   {
+    settings: { 'import/ignore': ['node_modules'], 'import/cache': { lifetime: Infinity } },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule would otherwise compute the strongly connected components again for each file.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {

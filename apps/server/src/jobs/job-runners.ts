@@ -38,7 +38,7 @@ function getPoolOptions(
   };
 }
 
-/** Resolves once a database error or `signal` has stopped the runner, and its jobs have ended. */
+/** Resolves when a database error stops the runner, or when `signal` has and its jobs have ended. */
 async function runUntilStopped(options: RunnerOptions, signal: AbortSignal): Promise<void> {
   // graphile-worker caches its state for each options object.
   const runner = await startRunner({ ...options });
@@ -52,8 +52,11 @@ async function runUntilStopped(options: RunnerOptions, signal: AbortSignal): Pro
   events.once('worker:getJob:error', stopAfterDelay);
   events.once('worker:getJob:empty', () => events.off('worker:getJob:error', stopAfterDelay));
 
+  // A fatal error stops the runner, but its promise never settles if another job ends afterwards.
+  const fatalError = new Promise((resolve) => events.once('pool:fatalError', resolve));
+
   const abortListener = addAbortListener(signal, stopRunner);
-  await runner.promise.finally(() => abortListener[Symbol.dispose]());
+  await Promise.race([runner.promise, fatalError]).finally(() => abortListener[Symbol.dispose]());
 }
 
 async function superviseRunner(options: RunnerOptions, signal: AbortSignal): Promise<void> {

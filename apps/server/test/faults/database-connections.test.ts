@@ -1,5 +1,5 @@
 import { buildNote } from '@care/domain/test/build-note';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { acquireLock, terminateConnections } from './database-faults.ts';
 import { expectRecovery, seedRemindersDueNow } from './expect-recovery.ts';
@@ -25,6 +25,7 @@ test('connections that are terminated repeatedly under load lose no write', asyn
   const context = await createFaultContext();
   const { child, savedRecords } = context;
   let isLoadRunning = true;
+  onTestFinished(() => void (isLoadRunning = false));
 
   async function repeatDuringLoad(runStep) {
     while (isLoadRunning) await runStep();

@@ -43,11 +43,25 @@ export async function ensureTestDatabase(suffix, { isMigrated = true } = {}) {
   return buildDatabaseUrl(databaseName);
 }
 
+/** Statistics of a table that one test emptied would give the next test's rows a very slow plan. */
+async function disableAutovacuum(databaseUrl) {
+  const tables = await executeSql(
+    databaseUrl,
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
+  const statements = tables.map(
+    ({ tablename }) => `alter table ${tablename} set (autovacuum_enabled = false)`,
+  );
+  await executeSql(databaseUrl, statements.join(';'));
+}
+
 /** Sets TEST_DATABASE_PREFIX, which the workers inherit. */
 export async function createTemplateDatabase() {
   await requireDatabase(getDatabaseUrl());
   process.env.TEST_DATABASE_PREFIX = `care_test_${randomBytes(4).toString('hex')}`;
-  await migrateDatabase(await ensureTestDatabase('template', { isMigrated: false }));
+  const databaseUrl = await ensureTestDatabase('template', { isMigrated: false });
+  await migrateDatabase(databaseUrl);
+  await disableAutovacuum(databaseUrl);
 }
 
 export async function dropTestDatabases() {

@@ -29,6 +29,11 @@ export class ApiClient {
     return this.#tokens.accessToken;
   }
 
+  /** Aborts when the session ends. Pass it to a file transfer that outlasts its screen. */
+  get abortSignal(): AbortSignal {
+    return this.#abortController.signal;
+  }
+
   async sendRequest<Definition extends Endpoint>(
     endpoint: Definition,
     input: EndpointInput<Definition>,
@@ -36,7 +41,7 @@ export class ApiClient {
     const sendWithToken = (): Promise<EndpointResponse<Definition>> =>
       sendRequest(this.#transport, endpoint, input, {
         accessToken: this.accessToken,
-        abortSignal: this.#abortController.signal,
+        abortSignal: this.abortSignal,
       });
 
     try {

@@ -14,6 +14,6 @@ export async function uploadAvatar(
     params: { childId },
     body: { sizeBytes: content.length },
   });
-  await uploadFile(services, uploadUrl, content);
+  await uploadFile(services, uploadUrl, content, { signal: api.abortSignal });
   await syncEngine.requestSync();
 }

@@ -118,12 +118,18 @@ export const baseConfig: ExpoConfig = {
   extra: { eas: { projectId: environment.EAS_PROJECT_ID } },
 };
 
-/** Android takes that image before the app lock can cover the screen. The call needs Android 13. */
+/**
+ * Android takes that image before the app lock can cover the screen. Before Android 13, only
+ * FLAG_SECURE prevents it, which also blocks screenshots.
+ */
 const withoutAppSwitcherImage: ConfigPlugin = (expoConfig) =>
   withMainActivity(expoConfig, (config) => {
     config.modResults.contents = CodeGenerator.mergeContents({
       src: config.modResults.contents,
-      newSrc: '    if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)',
+      newSrc: [
+        '    if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)',
+        '    else window.addFlags(android.view.WindowManager.LayoutParams.FLAG_SECURE)',
+      ].join('\n'),
       anchor: /super\.onCreate\(/,
       offset: 1,
       tag: 'app-switcher-image',

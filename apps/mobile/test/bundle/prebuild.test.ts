@@ -112,7 +112,7 @@ test('Android excludes the app from backups', () => {
 
 test("Android's app switcher keeps no image of the app", () => {
   expect(readOutput('android/app/src/main/java/**/MainActivity.kt')).toMatch(
-    /super\.onCreate\([^}]+setRecentsScreenshotEnabled\(false\)/,
+    /super\.onCreate\([^}]+setRecentsScreenshotEnabled\(false\)\s+else .+FLAG_SECURE/,
   );
 });
 

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { listDuplicateDoses } from './duplicate-doses.ts';
 import {
@@ -59,3 +59,38 @@ test.each([
     ).toHaveLength(expectedCount);
   },
 );
+
+describe('after a change of times', () => {
+  function countDuplicates(oldTimes, newTimes, recordersByTime) {
+    const schedules = [
+      buildSchedule(medication, { times: oldTimes }),
+      buildSchedule(medication, { times: newTimes, effectiveDate: '2027-02-01' }),
+    ];
+    const doseLogs = Object.entries(recordersByTime).map(([scheduledTime, recordedBy]) =>
+      buildDoseLog(medication, { scheduledTime, recordedBy }),
+    );
+    return listDuplicateDoses({ doseLogs, schedules }, 'America/Toronto').length;
+  }
+
+  test.each([
+    [['08:00'], ['19:00'], { '08:00': 'sam', '19:00': 'dana' }],
+    [['08:00', '20:00'], ['09:00', '19:00'], { '20:00': 'sam', '19:00': 'dana' }],
+  ])(
+    'from %j to %j, logs of the old and the new time are a duplicate',
+    (oldTimes, newTimes, recordersByTime) => {
+      expect(countDuplicates(oldTimes, newTimes, recordersByTime)).toBe(1);
+    },
+  );
+
+  test('a log of the old time is no duplicate of a dose that did not move', () => {
+    const recordersByTime = { '08:00': 'dana', '12:00': 'sam' };
+
+    expect(countDuplicates(['08:00', '12:00'], ['08:00', '17:00'], recordersByTime)).toBe(0);
+  });
+
+  test('one user who follows the old times causes no duplicate', () => {
+    const recordersByTime = { '08:00': 'sam', '12:00': 'sam' };
+
+    expect(countDuplicates(['08:00', '12:00'], ['09:00'], recordersByTime)).toBe(0);
+  });
+});

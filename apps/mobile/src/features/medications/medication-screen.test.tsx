@@ -1,5 +1,5 @@
-import { buildDoseLog } from '@care/domain/test/build-medication';
-import { screen, waitFor } from '@testing-library/react-native';
+import { buildDoseLog, buildSchedule } from '@care/domain/test/build-medication';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pickDateOrTime, pressButton, pressControl, typeText } from '../../../test/interactions.ts';
 import { createMedicationContext } from '../../../test/medication-context.ts';
@@ -81,6 +81,40 @@ test('Save says that a change lasts only until a planned one', async () => {
   await typeText('Dose', '5');
 
   expect(await screen.findByText(/^Save.*until the change planned for Feb 2$/)).toBeVisible();
+});
+
+describe('a new time over a dose change that the form does not show', () => {
+  async function saveTimeOverDoseChange(effectiveDate) {
+    const { owner, child, device, medication } = await openMedication({
+      buildLogs: (medication) => [buildDoseLog(medication)],
+    });
+    await pressButton('Edit medication');
+    await pickDateOrTime('Time 1', '09:00');
+    await owner.seedRecords('medicationSchedules', child.id, [
+      buildSchedule(medication, { effectiveDate, dose: 15 }),
+    ]);
+    await act(() => device.runSync());
+    await pressButton(/^Save/);
+  }
+
+  test.each([
+    ['made meanwhile', '2027-02-01'],
+    ['planned for tomorrow', '2027-02-02'],
+  ])('first shows both amounts if the change was %s', async (_, effectiveDate) => {
+    await saveTimeOverDoseChange(effectiveDate);
+
+    expect(
+      await screen.findByText(/already entered: 15 mg.*replaces it with: 10 mg/),
+    ).toBeVisible();
+  });
+
+  test('is saved after confirmation', async () => {
+    await saveTimeOverDoseChange('2027-02-02');
+
+    await pressButton('Replace it');
+
+    expect(await screen.findByText('Biphentin changed to: Every day at 9:00 a.m.')).toBeVisible();
+  });
 });
 
 describe('an amount that varies by time', () => {

@@ -56,6 +56,26 @@ test("a corrected amount shows on another user's device", async () => {
   expect(await screen.findByText('Biphentin · 5 mg')).toBeVisible();
 });
 
+test('correcting the time keeps a comment that synced while the editor was open', async () => {
+  const { device, owner, child } = await createMedicationContext({
+    now: MONDAY_MORNING,
+    buildLogs: (medication) => [buildDoseLog(medication)],
+  });
+  const [doseLog] = await device.listRecords('doseLogs', child.id);
+  await renderApp(device);
+  await pressButton(/^Change or undo Biphentin/);
+  await pickDateOrTime('Time given', '07:55');
+
+  await owner.seedRecords('doseLogs', child.id, [
+    { ...doseLog, comment: 'Spat some out', updatedAt: doseLog.recordedAt },
+  ]);
+  await device.runSync();
+  await pressButton('Save');
+
+  expect(await screen.findByText('Given by Dana at 7:55 a.m.')).toBeVisible();
+  expect(screen.getByText('Spat some out')).toBeVisible();
+});
+
 test('a missed dose is recorded with the time at which it was given', async () => {
   const { device } = await createMedicationContext({ now: '2027-02-01T18:00:00-05:00' });
   await renderApp(device);

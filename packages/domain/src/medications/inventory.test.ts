@@ -41,6 +41,15 @@ test.each([
   );
 });
 
+test.each([
+  [5, 'mL', 25],
+  [2, 'Tablets', 28],
+])('without unitsPerDose, a dose of %d %s leaves %d of 30', (dose, unit, expectedCount) => {
+  const doseLog = buildDoseLog(medication, { dose, unit });
+
+  expect(getRemainingInventory(medication, [doseLog])).toBe(expectedCount);
+});
+
 test('fractions leave no floating-point residue', () => {
   expect(
     getRemainingInventory({ ...medication, inventoryCount: 0.3 }, [

@@ -13,8 +13,8 @@ export interface CalendarTables {
     deviceEventId: string | null;
     /** A JSON array of each start that the copy can have. It is empty when there is no copy. */
     candidateStarts: Generated<string>;
-    /** The `updatedAt` of the event that the copy shows. Null until a write completes. */
-    copiedUpdatedAt: string | null;
+    /** A JSON array of the event's values that the copy shows. Null until a write completes. */
+    copiedFields: string | null;
   };
 }
 
@@ -22,7 +22,7 @@ export const calendarTableStatements = [
   `create table eventCopies (
     childId text not null, eventId text not null, calendarId text not null,
     syncEnabled integer not null, deviceEventId text,
-    candidateStarts text not null default '[]', copiedUpdatedAt text,
+    candidateStarts text not null default '[]', copiedFields text,
     primary key (childId, eventId, calendarId)
   )`,
 ];

@@ -70,6 +70,22 @@ test('after the user deletes the copy in their calendar app, an edit leaves one 
   expect(calendar.copies).toMatchObject([{ startAt: MOVED_START_AT }]);
 });
 
+test("the copy moves when another member's new time is merged into an offline edit", async () => {
+  const { server, owner, child, chooseCalendar, editEventAsOwner } = await createCalendarContext();
+  const device = await createDevice(server, owner);
+  await chooseCalendar('personal', device);
+  device.setOnline(false);
+  const [event] = await device.listRecords('events', child.id);
+  await device.session.writeRecords(child.id, { events: [{ ...event, title: 'OT' }] });
+  await device.runSync();
+  await editEventAsOwner({ startAt: MOVED_START_AT });
+
+  device.setOnline(true);
+  await device.runSync();
+
+  expect(device.services.calendar.copies).toMatchObject([{ title: 'OT', startAt: MOVED_START_AT }]);
+});
+
 test("a copy holds none of the event's notes", async () => {
   const { calendar, chooseCalendar } = await createCalendarContext({ notes: 'Ask about tics' });
 

@@ -28,13 +28,13 @@ async function reconcileCopy({ database, services }: Session, copy: StaleCopy): 
     await updateCopyRow(database, copy, NO_COPY);
     return;
   }
-  const { event, timeZone } = copy.source;
+  const { event, timeZone, fieldsJson } = copy.source;
 
   // Stored before the write, so that the next run finds the copy if the app is killed during it.
   const candidateStarts = [...new Set([...copy.candidateStarts, event.startAt])];
   await updateCopyRow(database, copy, {
     candidateStarts: JSON.stringify(candidateStarts),
-    copiedUpdatedAt: null,
+    copiedFields: null,
   });
 
   const deviceEventId = await services.calendar.saveEvent(
@@ -45,7 +45,7 @@ async function reconcileCopy({ database, services }: Session, copy: StaleCopy): 
   await updateCopyRow(database, copy, {
     deviceEventId,
     candidateStarts: JSON.stringify([event.startAt]),
-    copiedUpdatedAt: event.updatedAt,
+    copiedFields: fieldsJson,
   });
 }
 

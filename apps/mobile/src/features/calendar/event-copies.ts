@@ -5,12 +5,17 @@ import { sql, type Updateable } from 'kysely';
 import type { Database, Tables } from '../../database/database.ts';
 import type { EventCopyReference } from '../../services/calendar-service.ts';
 
-export const NO_COPY = { deviceEventId: null, candidateStarts: '[]', copiedUpdatedAt: null };
+export const NO_COPY = { deviceEventId: null, candidateStarts: '[]', copiedFields: null };
+
+/** `updatedAt` cannot replace these: it stays when sync merges another edit into a pending one. */
+const eventFieldsJson = sql<string>`json_extract(
+  events.record, '$.title', '$.done', '$.location', '$.startAt', '$.endAt'
+)`;
 
 export interface StaleCopy extends EventCopyReference {
   childId: string;
   /** What the copy must show. Null if it must be deleted. */
-  source: { event: CalendarEvent; timeZone: string } | null;
+  source: { event: CalendarEvent; timeZone: string; fieldsJson: string } | null;
 }
 
 /** Returns the device calendar that the event is copied to, or null. */
@@ -68,19 +73,20 @@ export async function listStaleCopies(database: Database): Promise<StaleCopy[]> 
     )
     .select(['eventCopies.childId', 'eventId', 'calendarId', 'deviceEventId', 'candidateStarts'])
     .select(['events.record', sql<string>`children.record ->> 'timeZone'`.as('timeZone')])
+    .select(eventFieldsJson.as('fieldsJson'))
     .where(
       sql<boolean>`case
         when events.record is null then candidateStarts != ${NO_COPY.candidateStarts}
-        else copiedUpdatedAt is not events.record ->> 'updatedAt'
+        else copiedFields is not ${eventFieldsJson}
       end`,
     )
     .orderBy('startAt')
     .execute();
 
-  return rows.map(({ record, timeZone, candidateStarts, ...row }) => ({
+  return rows.map(({ record, timeZone, fieldsJson, candidateStarts, ...row }) => ({
     ...row,
     candidateStarts: JSON.parse(candidateStarts) as string[],
-    source: record ? { event: JSON.parse(record) as CalendarEvent, timeZone } : null,
+    source: record ? { event: JSON.parse(record) as CalendarEvent, timeZone, fieldsJson } : null,
   }));
 }
 

@@ -137,6 +137,34 @@ test("a revocation cancels the member's reminders", async () => {
   expect(listTriggerTimes(device)).toEqual([]);
 });
 
+test('the background sync is scheduled while the device holds reminders', async () => {
+  const { device } = await createOwnerDevice();
+
+  expect(device.services.backgroundTask.isScheduled).toBe(true);
+});
+
+test('the background sync cancels an offline follow-up that the server will push', async () => {
+  const { device, createMember } = await createOwnerDevice();
+  await createMember({ meds: 'log' });
+  await device.runSync();
+  device.setOnline(false);
+  await device.runSync();
+  expect(listTriggerTimes(device)).toContain(FOLLOW_UP_AT);
+
+  device.setOnline(true);
+  await device.services.backgroundTask.runTask();
+
+  expect(listTriggerTimes(device)).not.toContain(FOLLOW_UP_AT);
+});
+
+test('signing out ends the background sync', async () => {
+  const { device } = await createOwnerDevice();
+
+  await device.sessionManager.signOut();
+
+  expect(device.services.backgroundTask.isScheduled).toBe(false);
+});
+
 test('signing out ends local and pushed reminders', async () => {
   const { device, runJobsAt } = await createOwnerDevice();
 

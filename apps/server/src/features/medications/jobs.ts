@@ -35,15 +35,24 @@ function listChildAccess(database: Database, childId: string): Promise<ChildAcce
   return database.selectFrom('childAccess').selectAll().where('childId', '=', childId).execute();
 }
 
-/** Notifies the other users with meds:log, because a closed app keeps its stale local reminders. */
+/** Lists the users who give doses, and the viewers whose devices hold local reminders. */
+async function listChangeRecipientIds(database: Database, childId: string): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    select user_id from child_access where child_id = ${childId} and has_right(rights, 'meds', 'log')
+    union
+    select user_id from reminder_recipients where child_id = ${childId}
+  `.execute(database);
+  return rows.map(({ userId }) => userId);
+}
+
+/** A closed app can keep its stale local reminders, so the other users get a visible push. */
 export const notifyMedicationChangeJob: ServerJob<MedicationChangePayload> = {
   name: 'notifyMedicationChange',
   workerPool: 'notifications',
   async run({ database }, { childId, changedBy, kind, medicationId }) {
     await database.transaction().execute(async (transaction) => {
-      const userIds = (await listChildAccess(transaction, childId))
-        .filter(({ userId, rights }) => userId !== changedBy && hasRight(rights, 'meds', 'log'))
-        .map(({ userId }) => userId);
+      const recipientIds = await listChangeRecipientIds(transaction, childId);
+      const userIds = recipientIds.filter((userId) => userId !== changedBy);
 
       await notifyUsers(transaction, userIds, {
         title: changeTitles[kind],

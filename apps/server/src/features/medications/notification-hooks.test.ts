@@ -1,3 +1,4 @@
+import { endpoints } from '@care/domain/api/endpoints';
 import {
   buildDoseLog,
   buildMedication,
@@ -61,6 +62,19 @@ describe('a change', () => {
       expect(await listRecipients()).toEqual(['editor', 'recorder']);
     },
   );
+
+  test('notifies a member with meds:view who has turned reminders on', async () => {
+    const { owner, viewer, child, medication, pushRecord, listRecipients } =
+      await createMembersContext();
+    await viewer.sendRequest(endpoints.setReminderSetting, {
+      params: { childId: child.id },
+      body: { isEnabled: true },
+    });
+
+    await pushRecord(owner, 'medicationStops', buildStop(medication));
+
+    expect(await listRecipients()).toContain('viewer');
+  });
 
   test('opens the medication without naming it', async () => {
     const { owner, child, medication, pushRecord, runQueuedJobs, pushSender } =

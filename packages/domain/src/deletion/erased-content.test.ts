@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { erasedContent } from './erased-content.ts';
+import { erasedContent, eraseTombstoneContent } from './erased-content.ts';
+import { buildDoseLog, buildMedication } from '../../test/build-medication.ts';
 import { buildRecord } from '../../test/build-record.ts';
 import { WRITABLE_COLLECTION_NAMES, writableCollections } from '../sync/collections.ts';
 import { validateInput } from '../validation/validate-input.ts';
@@ -16,4 +17,13 @@ test.each(WRITABLE_COLLECTION_NAMES)('an erased tombstone of %s is a valid recor
   const result = validateInput(writableCollections[name].schema, tombstone);
 
   expect(result).toEqual({ isValid: true, value: expect.anything() });
+});
+
+test('an undone dose log loses its content when it is pushed', () => {
+  const doseLog = buildDoseLog(buildMedication(), {
+    comment: 'Spat some out',
+    deletedAt: '2027-02-01T13:00:00.000Z',
+  });
+
+  expect(eraseTombstoneContent('doseLogs', doseLog)).toMatchObject(erasedContent.doseLogs);
 });

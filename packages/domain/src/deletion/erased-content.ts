@@ -97,7 +97,7 @@ export const erasedContent: {
 };
 
 /** The rules of the other collections still read the content of a deleted record. */
-const IMMEDIATELY_ERASED_NAMES = ['notes', 'measurements', 'events'] as const;
+const IMMEDIATELY_ERASED_NAMES = ['notes', 'measurements', 'doseLogs', 'events'] as const;
 
 /** Every member pulls tombstones, including a member who joins after the deletion. */
 export function eraseTombstoneContent(

@@ -119,8 +119,13 @@ describe('suggestions', () => {
     ['vivance', 'Vyvanse'],
     ['resperidone 0.5 mg', 'Risperidone 0.5 mg'],
     ['Teva-Clonadine', 'Teva-Clonidine'],
+    ['melatonin + magnesum 5 mg', 'melatonin + Magnesium 5 mg'],
   ])('"%s" has the correction "%s"', (text, expectedCorrection) => {
     expect(checker.suggestNames(text).correction).toBe(expectedCorrection);
+  });
+
+  test('a remark beside a known name is not corrected to another medication', () => {
+    expect(checker.suggestNames('Concerta from Valerie, 18 mg').correction).toBeNull();
   });
 
   test.each(['Concerta 36 mg', 'qqqqqq', '!!!'])('"%s" has no suggestion', (text) => {

@@ -20,6 +20,7 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(/[\p{Mark}'’]/gu, '')
     .replace(/[&+]/g, ' and ')
+    .replace(/\bw\//g, ' with ')
     .replaceAll('%', ' percent ')
     .replaceAll('#', ' no ');
   return plainText.match(/\p{Letter}+|\d+(?:[.,]\d+)?/gu) ?? [];

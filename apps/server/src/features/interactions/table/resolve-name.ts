@@ -51,21 +51,23 @@ export function resolveName(index: NameIndex, text: string): ResolvedName {
       .filter((ingredient) => !ingredients.has(ingredient)),
   );
 
+  const isForm = (phrase = ''): boolean => kindsByIgnoredWord.get(phrase) === 'form';
   const isNameOrLabelWord = (phrase: string): boolean =>
     compositionsByName.has(phrase) ||
     variants.some(({ labelWords }) => labelWords.includes(phrase));
 
-  function isKnown(phrase: string, nextPhrase = ''): boolean {
+  function isKnown(phrase: string, laterPhrases: string[]): boolean {
     if (isNameOrLabelWord(phrase) || isNumber(phrase)) return true;
-    // "Atacand Plus" and "Advil and inhaler" each hold something that they do not name.
-    if (phrase === 'plus') return isNameOrLabelWord(nextPhrase);
+    // "Atacand Plus" and "Advil and the white pill" each hold something that they do not name.
+    if (phrase === 'plus') return isNameOrLabelWord(laterPhrases[0] ?? '');
     if (phrase === 'and' || phrase === 'with') {
-      return nextPhrase !== '' && kindsByIgnoredWord.get(nextPhrase) !== 'form';
+      const nextItem = laterPhrases.find((later) => isNameOrLabelWord(later) || isForm(later));
+      return laterPhrases.length > 0 && !isForm(nextItem);
     }
     return kindsByIgnoredWord.has(phrase);
   }
   const unknownWords = phrases.filter(
-    (phrase, phraseIndex) => !isKnown(phrase, phrases[phraseIndex + 1]),
+    (phrase, phraseIndex) => !isKnown(phrase, phrases.slice(phraseIndex + 1)),
   );
 
   return {

@@ -9,6 +9,7 @@ const MAXIMUM_COMPLETION_COUNT = 6;
 const MINIMUM_PARTIAL_WORD_LENGTH = 3;
 const LETTERS_PER_EDIT = 3;
 const MAXIMUM_EDIT_COUNT = 3;
+const MINIMUM_CORRECTED_REMARK_LENGTH = 6;
 const WORD_PATTERN = /\p{Letter}+/gu;
 
 function listNamesWithPrefix(index: NameIndex, text: string): string[] {
@@ -29,10 +30,16 @@ function listCompletions(index: NameIndex, text: string): string[] {
   return [];
 }
 
+/** Beside a known name, a word is more likely a remark: "from Valerie" must not become "Valerian". */
+function getMaximumEditCount(word: string, hasKnownName: boolean): number {
+  if (hasKnownName) return word.length >= MINIMUM_CORRECTED_REMARK_LENGTH ? 1 : 0;
+  return Math.min(MAXIMUM_EDIT_COUNT, Math.floor(word.length / LETTERS_PER_EDIT));
+}
+
 /** Of equally near phrases, returns the first in the table. */
-function findNearestPhrase(index: NameIndex, word: string): string | null {
+function findNearestPhrase(index: NameIndex, word: string, hasKnownName: boolean): string | null {
   let nearestPhrase: string | null = null;
-  let maximumDistance = Math.min(MAXIMUM_EDIT_COUNT, Math.floor(word.length / LETTERS_PER_EDIT));
+  let maximumDistance = getMaximumEditCount(word, hasKnownName);
 
   for (const phrase of index.phrases) {
     if (Math.abs(phrase.length - word.length) > maximumDistance) continue;
@@ -44,11 +51,15 @@ function findNearestPhrase(index: NameIndex, word: string): string | null {
   return nearestPhrase;
 }
 
-/** Returns null unless replacing `unknownWords` makes the whole of `text` recognized. */
-function findCorrection(index: NameIndex, text: string, unknownWords: string[]): string | null {
+/** Returns null unless replacing its unknown words makes the whole of `text` recognized. */
+function findCorrection(index: NameIndex, text: string): string | null {
+  const { unknownWords, ingredients, possibleIngredients } = resolveName(index, text);
+  const hasKnownName = ingredients.length + possibleIngredients.length > 0;
   const correctedText = text.replace(WORD_PATTERN, (typedWord) => {
     const word = normalizeName(typedWord);
-    const phrase = unknownWords.includes(word) ? findNearestPhrase(index, word) : null;
+    const phrase = unknownWords.includes(word)
+      ? findNearestPhrase(index, word, hasKnownName)
+      : null;
     if (phrase === null) return typedWord;
     const displayName = index.displayNames.get(phrase);
     return displayName ? capitalizeText(displayName) : phrase;
@@ -70,6 +81,6 @@ export function suggestNames(index: NameIndex, text: string): NameSuggestions {
   const completions = isLastWordPartial ? listCompletions(index, text) : [];
   return {
     completions,
-    correction: completions.length > 0 ? null : findCorrection(index, text, unknownWords),
+    correction: completions.length > 0 ? null : findCorrection(index, text),
   };
 }

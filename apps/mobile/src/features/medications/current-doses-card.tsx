@@ -1,8 +1,7 @@
 import { listAdjacentDoses } from '@care/domain/medications/adjacent-doses';
+import { findAsNeededSchedule } from '@care/domain/medications/as-needed-schedule';
 import { listCurrentDoses } from '@care/domain/medications/current-doses';
 import { getDoseKey } from '@care/domain/medications/dose-log';
-import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
-import { getMedicationStatus } from '@care/domain/medications/medication-status';
 import { formatInstant } from '@care/domain/time/format';
 import type { ReactElement } from 'react';
 
@@ -42,9 +41,8 @@ export function CurrentDosesCard({ records }: Props): ReactElement {
   const today = useToday(child.timeZone);
   const doses = listCurrentDoses(records, child, now);
   const asNeededItems = records.medications.flatMap((medication) => {
-    const schedule = getCurrentSchedule(medication, records.schedules, today);
-    const isActive = getMedicationStatus(medication, records.stops, today) === 'active';
-    return isActive && schedule?.frequency === 'asNeeded' ? { medication, schedule } : [];
+    const schedule = findAsNeededSchedule(medication, records, today);
+    return schedule ? { medication, schedule } : [];
   });
 
   return (

@@ -1,5 +1,5 @@
 import { frequencyLabels } from '@care/domain/medications/labels';
-import { getWeekdayName } from '@care/domain/time/format';
+import { getShortWeekdayName, getWeekdayName } from '@care/domain/time/format';
 import type { ReactElement } from 'react';
 import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
 
@@ -41,7 +41,7 @@ function DaysOfWeekField({ control }: Props): ReactElement {
           <Chip
             key={day}
             role="checkbox"
-            label={getWeekdayName(day).slice(0, 3)}
+            label={getShortWeekdayName(day)}
             accessibilityLabel={getWeekdayName(day)}
             isSelected={selectedDays.includes(day)}
             onPress={() => toggleDay(day)}

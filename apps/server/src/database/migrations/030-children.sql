@@ -41,22 +41,23 @@ create index on memberships (user_id);
 create index on memberships (expires_at) where status <> 'revoked';
 
 -- The only definition of who has access to a child. care_request reads it through the functions
--- below, which restrict it to the current user.
+-- below, which restrict it to the current user. The union's branches have no where clause, because
+-- PostgreSQL would then scan them whole in a join.
 create view child_access as
   select children.id as child_id, children.owner_id, children.time_zone, children.archived,
     grants.user_id, grants.user_id = children.owner_id as is_owner, grants.rights, grants.expires_at
   from children
   join (
-    select id as child_id, owner_id as user_id, null::timestamptz as expires_at,
+    select id as child_id, owner_id as user_id, 'active' as status, null::timestamptz as expires_at,
       '{"notes": "edit", "meds": "edit", "calendar": "edit", "vault": "edit", "insights": "view",
         "assistant": "use", "profile": "view"}'::jsonb as rights
     from children
     union all
-    select child_id, user_id, expires_at, rights
-    from memberships
-    where status = 'active' and (expires_at is null or expires_at > now())
+    select child_id, user_id, status, expires_at, rights from memberships
   ) as grants on grants.child_id = children.id
-  where children.deleted_at is null;
+  where children.deleted_at is null
+    and grants.status = 'active'
+    and (grants.expires_at is null or grants.expires_at > now());
 
 create function has_right(rights jsonb, area text, level text) returns boolean
 language sql immutable as $$

@@ -5,8 +5,20 @@ import pg from 'pg';
 export const MAXIMUM_STATEMENT_COUNT = 300;
 /** A statement with more parameters holds a list of values, so its text rarely repeats. */
 const MAXIMUM_PARAMETER_COUNT = 16;
+/** These have no plan, and cost less as one message of the simple protocol. */
+const TRANSACTION_COMMANDS = new Set(['begin', 'commit']);
 /** "Cached plan must not change result type": a migration changed the statement's columns. */
 const STALE_STATEMENT_SQLSTATE = '0A000';
+
+/**
+ * Uses pg's callback form. V8 allocates the closure of its promise form in the old generation,
+ * which keeps each result in memory until a full garbage collection.
+ */
+function sendQuery(client: pg.PoolClient, query: pg.QueryConfig | string): Promise<pg.QueryResult> {
+  return new Promise((resolve, reject) => {
+    client.query(query, (error, result) => (error ? reject(error) : resolve(result)));
+  });
+}
 
 function createPreparingClient(
   client: pg.PoolClient,
@@ -24,8 +36,9 @@ function createPreparingClient(
   }
 
   async function executeQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    if (TRANSACTION_COMMANDS.has(text)) return sendQuery(client, text);
     try {
-      return await client.query({ name: getStatementName(text, values.length), text, values });
+      return await sendQuery(client, { name: getStatementName(text, values.length), text, values });
     } catch (error) {
       hasStaleStatement ||=
         error instanceof pg.DatabaseError && error.code === STALE_STATEMENT_SQLSTATE;

@@ -1,5 +1,4 @@
 import { KILOBYTE } from '@care/domain/bytes/units';
-import helmet from '@fastify/helmet';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { RunnerOptions } from 'graphile-worker';
 import pg from 'pg';
@@ -10,6 +9,7 @@ import { createPool } from './database/pool.ts';
 import { features } from './features.ts';
 import { deriveAccessTokenKey } from './http/access-tokens.ts';
 import { registerErrorHandlers, sendErrorResponse } from './http/error-handler.ts';
+import { registerSecurityHeaders } from './http/security-headers.ts';
 import { deleteDeadJobsJob } from './jobs/delete-dead-jobs.ts';
 import { createRunnerOptions } from './jobs/runner-options.ts';
 import { createUnlockJob } from './jobs/unlock-notification-jobs.ts';
@@ -58,12 +58,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     done();
   });
 
-  await httpServer.register(helmet);
-  // Without this header, iOS and Android write responses to an unencrypted HTTP cache.
-  httpServer.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
+  registerSecurityHeaders(httpServer);
   registerErrorHandlers(httpServer);
   await registerChangeSocket(httpServer, dependencies.databaseUrl);
   registerSyncRoutes(

@@ -1,9 +1,7 @@
-// jsonwebtoken is synchronous. jose would send each request's token through the thread pool, where
-// it costs more and waits behind file and DNS calls.
-import { createSecretKey, type KeyObject } from 'node:crypto';
-
+// fast-jwt is synchronous. jose would send each request's token through the thread pool, where it
+// costs more and waits behind file and DNS calls.
 import { MINUTE_MS, SECOND_MS } from '@care/domain/time/durations';
-import jwt from 'jsonwebtoken';
+import { createSigner, createVerifier } from 'fast-jwt';
 
 import { ApiError } from './api-error.ts';
 import { computeKeyedHash } from './keyed-hash.ts';
@@ -11,18 +9,35 @@ import type { Identity } from '../database/transaction.ts';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
-export type AccessTokenKey = KeyObject;
+/** `iat` and `exp` are in epoch seconds. */
+interface TokenPayload {
+  sub: string;
+  deviceId: string;
+  iat: number;
+  exp: number;
+}
+
+export interface AccessTokenKey {
+  signPayload: (payload: TokenPayload) => string;
+  /** Ignores `exp`, which fast-jwt would compare with the system's time, not the server's clock. */
+  verifySignature: (accessToken: string) => TokenPayload;
+}
 
 export interface AccessTokenClaims extends Identity {
   expiresAt: Date;
 }
 
-function getEpochSeconds(time: Date): number {
-  return Math.floor(time.getTime() / SECOND_MS);
-}
-
 export function deriveAccessTokenKey(serverSecret: string): AccessTokenKey {
-  return createSecretKey(computeKeyedHash(serverSecret, 'accessTokenKey', ''), 'base64url');
+  const key = computeKeyedHash(serverSecret, 'accessTokenKey', '');
+  return {
+    signPayload: createSigner({ key, algorithm: 'HS256' }),
+    verifySignature: createVerifier({
+      key,
+      algorithms: ['HS256'],
+      requiredClaims: ['exp'],
+      ignoreExpiration: true,
+    }),
+  };
 }
 
 export function signAccessToken(
@@ -30,11 +45,17 @@ export function signAccessToken(
   { userId, deviceId }: Identity,
   now: Date,
 ): string {
-  return jwt.sign({ deviceId, iat: getEpochSeconds(now) }, key, {
-    algorithm: 'HS256',
-    subject: userId,
-    expiresIn: ACCESS_TOKEN_LIFETIME_MS / SECOND_MS,
-  });
+  const iat = Math.floor(now.getTime() / SECOND_MS);
+  const exp = iat + ACCESS_TOKEN_LIFETIME_MS / SECOND_MS;
+  return key.signPayload({ sub: userId, deviceId, iat, exp });
+}
+
+function readPayload(key: AccessTokenKey, accessToken: string): TokenPayload {
+  try {
+    return key.verifySignature(accessToken);
+  } catch (error) {
+    throw new ApiError('UNAUTHENTICATED', 'accessToken is missing or invalid', { cause: error });
+  }
 }
 
 export function verifyAccessToken(
@@ -42,15 +63,10 @@ export function verifyAccessToken(
   accessToken: string,
   now: Date,
 ): AccessTokenClaims {
-  try {
-    const { sub, exp, deviceId } = jwt.verify(accessToken, key, {
-      algorithms: ['HS256'],
-      clockTimestamp: getEpochSeconds(now),
-    }) as { sub: string; exp: number; deviceId: string };
-    return { userId: sub, deviceId, expiresAt: new Date(exp * SECOND_MS) };
-  } catch (error) {
-    throw new ApiError('UNAUTHENTICATED', 'accessToken is missing, invalid or expired', {
-      cause: error,
-    });
+  const { sub, deviceId, exp } = readPayload(key, accessToken);
+  const expiresAt = new Date(exp * SECOND_MS);
+  if (expiresAt <= now) {
+    throw new ApiError('UNAUTHENTICATED', `accessToken expired at ${expiresAt.toISOString()}`);
   }
+  return { userId: sub, deviceId, expiresAt };
 }

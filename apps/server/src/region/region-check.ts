@@ -12,6 +12,15 @@ export interface RegionOverrides {
   blockedPrefixes: string[];
 }
 
+/** Converts an IPv4-mapped IPv6 address to IPv4. Returns null for invalid text. */
+function parseAddress(addressText: string): ipaddr.IPv4 | ipaddr.IPv6 | null {
+  try {
+    return ipaddr.process(addressText);
+  } catch {
+    return null;
+  }
+}
+
 export function createRegionCheck(
   { canadianRanges, hostingRanges }: RegionRanges,
   { allowedPrefixes, blockedPrefixes }: RegionOverrides,
@@ -22,9 +31,8 @@ export function createRegionCheck(
   };
 
   return (addressText) => {
-    if (!ipaddr.isValid(addressText)) return 'country';
-    // process() converts an IPv4-mapped IPv6 address to IPv4.
-    const address = ipaddr.process(addressText);
+    const address = parseAddress(addressText);
+    if (!address) return 'country';
 
     const override = ipaddr.subnetMatch(address, overrides, 'none');
     if (override === 'allowed' || override === 'vpn') return override;

@@ -1,6 +1,7 @@
-import { sql, type Transaction as KyselyTransaction } from 'kysely';
+import { CompiledQuery, sql, type Transaction as KyselyTransaction } from 'kysely';
 
 import type { Database, Tables } from './database.ts';
+import type { ChildAccess } from './tables/children.ts';
 import { ApiError } from '../http/api-error.ts';
 
 export type Transaction = KyselyTransaction<Tables>;
@@ -14,6 +15,22 @@ export interface Identity {
   deviceId: string;
 }
 
+/** Its parameters are deviceId and userId. It returns no row if the device has signed out. */
+const SET_ROLE_STATEMENT = `
+  select set_config('role', 'care_request', true), set_config('app.user_id', user_id::text, true)
+  from devices where id = $1 and user_id = $2
+`;
+
+/** Its third parameter is childId. The columns are null if the user has no access. */
+const SET_ROLE_AND_GET_ACCESS_STATEMENT = `
+  select access.*
+  from (${SET_ROLE_STATEMENT}) as device left join get_child_access($3) as access on true
+`;
+
+function createSignedOutError(deviceId: string): ApiError {
+  return new ApiError('UNAUTHENTICATED', `deviceId=${deviceId} is signed out`);
+}
+
 /** Runs `callback` under row-level security. Throws UNAUTHENTICATED if the device signed out. */
 export function runUserTransaction<Result>(
   database: Database,
@@ -21,14 +38,27 @@ export function runUserTransaction<Result>(
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
-    const { rows } = await sql`
-      select set_config('role', 'care_request', true), set_config('app.user_id', user_id::text, true)
-      from devices where id = ${deviceId} and user_id = ${userId}
-    `.execute(transaction);
-    if (rows.length === 0) {
-      throw new ApiError('UNAUTHENTICATED', `deviceId=${deviceId} is signed out`);
-    }
+    const { rows } = await transaction.executeQuery(
+      CompiledQuery.raw(SET_ROLE_STATEMENT, [deviceId, userId]),
+    );
+    if (rows.length === 0) throw createSignedOutError(deviceId);
     return callback(transaction);
+  });
+}
+
+/** Like `runUserTransaction`, and reads the user's access to `childId` in the same round trip. */
+export function runUserTransactionWithAccess<Result>(
+  database: Database,
+  { userId, deviceId, childId }: Identity & { childId: string },
+  callback: (transaction: Transaction, access: ChildAccess | undefined) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    const { rows } = await transaction.executeQuery<ChildAccess | { childId: null }>(
+      CompiledQuery.raw(SET_ROLE_AND_GET_ACCESS_STATEMENT, [deviceId, userId, childId]),
+    );
+    const [row] = rows;
+    if (!row) throw createSignedOutError(deviceId);
+    return callback(transaction, row.childId === null ? undefined : row);
   });
 }
 

@@ -5,24 +5,41 @@ import { ApiError } from './api-error.ts';
 import type { ChildAccess } from '../database/tables/children.ts';
 import type { Transaction } from '../database/transaction.ts';
 
+export interface AccessRequirement<Key extends Area> {
+  childId: string;
+  area: Key;
+  level: Rights[Key];
+}
+
+async function findChildAccess(
+  transaction: Transaction,
+  childId: string,
+): Promise<ChildAccess | undefined> {
+  const { rows } = await sql<ChildAccess>`select * from get_child_access(${childId})`.execute(
+    transaction,
+  );
+  return rows[0];
+}
+
+function createNoAccessError(childId: string): ApiError {
+  return new ApiError('FORBIDDEN', `The user has no access to childId=${childId}`);
+}
+
 /** Requires the owner or an active member, with any rights. An unknown id is FORBIDDEN too. */
 export async function requireChildAccess(
   transaction: Transaction,
   childId: string,
 ): Promise<ChildAccess> {
-  const { rows } = await sql<ChildAccess>`select * from get_child_access(${childId})`.execute(
-    transaction,
-  );
-  const [access] = rows;
-  if (!access) throw new ApiError('FORBIDDEN', `The user has no access to childId=${childId}`);
+  const access = await findChildAccess(transaction, childId);
+  if (!access) throw createNoAccessError(childId);
   return access;
 }
 
-export async function requireAccess<Key extends Area>(
-  transaction: Transaction,
-  { childId, area, level }: { childId: string; area: Key; level: Rights[Key] },
-): Promise<ChildAccess> {
-  const access = await requireChildAccess(transaction, childId);
+export function assertAccess<Key extends Area>(
+  access: ChildAccess | undefined,
+  { childId, area, level }: AccessRequirement<Key>,
+): asserts access is ChildAccess {
+  if (!access) throw createNoAccessError(childId);
   if (!hasRight(access.rights, area, level)) {
     throw new ApiError(
       'FORBIDDEN',
@@ -30,6 +47,14 @@ export async function requireAccess<Key extends Area>(
     );
   }
   if (!canAccess(access, area, level)) throw createArchivedError(childId);
+}
+
+export async function requireAccess<Key extends Area>(
+  transaction: Transaction,
+  requirement: AccessRequirement<Key>,
+): Promise<ChildAccess> {
+  const access = await findChildAccess(transaction, requirement.childId);
+  assertAccess(access, requirement);
   return access;
 }
 

@@ -1,8 +1,23 @@
+import type { Area } from '@care/domain/memberships/rights';
+
+import { assertAccess, type AccessRequirement } from './require-access.ts';
 import type { Database } from '../database/database.ts';
-import { runUserTransaction, type Identity, type RunTransaction } from '../database/transaction.ts';
+import type { ChildAccess } from '../database/tables/children.ts';
+import {
+  runUserTransaction,
+  runUserTransactionWithAccess,
+  type Identity,
+  type RunTransaction,
+  type Transaction,
+} from '../database/transaction.ts';
 
 export interface UserScope extends Identity {
   runTransaction: RunTransaction;
+  /** Equals `runTransaction` with `requireAccess` first, and saves a round trip to PostgreSQL. */
+  runChildTransaction: <Key extends Area, Result>(
+    requirement: AccessRequirement<Key>,
+    callback: (transaction: Transaction, access: ChildAccess) => Promise<Result>,
+  ) => Promise<Result>;
 }
 
 export function createUserScope(database: Database, { userId, deviceId }: Identity): UserScope {
@@ -10,6 +25,15 @@ export function createUserScope(database: Database, { userId, deviceId }: Identi
     userId,
     deviceId,
     runTransaction: (callback) => runUserTransaction(database, { userId, deviceId }, callback),
+    runChildTransaction: (requirement, callback) =>
+      runUserTransactionWithAccess(
+        database,
+        { userId, deviceId, childId: requirement.childId },
+        (transaction, access) => {
+          assertAccess(access, requirement);
+          return callback(transaction, access);
+        },
+      ),
   };
 }
 

@@ -12,7 +12,8 @@ import { validateInput } from '@care/domain/validation/validate-input';
 import { object } from 'yup';
 
 import type { PushScope, RecordRejection } from './push-hook.ts';
-import { listRecordsById, type UpsertRecords } from './record-queries.ts';
+import { listRecordsById } from './record-queries.ts';
+import type { UpsertRecords } from './upsert-records.ts';
 import { lockCollection, releaseVersions } from './versions.ts';
 
 const recordIdSchema = object({ id: idField });

@@ -17,13 +17,11 @@ import type { ChangePublisher } from './change-publisher.ts';
 import { createPullPage } from './pull.ts';
 import type { AnyPushHook } from './push-hook.ts';
 import { pushRecords, type PushTarget } from './push.ts';
-import { createUpsertRecords } from './record-queries.ts';
-import type { Database } from '../database/database.ts';
+import { createUpsertRecords } from './upsert-records.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { requireAccess } from '../http/require-access.ts';
 
 interface SyncContext {
-  database: Database;
   clock: Clock;
   changePublisher: ChangePublisher;
 }
@@ -35,13 +33,12 @@ function registerPull(server: FastifyInstance, collectionName: CollectionName): 
   registerEndpoint(
     server,
     getPullEndpoint(collectionName),
-    async ({ params: { childId }, query, runTransaction, reply }) => {
-      const responseJson = await runTransaction(async (transaction) => {
-        await requireAccess(transaction, { childId, area, level: 'view' });
-
-        const { cursor = 0, limit = MAXIMUM_PULL_RECORD_COUNT } = query;
-        return pullPage(transaction, { childId, cursor, limit });
-      });
+    async ({ params: { childId }, query, runChildTransaction, reply }) => {
+      const { cursor = 0, limit = MAXIMUM_PULL_RECORD_COUNT } = query;
+      const responseJson = await runChildTransaction(
+        { childId, area, level: 'view' },
+        (transaction) => pullPage(transaction, { childId, cursor, limit }),
+      );
       return reply.type('application/json').send(responseJson);
     },
   );
@@ -58,12 +55,12 @@ function registerPush(
   registerEndpoint(
     server,
     getPushEndpoint(collectionName),
-    async ({ params: { childId }, body, runTransaction }) => {
-      const results = await runTransaction(async (transaction) => {
-        const access = await requireAccess(transaction, { childId, area, level: writeLevel });
-
-        return pushRecords({ transaction, access, now: clock.getTime() }, target, body.records);
-      });
+    async ({ params: { childId }, body, runChildTransaction }) => {
+      const results = await runChildTransaction(
+        { childId, area, level: writeLevel },
+        (transaction, access) =>
+          pushRecords({ transaction, access, now: clock.getTime() }, target, body.records),
+      );
 
       if (results.some(({ status }) => status === 'applied')) {
         changePublisher.queueChildChange(childId, collectionName);
@@ -83,7 +80,7 @@ export function registerSyncRoutes(
   for (const collectionName of COLLECTION_NAMES) registerPull(server, collectionName);
   for (const collectionName of WRITABLE_COLLECTION_NAMES) {
     const hooks = pushHooks.filter((hook) => hook.collectionName === collectionName);
-    const upsertRecords = createUpsertRecords(context.database, collectionName);
+    const upsertRecords = createUpsertRecords(collectionName);
     registerPush(server, context, { collectionName, upsertRecords, hooks });
   }
 }

@@ -56,3 +56,49 @@ test("a revoked member loses another user's overwritten change", async () => {
 
   expect(await listUnsavedWrites(device.session.database)).toEqual([]);
 });
+
+test('a push keeps a change that committed after the same sync pulled', async () => {
+  const { server, owner, child } = await createTestContext();
+  const note = buildNote({ text: 'original' });
+  await owner.seedRecords('notes', child.id, [note]);
+  const device = await createDevice(server, owner);
+  const otherEdit = { ...note, text: 'by Dana', updatedAt: await server.evaluate('clock.getTime') };
+  device.services.network.interceptRequest = async (request, sendRequest) => {
+    if (/^POST .*\/notes$/.test(request)) await owner.pushRecords('notes', child.id, [otherEdit]);
+    return sendRequest();
+  };
+
+  device.services.deviceClock.advanceTime(MINUTE_MS);
+  await device.session.writeRecords(child.id, { notes: [{ ...note, isMilestone: true }] });
+  await device.runSync();
+
+  const { body } = await owner.pullRecords('notes', child.id);
+  expect(body.records).toMatchObject([{ text: 'by Dana', isMilestone: true }]);
+});
+
+test("an edit of a new note whose acknowledgement was lost keeps another device's change", async () => {
+  const { server, owner, child } = await createTestContext();
+  const note = buildNote({ text: 'original' });
+  const device = await createDevice(server, owner);
+  const { network, deviceClock } = device.services;
+  network.interceptRequest = async (request, sendRequest) => {
+    const response = await sendRequest();
+    if (!/^POST .*\/notes$/.test(request)) return response;
+    device.setOnline(false);
+    throw new TypeError('Connection reset');
+  };
+  await device.session.writeRecords(child.id, { notes: [note] });
+  await device.runSync();
+
+  deviceClock.advanceTime(MINUTE_MS);
+  const updatedAt = device.session.clock.getTime().toISOString();
+  await owner.seedRecords('notes', child.id, [{ ...note, text: 'by Dana', updatedAt }]);
+  deviceClock.advanceTime(MINUTE_MS);
+  await device.session.writeRecords(child.id, { notes: [{ ...note, isMilestone: true }] });
+  network.interceptRequest = (_request, sendRequest) => sendRequest();
+  device.setOnline(true);
+  await device.runSync();
+
+  const { body } = await owner.pullRecords('notes', child.id);
+  expect(body.records).toMatchObject([{ text: 'by Dana', isMilestone: true }]);
+});

@@ -1,5 +1,5 @@
 import type { WritableCollectionName } from '@care/domain/sync/collections';
-import type { BaseRecord } from '@care/domain/sync/record';
+import type { BaseRecord, VersionedRecord } from '@care/domain/sync/record';
 import { sql } from 'kysely';
 
 import type { CollectionKey } from './sync-context.ts';
@@ -12,7 +12,7 @@ export interface OutboxEntry extends OutboxKey {
   sequence: number;
   /** The pending row, as it was when the entry was read. */
   record: BaseRecord;
-  serverRecord: BaseRecord | null;
+  serverRecord: VersionedRecord | null;
   baseRecord: BaseRecord | null;
   lastServerTime: string;
 }
@@ -61,12 +61,12 @@ export async function listOutboxEntries(
     childId,
     collection,
     record: JSON.parse(row.record) as BaseRecord,
-    serverRecord: JSON.parse(row.serverRecord ?? 'null') as BaseRecord | null,
+    serverRecord: JSON.parse(row.serverRecord ?? 'null') as VersionedRecord | null,
     baseRecord: JSON.parse(row.baseRecord ?? 'null') as BaseRecord | null,
   }));
 }
 
-/** Lists the collections in which a pending row edits a record that the server has. */
+/** Lists the collections in which a pending row edits a record that the server can have. */
 export function listEditedKeys(database: Database): Promise<OutboxKey[]> {
   return database
     .selectFrom('outbox')

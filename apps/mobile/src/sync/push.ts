@@ -25,8 +25,9 @@ const BATCH_SIZE = 100;
  * Returns the earliest time at which the edit can have been made. The current time would let it
  * overwrite a later edit from another device.
  */
-function getEarliestUpdatedAt({ baseRecord, lastServerTime }: OutboxEntry): string {
-  const baseUpdatedMs = baseRecord ? Date.parse(baseRecord.updatedAt) : 0;
+function getEarliestUpdatedAt({ baseRecord, serverRecord, lastServerTime }: OutboxEntry): string {
+  // Without a serverRecord, baseRecord is unacknowledged, and can have the same clock skew.
+  const baseUpdatedMs = baseRecord && serverRecord ? Date.parse(baseRecord.updatedAt) : 0;
   return new Date(Math.max(baseUpdatedMs, Date.parse(lastServerTime)) + 1).toISOString();
 }
 
@@ -56,7 +57,8 @@ async function applyResult(
 
   if (result.status === 'rejected') {
     if (!wasEditedSinceSent) await applyRejection(transaction, entry, result);
-  } else if (wasEditedSinceSent) {
+  } else if (wasEditedSinceSent || result.status === 'conflict') {
+    // The entry stays, so the next batch rebases it and sends it again.
     await setServerRecord(transaction, entry, result.record);
   } else {
     const isLost =
@@ -75,10 +77,13 @@ async function sendEntries(
   entries: OutboxEntry[],
 ): Promise<PushResult[]> {
   const records = entries.map(({ record }) => record);
+  const expectedVersions = entries
+    .filter(({ baseRecord }) => baseRecord !== null)
+    .map(({ record, serverRecord }) => ({ id: record.id, version: serverRecord?.version ?? 0 }));
   try {
     const { results } = await api.sendRequest(getPushEndpoint(collection), {
       params: { childId },
-      body: { records },
+      body: { records, expectedVersions },
     });
     return results;
   } catch (error) {

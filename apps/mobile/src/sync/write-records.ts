@@ -8,6 +8,7 @@ import {
 import { hasSameContent } from '@care/domain/sync/merge-edits';
 import type { BaseRecord } from '@care/domain/sync/record';
 import { validateInput } from '@care/domain/validation/validate-input';
+import { sql } from 'kysely';
 
 import { addUnsavedWrite, type OutboxKey } from './outbox.ts';
 import { resolveEdits } from './resolve-edits.ts';
@@ -43,6 +44,10 @@ async function queueRecord(
 
   // Without an entry, the stored row is the server's copy. An existing entry already holds it.
   const serverRecord = storedRecord && JSON.stringify(storedRecord);
+  // A new record that was sent can have reached other devices, so it is the base of this edit.
+  const retainedBaseRecord = sql<string | null>`
+    coalesce(baseRecord, iif(sentUpdatedAt is null, null, excluded.baseRecord))
+  `;
   await transaction
     .insertInto('outbox')
     .values({
@@ -53,7 +58,9 @@ async function queueRecord(
       baseRecord: serverRecord,
       lastServerTime,
     })
-    .onConflict((conflict) => conflict.doUpdateSet({ lastServerTime }))
+    .onConflict((conflict) =>
+      conflict.doUpdateSet({ lastServerTime, baseRecord: retainedBaseRecord }),
+    )
     .execute();
 }
 

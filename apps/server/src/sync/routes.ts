@@ -16,7 +16,8 @@ import type { FastifyInstance } from 'fastify';
 import type { ChangePublisher } from './change-publisher.ts';
 import { createPullPage } from './pull.ts';
 import type { AnyPushHook } from './push-hook.ts';
-import { pushRecords, type PushTarget } from './push.ts';
+import { pushRecords } from './push.ts';
+import type { PushTarget } from './store-records.ts';
 import { createUpsertRecords } from './upsert-records.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
 import { requireAccess } from '../http/require-access.ts';
@@ -59,7 +60,7 @@ function registerPush(
       const results = await runChildTransaction(
         { childId, area, level: writeLevel },
         (transaction, access) =>
-          pushRecords({ transaction, access, now: clock.getTime() }, target, body.records),
+          pushRecords({ transaction, access, now: clock.getTime() }, target, body),
       );
 
       if (results.some(({ status }) => status === 'applied')) {

@@ -1,4 +1,4 @@
-import { array, object } from 'yup';
+import { array, object, type InferType } from 'yup';
 
 import {
   COLLECTION_NAMES,
@@ -11,7 +11,7 @@ import { declareResponse, type Endpoint } from '../api/endpoint.ts';
 import type { ErrorCode } from '../api/errors.ts';
 import { MEGABYTE } from '../bytes/units.ts';
 import { childParamsSchema } from '../children/child.ts';
-import { createIntegerField } from '../validation/fields.ts';
+import { createArrayField, createIntegerField, idField } from '../validation/fields.ts';
 
 export const MAXIMUM_PUSH_RECORD_COUNT = 500;
 export const MAXIMUM_PULL_RECORD_COUNT = 2000;
@@ -21,8 +21,16 @@ export const PULL_PAGE_SIZE = 1000;
 /** The WebSocket of change messages. Its subprotocols are "bearer" and the access token. */
 export const CHANGES_PATH = '/v1/changes';
 
+const versionField = createIntegerField(0, Number.MAX_SAFE_INTEGER);
+
+/** The version of the stored row that a pushed record may replace. 0 means no row. */
+const expectedVersionSchema = object({ id: idField, version: versionField });
+
+export type ExpectedVersion = InferType<typeof expectedVersionSchema>;
+
 export type PushResult =
-  | { id: string; status: 'applied' | 'superseded'; record: BaseRecord }
+  /** `record` is the stored row. In a `conflict`, it is older but not of the expected version. */
+  | { id: string; status: 'applied' | 'superseded' | 'conflict'; record: BaseRecord }
   /** `id` is null when the pushed record has no valid id. */
   | { id: string | null; status: 'rejected'; errorCode: ErrorCode; message: string };
 
@@ -37,7 +45,7 @@ const pullEndpoint = {
   access: 'user',
   params: childParamsSchema,
   query: object({
-    cursor: createIntegerField(0, Number.MAX_SAFE_INTEGER).optional(),
+    cursor: versionField.optional(),
     limit: createIntegerField(1, MAXIMUM_PULL_RECORD_COUNT).optional(),
   }),
   response: declareResponse<PullResponse>(),
@@ -47,8 +55,11 @@ const pushEndpoint = {
   method: 'POST',
   access: 'user',
   params: childParamsSchema,
-  // Each record is validated separately, so that an invalid one does not block the others.
-  body: object({ records: array().defined().max(MAXIMUM_PUSH_RECORD_COUNT) }),
+  body: object({
+    // Each record is validated separately, so that an invalid one does not block the others.
+    records: array().defined().max(MAXIMUM_PUSH_RECORD_COUNT),
+    expectedVersions: createArrayField(expectedVersionSchema, MAXIMUM_PUSH_RECORD_COUNT).optional(),
+  }),
   maximumBodyBytes: 10 * MEGABYTE,
   response: declareResponse<{ results: PushResult[] }>(),
 } as const;

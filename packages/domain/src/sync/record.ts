@@ -11,6 +11,11 @@ export const recordSchema = object({
 
 export type BaseRecord = InferType<typeof recordSchema>;
 
+/** A record as the server returns it. `version` increases with each write to its collection. */
+export interface VersionedRecord extends BaseRecord {
+  version: number;
+}
+
 /** The fields that the server sets on every record. A user id is null after account deletion. */
 export interface ServerFields {
   childId: string;

@@ -1,7 +1,7 @@
 import type { CollectionName } from '@care/domain/sync/collections';
 import { CompiledQuery, sql } from 'kysely';
 
-import { listRecordColumns, selectFields } from './record-columns.ts';
+import { listColumns, selectFields } from '../database/json-fields.ts';
 import type { Transaction } from '../database/transaction.ts';
 
 /** Returns a PullResponse as JSON text. */
@@ -16,7 +16,7 @@ async function buildPullStatement(
   collectionName: CollectionName,
 ): Promise<string> {
   const table = sql.table(collectionName);
-  const columns = await listRecordColumns(transaction, collectionName);
+  const columns = await listColumns(transaction, collectionName);
 
   return sql`
     select to_json(page)::text as response_json

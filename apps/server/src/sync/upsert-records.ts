@@ -2,7 +2,7 @@ import { writableCollections, type WritableCollectionName } from '@care/domain/s
 import type { BaseRecord } from '@care/domain/sync/record';
 import { CompiledQuery, sql } from 'kysely';
 
-import { listRecordColumns, quoteFieldName, selectFields } from './record-columns.ts';
+import { listColumns, quoteFieldName, selectFields } from '../database/json-fields.ts';
 import type { Transaction } from '../database/transaction.ts';
 
 /**
@@ -21,7 +21,7 @@ async function buildUpsertStatement(
   collectionName: WritableCollectionName,
 ): Promise<string> {
   const { schema, authorField } = writableCollections[collectionName];
-  const allColumns = await listRecordColumns(transaction, collectionName);
+  const allColumns = await listColumns(transaction, collectionName);
   const contentColumns = allColumns.filter(
     ({ fieldName }) => fieldName in schema.fields && fieldName !== 'id',
   );

@@ -7,6 +7,8 @@ import { useIsRefreshingStaleData } from './use-is-refreshing-stale-data.ts';
 import { useNow } from '../../session/use-now.ts';
 import { Badge } from '../../ui/badge.tsx';
 
+export const CHECKING_LABEL = 'Checking if it was given…';
+
 const tonesByStatus = {
   due: 'caution',
   taken: 'positive',
@@ -23,6 +25,6 @@ export function DoseStatusBadge({ dose }: { dose: Dose }): ReactElement {
   }
   if (dose.status === 'due' && dose.scheduledAt > now) return <Badge label="Later" />;
   // Another user's log may be about to arrive, and "Due" would invite a second dose.
-  if (dose.status !== 'taken' && isRefreshing) return <Badge label="Checking if it was given…" />;
+  if (dose.status !== 'taken' && isRefreshing) return <Badge label={CHECKING_LABEL} />;
   return <Badge tone={tonesByStatus[dose.status]} label={doseStatusLabels[dose.status]} />;
 }

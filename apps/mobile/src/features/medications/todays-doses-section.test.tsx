@@ -120,20 +120,51 @@ test('the noon dose shows, before any tap, that the morning dose was given at 11
   ).toBeVisible();
 });
 
-test('a dose does not read "Due" until the first sync in an hour has ended', async () => {
-  const { device, server } = await createMedicationContext({ now: '2027-02-01T07:05:00-05:00' });
-  await server.evaluate('clock.setTime', MONDAY_MORNING);
-  device.services.deviceClock.setTime(MONDAY_MORNING);
-  const requestDelay = Promise.withResolvers();
-  device.services.network.interceptRequest = (_, sendRequest) =>
-    requestDelay.promise.then(sendRequest);
+describe('until the first sync in an hour has ended', () => {
+  /** Returns a function that lets the sync continue. */
+  async function openDuringSync(schedule) {
+    const { device, server } = await createMedicationContext({
+      now: '2027-02-01T07:05:00-05:00',
+      schedule,
+    });
+    await server.evaluate('clock.setTime', MONDAY_MORNING);
+    device.services.deviceClock.setTime(MONDAY_MORNING);
+    const requestDelay = Promise.withResolvers();
+    device.services.network.interceptRequest = (_, sendRequest) =>
+      requestDelay.promise.then(sendRequest);
 
-  void device.session.syncEngine.requestSync();
+    void device.session.syncEngine.requestSync();
+    await renderApp(device);
+    return requestDelay.resolve;
+  }
+
+  test('a dose does not read "Due"', async () => {
+    const resumeSync = await openDuringSync();
+    expect(await screen.findByText('Checking if it was given…')).toBeVisible();
+
+    resumeSync();
+
+    expect(await screen.findByText('Due')).toBeVisible();
+  });
+
+  test('an as-needed medication says that its last use is being checked', async () => {
+    const resumeSync = await openDuringSync({ frequency: 'asNeeded' });
+    expect(await screen.findByText('Checking if it was given…')).toBeVisible();
+
+    resumeSync();
+
+    await waitForTextRemoval('Checking if it was given…');
+  });
+});
+
+test('Undo says that the dose is no longer recorded', async () => {
+  const { device } = await createMedicationContext({ now: MONDAY_MORNING });
   await renderApp(device);
-  expect(await screen.findByText('Checking if it was given…')).toBeVisible();
+  await pressButton(/^Taken: Biphentin/);
 
-  requestDelay.resolve();
-  expect(await screen.findByText('Due')).toBeVisible();
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Dose record removed')).toBeOnTheScreen();
 });
 
 test("a device in Vancouver shows the dose in the child's time zone, labelled", async () => {

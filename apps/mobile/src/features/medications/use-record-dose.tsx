@@ -78,6 +78,7 @@ export function useRecordDose(): DoseRecorder {
     await writeRecords(child.id, {
       doseLogs: [{ ...doseLog, deletedAt: clock.getTime().toISOString() }],
     });
+    showToast('Dose record removed');
   });
 
   async function confirmWarnings(

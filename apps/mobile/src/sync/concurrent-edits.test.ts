@@ -1,6 +1,7 @@
 import { buildNote } from '@care/domain/test/build-note';
 import { MINUTE_MS } from '@care/domain/time/durations';
 
+import { interceptRequests } from '../../test/network-faults.ts';
 import { createTestContext } from '../../test/test-context.ts';
 import { createDevice } from '../../test/test-device.ts';
 import { listUnsavedWrites } from '../features/sync-status/use-unsaved-writes.ts';
@@ -63,10 +64,10 @@ test('a push keeps a change that committed after the same sync pulled', async ()
   await owner.seedRecords('notes', child.id, [note]);
   const device = await createDevice(server, owner);
   const otherEdit = { ...note, text: 'by Dana', updatedAt: await server.evaluate('clock.getTime') };
-  device.services.network.interceptRequest = async (request, sendRequest) => {
-    if (/^POST .*\/notes$/.test(request)) await owner.pushRecords('notes', child.id, [otherEdit]);
+  interceptRequests(device, /^POST .*\/notes$/, async (sendRequest) => {
+    await owner.pushRecords('notes', child.id, [otherEdit]);
     return sendRequest();
-  };
+  });
 
   device.services.deviceClock.advanceTime(MINUTE_MS);
   await device.session.writeRecords(child.id, { notes: [{ ...note, isMilestone: true }] });
@@ -80,13 +81,12 @@ test("an edit of a new note whose acknowledgement was lost keeps another device'
   const { server, owner, child } = await createTestContext();
   const note = buildNote({ text: 'original' });
   const device = await createDevice(server, owner);
-  const { network, deviceClock } = device.services;
-  network.interceptRequest = async (request, sendRequest) => {
-    const response = await sendRequest();
-    if (!/^POST .*\/notes$/.test(request)) return response;
+  const { deviceClock } = device.services;
+  const restoreNetwork = interceptRequests(device, /^POST .*\/notes$/, async (sendRequest) => {
+    await sendRequest();
     device.setOnline(false);
     throw new TypeError('Connection reset');
-  };
+  });
   await device.session.writeRecords(child.id, { notes: [note] });
   await device.runSync();
 
@@ -95,7 +95,7 @@ test("an edit of a new note whose acknowledgement was lost keeps another device'
   await owner.seedRecords('notes', child.id, [{ ...note, text: 'by Dana', updatedAt }]);
   deviceClock.advanceTime(MINUTE_MS);
   await device.session.writeRecords(child.id, { notes: [{ ...note, isMilestone: true }] });
-  network.interceptRequest = (_request, sendRequest) => sendRequest();
+  restoreNetwork();
   device.setOnline(true);
   await device.runSync();
 

@@ -7,9 +7,12 @@ import { setServerRecord } from './outbox.ts';
 import { storeRecords } from './stored-records.ts';
 import type { CollectionKey, SyncContext } from './sync-context.ts';
 import { dequeueRestoredWrites } from './sync-epoch.ts';
+import { hasErrorCode } from '../api/request-error.ts';
 import type { Database } from '../database/database.ts';
 
-interface StaleCollection extends CollectionKey {
+const MINIMUM_PAGE_SIZE = 10;
+
+export interface StaleCollection extends CollectionKey {
   cursor: number;
   version: number;
 }
@@ -63,33 +66,57 @@ async function applyPage(
     .execute();
 }
 
-export async function pullCollections(
-  { database, api, invalidateTables }: SyncContext,
-  staleCollections: StaleCollection[],
-  onProgress: (progress: PullProgress) => void,
-): Promise<void> {
-  const totalCount = staleCollections.reduce(
-    (sum, { cursor, version }) => sum + version - cursor,
-    0,
-  );
-  let completedCount = 0;
+/** Pulls for one sync. Its calls share the page size and the progress. */
+export class Puller {
+  readonly #context: SyncContext;
+  readonly #onProgress: (progress: PullProgress) => void;
+  #pageSize = PULL_PAGE_SIZE;
+  #completedCount = 0;
 
-  for (const { childId, collection, cursor: firstCursor } of staleCollections) {
-    let cursor = firstCursor;
-    let hasMore = true;
-    while (hasMore) {
-      onProgress({ completedCount, totalCount });
-      const page = await api.sendRequest(getPullEndpoint(collection), {
+  constructor(context: SyncContext, onProgress: (progress: PullProgress) => void) {
+    this.#context = context;
+    this.#onProgress = onProgress;
+  }
+
+  /** Returns false if it stopped between two pages of a collection, because `deadline` had passed. */
+  async pullCollections(staleCollections: StaleCollection[], deadline: Date): Promise<boolean> {
+    const { database, clock, invalidateTables } = this.#context;
+    const totalCount = staleCollections.reduce(
+      (sum, { cursor, version }) => sum + version - cursor,
+      this.#completedCount,
+    );
+
+    for (const { version, cursor: firstCursor, ...key } of staleCollections) {
+      let cursor = firstCursor;
+      let hasMore = true;
+      while (hasMore) {
+        this.#onProgress({ completedCount: this.#completedCount, totalCount });
+        const page = await this.#fetchPage({ ...key, version, cursor });
+        await database.transaction().execute((transaction) => applyPage(transaction, key, page));
+        void invalidateTables([key.collection, 'syncCursors']);
+
+        this.#completedCount += page.cursor - cursor;
+        ({ cursor, hasMore } = page);
+        if (hasMore && clock.getTime() > deadline) return false;
+      }
+    }
+    return true;
+  }
+
+  /** A slow connection would never deliver a full page in time, so a timeout reduces its size. */
+  async #fetchPage(staleCollection: StaleCollection): Promise<PullResponse> {
+    const { childId, collection, cursor, version } = staleCollection;
+    try {
+      return await this.#context.api.sendRequest(getPullEndpoint(collection), {
         params: { childId },
-        query: { cursor, limit: PULL_PAGE_SIZE },
+        query: { cursor, limit: this.#pageSize },
       });
-      await database
-        .transaction()
-        .execute((transaction) => applyPage(transaction, { childId, collection }, page));
-      void invalidateTables([collection, 'syncCursors']);
+    } catch (error) {
+      const recordCount = Math.min(this.#pageSize, version - cursor);
+      if (!hasErrorCode(error, 'TIMEOUT') || recordCount <= MINIMUM_PAGE_SIZE) throw error;
 
-      completedCount += page.cursor - cursor;
-      ({ cursor, hasMore } = page);
+      this.#pageSize = Math.max(Math.floor(recordCount / 10), MINIMUM_PAGE_SIZE);
+      return this.#fetchPage(staleCollection);
     }
   }
 }

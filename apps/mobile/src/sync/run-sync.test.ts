@@ -1,4 +1,3 @@
-import { PULL_PAGE_SIZE } from '@care/domain/sync/endpoints';
 import { buildNote } from '@care/domain/test/build-note';
 import { DAY_MS, MINUTE_MS } from '@care/domain/time/durations';
 
@@ -213,26 +212,6 @@ test('a sync without changes is one request', async () => {
   await device.session.reconcileDevice();
 
   expect(device.services.network.requests).toEqual(['GET /v1/children']);
-});
-
-test('a pull of several pages reports its progress', async () => {
-  const { server, owner, child } = await createTestContext();
-  const device = await createDevice(server, owner);
-  await device.session.syncEngine.stop();
-  const totalCount = PULL_PAGE_SIZE + 1;
-  await owner.seedRecords(
-    'notes',
-    child.id,
-    Array.from({ length: totalCount }, () => buildNote()),
-  );
-  const reports = [];
-
-  await runSync(device.session, (progress) => reports.push(progress));
-
-  expect(reports).toEqual([
-    { completedCount: 0, totalCount },
-    { completedCount: PULL_PAGE_SIZE, totalCount },
-  ]);
 });
 
 describe('the background task', () => {

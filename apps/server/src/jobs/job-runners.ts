@@ -45,12 +45,10 @@ async function runUntilStopped(options: RunnerOptions, signal: AbortSignal): Pro
   // stop() rejects if the runner is already stopping.
   const stopRunner = (): void => void runner.stop().catch(() => {});
 
-  // A runner whose first query fails never recovers. The delay lets its LISTEN fail
-  // first: a stop during that failure releases one connection twice, which ends the process.
-  const stopAfterDelay = (): void => void setTimeout(RESTART_DELAY_MS).then(stopRunner);
+  // A runner whose first query fails never recovers.
   const { events } = runner;
-  events.once('worker:getJob:error', stopAfterDelay);
-  events.once('worker:getJob:empty', () => events.off('worker:getJob:error', stopAfterDelay));
+  events.once('worker:getJob:error', stopRunner);
+  events.once('worker:getJob:empty', () => events.off('worker:getJob:error', stopRunner));
 
   // A fatal error stops the runner, but its promise never settles if another job ends afterwards.
   const fatalError = new Promise((resolve) => events.once('pool:fatalError', resolve));

@@ -9,6 +9,7 @@ import {
 } from 'graphile-worker';
 import type pg from 'pg';
 
+import { ignoreRepeatedReleases } from './ignore-repeated-releases.ts';
 import type { Job } from './job.ts';
 
 /** Ahead of the default 0, so that a backlog of queued jobs does not delay a scheduled one. */
@@ -43,7 +44,7 @@ export function createRunnerOptions<Context extends { logger: FastifyBaseLogger 
   );
 
   return {
-    pgPool: pool,
+    pgPool: ignoreRepeatedReleases(pool),
     noHandleSignals: true,
     taskList,
     parsedCronItems: parseCronItems(cronItems),

@@ -1,7 +1,10 @@
+import { createServer } from 'node:net';
+
 import { startMailInbox } from '@care/dev-server/mail-inbox';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createSmtpSender } from './mailer.ts';
+import { listenOnLoopback, LOOPBACK_HOST } from '../../test/loopback-server.ts';
 import { isLoopbackUrl } from '../http/is-loopback-url.ts';
 
 vi.mock('../http/is-loopback-url.ts');
@@ -34,4 +37,12 @@ test.each([
   await sendMail(MESSAGE);
 
   expect(listMessages(MESSAGE.to)).toHaveLength(1);
+});
+
+test('fails after the timeout if the server never answers', async () => {
+  const { port } = await listenOnLoopback(createServer());
+  const smtpUrl = `smtp://${LOOPBACK_HOST}:${port}`;
+  const sendMail = createSmtpSender({ smtpUrl, fromAddress: 'hello@example.com' });
+
+  await expect(sendMail(MESSAGE)).rejects.toMatchObject({ code: 'ETIMEDOUT' });
 });

@@ -32,6 +32,17 @@ test('while the volume refuses writes, only uploads fail', async () => {
   await expectRecovery(context);
 });
 
+test('uploads resume once the volume accepts writes', async () => {
+  const context = await createFaultContext();
+  const { unblockDirectory } = await blockDirectory(context, 'temporary');
+  await uploadToEachServer(context);
+
+  await unblockDirectory();
+
+  expect(await uploadToEachServer(context)).toEqual([204, 204]);
+  expect(await context.getStorageState()).toMatchObject({ documentCount: 2 });
+});
+
 test.each(['temporary', 'child'])(
   'a refused write to the %s directory leaves nothing after the clean-up job',
   async (directoryName) => {

@@ -6,7 +6,7 @@ import { buildTestContent } from '@care/domain/notifications/notification-conten
 import { buildDoseLog } from '@care/domain/test/build-medication';
 import { expect, test } from 'vitest';
 
-import { expectRecovery } from './expect-recovery.ts';
+import { expectConvergence, expectRecovery, seedRemindersDueNow } from './expect-recovery.ts';
 import { createFaultContext } from './fault-context.ts';
 import { WORKER_POOLS } from '../../src/jobs/job-runners.ts';
 import { notifyUsers } from '../../src/notifications/notify-users.ts';
@@ -24,13 +24,15 @@ async function hangRequests({ cluster, pool }, sendRequest) {
   await expect.poll(() => cluster.hungCallCount).toBe(expectedCount);
 }
 
+function countWorkers(cluster, poolName) {
+  return cluster.servers.length * WORKER_POOLS.find(({ name }) => name === poolName).workerCount;
+}
+
 /** Queues more jobs than the servers have workers, and waits until every worker of the pool hangs. */
 async function hangJobs({ cluster }, poolName, enqueueJob) {
-  const countWorkers = (workerPools) =>
-    cluster.servers.length * workerPools.reduce((sum, { workerCount }) => sum + workerCount, 0);
-  const expectedCount =
-    cluster.hungCallCount + countWorkers(WORKER_POOLS.filter(({ name }) => name === poolName));
-  for (let index = 0; index <= countWorkers(WORKER_POOLS); index += 1) await enqueueJob();
+  const expectedCount = cluster.hungCallCount + countWorkers(cluster, poolName);
+  const workerCount = WORKER_POOLS.reduce((sum, { name }) => sum + countWorkers(cluster, name), 0);
+  for (let index = 0; index <= workerCount; index += 1) await enqueueJob();
   await expect.poll(() => cluster.hungCallCount).toBe(expectedCount);
 }
 
@@ -121,5 +123,25 @@ test('notes, doses and reminders through APNs continue while FCM hangs', async (
     notifyUsers(database, [owner.userId], buildTestContent('push')),
   );
 
+  await expectRecovery(context);
+});
+
+test('notes and doses continue while every reminder worker waits for its gateway', async () => {
+  const context = await createFaultContext();
+  const { cluster } = context;
+  await cluster.runCommand('hangService', 'apns');
+  const workerCount = countWorkers(cluster, 'reminders');
+
+  // One at a time, because a run claims every reminder that is due.
+  for (let hungCallCount = 1; hungCallCount <= workerCount; hungCallCount += 1) {
+    await seedRemindersDueNow(context, 1);
+    await cluster.enqueueJob('sendReminders');
+    await expect.poll(() => cluster.hungCallCount).toBe(hungCallCount);
+  }
+
+  await context.saveRecordsOnEachDevice();
+  await expectConvergence(context);
+  await cluster.runCommand('resumeService', 'apns');
+  await expect.poll(() => cluster.pushMessages).toHaveLength(workerCount);
   await expectRecovery(context);
 });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ChildDeletionCard } from './child-deletion-card.tsx';
 import { DeletionScreen } from './deletion-screen.tsx';
 import { useAccountState } from '../../session/account-context.ts';
+import { flushOutbox } from '../../session/flush-outbox.ts';
 import { useSession, useSessionManager } from '../../session/session-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -13,13 +14,13 @@ import { showToast } from '../../ui/toast.tsx';
 
 export function DeleteAccountScreen(): ReactElement {
   const sessionManager = useSessionManager();
-  const { syncEngine } = useSession();
+  const session = useSession();
   const { account, children } = useAccountState();
   const ownedChildren = children.filter(({ isOwner }) => isOwner);
 
   async function deleteAccount(): Promise<void> {
     // A pending write to another family's record must outlast the account.
-    await syncEngine.requestSync();
+    await flushOutbox(session);
     await sessionManager.deleteAccount();
     showToast('Your account was deleted');
   }

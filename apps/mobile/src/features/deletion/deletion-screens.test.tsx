@@ -75,6 +75,22 @@ test("a pending note reaches another family's record before the account is delet
   expect((await owner.pullRecords('notes', child.id)).body.records).toHaveLength(1);
 });
 
+test("an account is not deleted while a note cannot reach another family's record", async () => {
+  const { server, child, createMember } = await createTestContext();
+  const member = await createMember({ notes: 'edit' });
+  const device = await createDevice(server, member);
+  dropRequests(device, /^POST .*notes$/);
+  await device.session.writeRecords(child.id, { notes: [buildNote()] });
+  await renderApp(device, '/delete-account');
+
+  await pressButton('Continue to delete');
+  await typeText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText(/We couldn't connect/)).toBeVisible();
+  expect((await member.getManifest()).children).toHaveLength(1);
+});
+
 test('deleting the only child returns to Child setup', async () => {
   const { server, owner } = await createTestContext();
   await renderApp(await createDevice(server, owner), '/more');

@@ -3,6 +3,7 @@ import { inviteMember, revokeMembership, updateMembership } from '@care/server/t
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, typeText, waitForTextRemoval } from '../../../test/interactions.ts';
+import { dropRequests } from '../../../test/network-faults.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -66,6 +67,22 @@ test('a grant brings the older records to an open device', async () => {
   await updateMembership(owner, member.membershipId, { rights: { notes: 'view' } });
 
   await waitFor(async () => expect(await device.listRecords('notes', child.id)).toHaveLength(1));
+});
+
+test('a pending note reaches the record before its author leaves', async () => {
+  const { owner, child, device } = await createMemberDevice({ notes: 'edit' });
+  await renderApp(device, '/memberships');
+  await pressButton('Leave this circle');
+  const restoreNetwork = dropRequests(device, /^POST .*notes$/);
+  await device.session.writeRecords(child.id, { notes: [buildNote({ text: 'Pending' })] });
+  await device.runSync();
+  restoreNetwork();
+
+  await pressButton('Leave');
+  await screen.findByText('Tell us about your child');
+
+  const { body } = await owner.pullRecords('notes', child.id);
+  expect(body.records).toMatchObject([{ text: NOTE_TEXT }, { text: 'Pending' }]);
 });
 
 describe('"Access removed"', () => {

@@ -12,6 +12,8 @@ interface Props extends Pick<ButtonProps, 'label' | 'variant' | 'accessibilityLa
     ComponentProps<typeof ConfirmSheet>,
     'title' | 'message' | 'confirmLabel' | 'cancelLabel'
   >;
+  /** A rejection cancels the revocation. */
+  onBeforeRevoke?: () => Promise<void>;
   onRevoked?: () => void;
 }
 
@@ -19,6 +21,7 @@ interface Props extends Pick<ButtonProps, 'label' | 'variant' | 'accessibilityLa
 export function RevokeButton({
   membershipId,
   confirmation,
+  onBeforeRevoke,
   onRevoked,
   ...buttonProps
 }: Props): ReactElement {
@@ -26,6 +29,7 @@ export function RevokeButton({
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function revokeMembership(): Promise<void> {
+    await onBeforeRevoke?.();
     await session.api.sendRequest(endpoints.revokeMembership, { params: { membershipId } });
     setIsConfirming(false);
     onRevoked?.();

@@ -4,6 +4,7 @@ import { planLimits } from '@care/domain/plans/plan';
 import { useState, type ReactElement } from 'react';
 
 import { useAccountState } from '../../session/account-context.ts';
+import { flushOutbox } from '../../session/flush-outbox.ts';
 import { useSession } from '../../session/session-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -13,7 +14,7 @@ import { ToggleRow } from '../../ui/toggle-row.tsx';
 import { useSubmitAction } from '../../ui/use-submit-action.tsx';
 
 export function ActiveChildrenSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {
-  const { api, syncEngine } = useSession();
+  const session = useSession();
   const { account, children } = useAccountState();
   const ownedChildren = children.filter(({ isOwner }) => isOwner);
   const { childCount } = planLimits[account.plan];
@@ -31,10 +32,9 @@ export function ActiveChildrenSheet({ onDismiss }: { onDismiss: () => void }): R
   }
 
   const saveAction = useSubmitAction(async () => {
-    // Pending writes are pushed first, because the server refuses them once their child is archived.
-    await syncEngine.requestSync();
-    await api.sendRequest(endpoints.setActiveChildren, { body: { childIds } });
-    await syncEngine.requestSync();
+    await flushOutbox(session);
+    await session.api.sendRequest(endpoints.setActiveChildren, { body: { childIds } });
+    await session.syncEngine.requestSync();
     onDismiss();
   });
 

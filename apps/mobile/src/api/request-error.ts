@@ -22,6 +22,13 @@ export function hasErrorCode(
   return error instanceof RequestError && errorCodes.includes(error.errorCode);
 }
 
+/** Returns a rejection handler that rethrows every other error. */
+export function ignoreErrorCodes(...errorCodes: RequestErrorCode[]): (error: unknown) => void {
+  return (error) => {
+    if (!hasErrorCode(error, ...errorCodes)) throw error;
+  };
+}
+
 /** A RequestError is an expected outcome, which the user sees or a retry resolves. */
 export function reportUnexpectedError(errorReporter: ErrorReporter, error: unknown): void {
   if (!(error instanceof RequestError)) errorReporter.reportError(error);

@@ -4,7 +4,7 @@ import { endpoints } from '@care/domain/api/endpoints';
 
 import { loadCredential, saveCredential } from './credential-storage.ts';
 import { ApiClient } from '../api/api-client.ts';
-import { hasErrorCode, reportUnexpectedError } from '../api/request-error.ts';
+import { ignoreErrorCodes, reportUnexpectedError } from '../api/request-error.ts';
 import type { Services } from '../services/services.ts';
 
 export async function queueSignOut({ secureStorage }: Services): Promise<void> {
@@ -25,9 +25,9 @@ export async function reportQueuedSignOut(services: Services): Promise<void> {
       saveTokens: (refreshedTokens) =>
         saveCredential(secureStorage, 'signedOutTokens', refreshedTokens),
     });
-    await api.sendRequest(endpoints.signOut, {}).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'UNAUTHENTICATED', 'SESSION_ENDED')) throw error;
-    });
+    await api
+      .sendRequest(endpoints.signOut, {})
+      .catch(ignoreErrorCodes('UNAUTHENTICATED', 'SESSION_ENDED'));
     await saveCredential(secureStorage, 'signedOutTokens', null);
   } catch (error) {
     reportUnexpectedError(errorReporter, error);

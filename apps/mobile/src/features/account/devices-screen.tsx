@@ -4,7 +4,7 @@ import { formatInstant } from '@care/domain/time/format';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { hasErrorCode } from '../../api/request-error.ts';
+import { ignoreErrorCodes } from '../../api/request-error.ts';
 import { useSession } from '../../session/session-context.ts';
 import { useNow } from '../../session/use-now.ts';
 import { Badge } from '../../ui/badge.tsx';
@@ -71,12 +71,10 @@ export function DevicesScreen(): ReactElement {
   });
 
   async function signOutDevice(deviceId: string): Promise<void> {
-    try {
-      await api.sendRequest(endpoints.signOutDevice, { params: { deviceId } });
-    } catch (error) {
-      // FORBIDDEN means that the device has signed out since the list was loaded.
-      if (!hasErrorCode(error, 'FORBIDDEN')) throw error;
-    }
+    // FORBIDDEN means that the device has signed out since the list was loaded.
+    await api
+      .sendRequest(endpoints.signOutDevice, { params: { deviceId } })
+      .catch(ignoreErrorCodes('FORBIDDEN'));
     await devicesQuery.refetch();
     setSelectedDevice(null);
   }

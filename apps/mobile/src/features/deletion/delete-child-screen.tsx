@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ChildDeletionCard } from './child-deletion-card.tsx';
 import { DeletionScreen } from './deletion-screen.tsx';
-import { hasErrorCode } from '../../api/request-error.ts';
+import { ignoreErrorCodes } from '../../api/request-error.ts';
 import { useAccountState } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
 import { NoAccessScreen } from '../../ui/no-access-screen.tsx';
@@ -19,12 +19,10 @@ export function DeleteChildScreen(): ReactElement {
   if (!child) return <NoAccessScreen />;
 
   async function deleteChild(): Promise<void> {
-    try {
-      await api.sendRequest(endpoints.deleteChild, { params: { childId } });
-    } catch (error) {
-      // An owner gets FORBIDDEN only for a child that is already deleted.
-      if (!hasErrorCode(error, 'FORBIDDEN')) throw error;
-    }
+    // An owner gets FORBIDDEN only for a child that is already deleted.
+    await api
+      .sendRequest(endpoints.deleteChild, { params: { childId } })
+      .catch(ignoreErrorCodes('FORBIDDEN'));
     await syncEngine.requestSync();
     router.dismissTo('/');
     showToast('The record was deleted');

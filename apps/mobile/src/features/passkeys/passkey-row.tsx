@@ -3,6 +3,7 @@ import type { Passkey } from '@care/domain/passkeys/passkey';
 import { formatInstant } from '@care/domain/time/format';
 import { useState, type ReactElement } from 'react';
 
+import { ignoreErrorCodes } from '../../api/request-error.ts';
 import { useSession } from '../../session/session-context.ts';
 import { useNow } from '../../session/use-now.ts';
 import { IconButton } from '../../ui/button.tsx';
@@ -27,7 +28,10 @@ export function PasskeyRow({ passkey, onRemoved }: Props): ReactElement {
     : 'Not used yet';
 
   async function removePasskey(): Promise<void> {
-    await api.sendRequest(endpoints.deletePasskey, { params: { passkeyId: passkey.id } });
+    // FORBIDDEN means that the passkey is already removed.
+    await api
+      .sendRequest(endpoints.deletePasskey, { params: { passkeyId: passkey.id } })
+      .catch(ignoreErrorCodes('FORBIDDEN'));
     setIsConfirming(false);
     await onRemoved();
   }

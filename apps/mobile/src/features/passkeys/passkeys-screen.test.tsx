@@ -46,3 +46,15 @@ test('a passkey is removed after confirmation', async () => {
   expect(await screen.findByText('Sign in without a code')).toBeVisible();
   expect(await listPasskeys(owner)).toEqual([]);
 });
+
+test('removing a passkey that another device has removed succeeds', async () => {
+  const { server, owner } = await createTestContext();
+  await registerPasskey(owner);
+  await renderApp(await createDevice(server, owner), '/passkeys');
+  await pressButton('Remove: Passkey from Pixel 9');
+  await server.evaluate('executeSql', 'delete from passkeys');
+
+  await pressButton('Remove passkey');
+
+  expect(await screen.findByText('Sign in without a code')).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { buildNote } from '@care/domain/test/build-note';
 import { DAY_MS, HOUR_MS } from '@care/domain/time/durations';
 import { waitFor } from '@testing-library/react-native';
 
-import { dropResponses } from '../../test/network-faults.ts';
+import { dropRequests, dropResponses } from '../../test/network-faults.ts';
 import { createTestContext } from '../../test/test-context.ts';
 import { createDevice } from '../../test/test-device.ts';
 
@@ -108,6 +108,29 @@ test('a sign-out made offline removes the device from the server after reconnect
   await device.sessionManager.signOut();
 
   device.setOnline(true);
+
+  await waitForDeviceDeletion(device);
+});
+
+test('a sign-out that the server missed is reported at the next sign-in', async () => {
+  const { server, owner, createUser } = await createTestContext();
+  const device = await createDevice(server, owner);
+  const { deviceId } = device;
+  const restoreNetwork = dropRequests(device);
+  await device.sessionManager.signOut();
+  restoreNetwork();
+
+  await device.signIn(await createUser());
+
+  await waitForDeviceDeletion({ server, deviceId });
+});
+
+test('a reinstall removes the previous session from the server', async () => {
+  const { server, owner } = await createTestContext();
+  const device = await createDevice(server, owner);
+  device.services.databaseStorage.databasesByUserId.clear();
+
+  await device.launchApp();
 
   await waitForDeviceDeletion(device);
 });

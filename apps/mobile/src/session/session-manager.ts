@@ -19,6 +19,8 @@ export interface AuthState {
   session: Session | null;
   /** The answers on the Welcome screen. They outlast an expired session, but not a sign-out. */
   eligibility: Eligibility | null;
+  /** Whether the server ended the last session, rather than the user. */
+  wasSessionRefused: boolean;
 }
 
 /** Starts and ends sessions. */
@@ -27,6 +29,7 @@ export class SessionManager {
     status: 'loading',
     session: null,
     eligibility: null,
+    wasSessionRefused: false,
   }));
   readonly services: Services;
   readonly #listeners: SessionListener[];
@@ -50,7 +53,6 @@ export class SessionManager {
 
   /** Resumes the stored session, without a request. */
   restoreSession(): Promise<void> {
-    void reportQueuedSignOut(this.services);
     this.state.setState({ status: 'loading' });
     this.#restoration = this.#loadStoredSession().then(
       () => this.state.setState({ status: 'ready' }),
@@ -59,6 +61,7 @@ export class SessionManager {
         this.state.setState({ status: 'failed' });
       },
     );
+    void this.#restoration.then(() => reportQueuedSignOut(this.services));
     return this.#restoration;
   }
 
@@ -71,7 +74,9 @@ export class SessionManager {
     const { secureStorage, databaseStorage } = this.services;
     const { database } = await openDatabase(await databaseStorage.openDatabase(tokens.userId));
     await saveCredential(secureStorage, 'tokens', tokens);
-    this.state.setState({ session: await this.#startSession(tokens, database) });
+    const session = await this.#startSession(tokens, database);
+    this.state.setState({ session, wasSessionRefused: false });
+    void reportQueuedSignOut(this.services);
   }
 
   /** Deletes the user's database, including writes that have not synced. It also works offline. */
@@ -98,17 +103,9 @@ export class SessionManager {
     const { database, isNew } = await openDatabase(
       await databaseStorage.openDatabase(tokens.userId),
     );
-    if (isNew) {
-      // The iOS keychain survives a reinstall, which must not leave the previous user signed in.
-      await saveCredential(secureStorage, 'tokens', null);
-      await this.saveEligibility(null);
-      await database.destroy();
-      await databaseStorage.deleteDatabase(tokens.userId);
-      return;
-    }
-
     const session = await this.#startSession(tokens, database);
-    if (tokens.isSigningOut) await this.#eraseSession(session);
+    // The iOS keychain survives a reinstall, which must not leave the previous user signed in.
+    if (isNew || tokens.isSigningOut) await this.#eraseSession(session);
     else this.state.setState({ session });
   }
 
@@ -143,6 +140,7 @@ export class SessionManager {
   #endRefusedSession(session: Session, { errorCode }: RequestError): Promise<void> {
     if (session === this.#sessionThatRequestedDeletion) return this.#eraseSession(session);
 
+    this.state.setState({ wasSessionRefused: true });
     return this.#endSession(session, async () => {
       if (errorCode !== 'SESSION_ENDED') {
         // The server was restored from a backup, so it can lack records that had synced.

@@ -5,10 +5,11 @@ import { object } from 'yup';
 
 import { useSignInAction } from './use-sign-in-action.tsx';
 import { sendRequest } from '../../api/send-request.ts';
-import { useSessionManager } from '../../session/session-context.ts';
+import { useAuthState, useSessionManager } from '../../session/session-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useSchemaForm } from '../../ui/form/use-schema-form.ts';
+import { Notice } from '../../ui/notice.tsx';
 import { Screen, ScrollContent } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { signInWithPasskey } from '../passkeys/passkey-flows.ts';
@@ -23,6 +24,7 @@ interface Props {
 export function EmailStep({ initialEmail, onCodeSent }: Props): ReactElement {
   const sessionManager = useSessionManager();
   const { services } = sessionManager;
+  const { wasSessionRefused } = useAuthState();
   const { control, handleSubmit } = useSchemaForm(emailSchema, { email: initialEmail });
 
   const sendAction = useSignInAction(
@@ -42,6 +44,14 @@ export function EmailStep({ initialEmail, onCodeSent }: Props): ReactElement {
         <Text variant="headline" role="heading">
           Sign in
         </Text>
+        {wasSessionRefused && (
+          <Notice
+            tone="caution"
+            icon="logout"
+            title="This phone was signed out"
+            message="Sign in with the same address to get dose reminders again, and to send anything that hadn't synced."
+          />
+        )}
         <Text>We’ll e-mail you a code. If you’re new, this creates your account.</Text>
         <TextField
           control={control}

@@ -91,7 +91,7 @@ test('a signed-in user opens the app offline', async () => {
   expect(await screen.findByText('Add your first note')).toBeVisible();
 });
 
-test('an expired refresh token returns the user to Sign in', async () => {
+test('an expired refresh token returns the user to Sign in, which says so', async () => {
   const { server, owner } = await createTestContext();
   const device = await createDevice(server, owner);
   await renderApp(device);
@@ -101,4 +101,5 @@ test('an expired refresh token returns the user to Sign in', async () => {
   await device.runSync();
 
   expect(await screen.findByLabelText('E-mail address')).toBeVisible();
+  expect(screen.getByText('This phone was signed out')).toBeVisible();
 });

@@ -4,7 +4,7 @@ export const STORES = ['appStore', 'googlePlay'] as const;
 
 export type Store = (typeof STORES)[number];
 
-export const PAID_PLANS = ['core', 'pro'] as const satisfies Plan[];
+const PAID_PLANS = ['core', 'pro'] as const satisfies Plan[];
 
 export type PaidPlan = (typeof PAID_PLANS)[number];
 
@@ -31,4 +31,14 @@ export function isProductId(value: unknown): value is ProductId {
 /** Positive if `plan` is higher than `otherPlan`, and negative if it is lower. */
 export function comparePlans(plan: Plan, otherPlan: Plan): number {
   return PLANS.indexOf(plan) - PLANS.indexOf(otherPlan);
+}
+
+/** A plan without `planExpiresAt` needs no subscription, so only a higher one adds anything. */
+export function listPurchasablePlans(user: {
+  plan: Plan;
+  planExpiresAt: string | null;
+}): PaidPlan[] {
+  return PAID_PLANS.filter(
+    (plan) => user.planExpiresAt !== null || comparePlans(plan, user.plan) > 0,
+  );
 }

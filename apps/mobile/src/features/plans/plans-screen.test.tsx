@@ -97,6 +97,15 @@ test('a subscriber of the other store is offered no product', async () => {
   expect(screen.queryByRole('button', { name: /Subscribe/ })).toBeNull();
 });
 
+test('a user who has Core without a subscription is offered only Pro', async () => {
+  const { device } = await createPlansContext({ owner: { plan: 'core' } });
+
+  await renderApp(device, '/plans');
+
+  expect(await screen.findAllByRole('button', { name: /^Pro: Subscribe/ })).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: /^Core: Subscribe/ })).toBeNull();
+});
+
 test('the plan and its limits show offline', async () => {
   const { device } = await createPlansContext();
   device.setOnline(false);

@@ -1,6 +1,6 @@
 import type { PlanUsage } from '@care/domain/plans/endpoints';
 import { storeLabels } from '@care/domain/plans/labels';
-import { PAID_PLANS, type ProductId } from '@care/domain/plans/products';
+import { listPurchasablePlans, type ProductId } from '@care/domain/plans/products';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
@@ -10,6 +10,7 @@ import {
   restoreSubscription,
   type PurchaseOutcome,
 } from './purchase-flows.ts';
+import { useAccountState } from '../../session/account-context.ts';
 import { useSession, useSyncStatus } from '../../session/session-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -22,6 +23,7 @@ import { useAction } from '../../ui/use-action.ts';
 export function StoreSection({ usage }: { usage: PlanUsage | undefined }): ReactElement {
   const session = useSession();
   const { purchases } = session.services;
+  const { account } = useAccountState();
   const isOnline = useSyncStatus('isOnline');
   const pricesQuery = useQuery({
     queryKey: ['productPrices'],
@@ -64,7 +66,7 @@ export function StoreSection({ usage }: { usage: PlanUsage | undefined }): React
           />
         </Notice>
       )}
-      {PAID_PLANS.map((plan) => (
+      {listPurchasablePlans(account).map((plan) => (
         <ProductCard
           key={plan}
           plan={plan}

@@ -1,5 +1,6 @@
 import type { Entitlement } from '@care/domain/plans/entitlement';
 import { isProductId } from '@care/domain/plans/products';
+import { addMilliseconds, HOUR_MS } from '@care/domain/time/durations';
 import {
   androidpublisher,
   auth,
@@ -35,6 +36,9 @@ const NEVER_PAID_STATES = [
   'SUBSCRIPTION_STATE_PENDING',
   'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
 ];
+
+/** A renewal can be reported after `expiryTime`. Until then, the plan would lapse and archive children. */
+const RENEWAL_MARGIN_MS = HOUR_MS;
 
 export interface GooglePlayOptions {
   packageName: string;
@@ -89,8 +93,9 @@ function getEntitlement({
   const entitlements = lineItems.flatMap(
     ({ productId, expiryTime, autoRenewingPlan }): Entitlement[] => {
       if (!expiryTime || !isProductId(productId)) return [];
-      const expiresAt = new Date(expiryTime).toISOString();
       const isAutoRenewing = autoRenewingPlan?.autoRenewEnabled ?? false;
+      const marginMs = isAutoRenewing ? RENEWAL_MARGIN_MS : 0;
+      const expiresAt = addMilliseconds(expiryTime, marginMs).toISOString();
       return [{ store: 'googlePlay', productId, expiresAt, isAutoRenewing }];
     },
   );

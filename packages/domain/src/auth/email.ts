@@ -1,6 +1,10 @@
 import { string } from 'yup';
 
-const addressSchema = string().required().email().matches(/@.+\./);
+// yup alone accepts a host without a dot, and a leading, trailing or repeated dot before the "@".
+const addressSchema = string()
+  .required()
+  .email()
+  .matches(/^[^.@]+(\.[^.@]+)*@.+\./);
 
 export function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();

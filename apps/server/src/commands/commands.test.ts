@@ -25,6 +25,16 @@ test('reset-sync-epoch changes the syncEpoch that devices receive', async () => 
   expect(await getSyncEpoch()).not.toBe(previousSyncEpoch);
 });
 
+test('reset-sync-epoch asks every user to open the app', async () => {
+  const { owner, databaseUrl, runQueuedJobs, pushSender } = await createTestContext();
+  await registerPushToken(owner, 'owner-token');
+
+  await startEntryPoint('commands/reset-sync-epoch.ts', { DATABASE_URL: databaseUrl }).exit;
+  await runQueuedJobs();
+
+  expect(pushSender.sentMessages).toMatchObject([{ title: 'Please open the app' }]);
+});
+
 describe('delete-account', () => {
   async function runDeleteAccount({ databaseUrl, runQueuedJobs }, email) {
     const environment = { DATABASE_URL: databaseUrl };

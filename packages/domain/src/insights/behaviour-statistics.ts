@@ -1,11 +1,6 @@
+import type { BehaviourNote, NoteDay } from './note-day.ts';
 import { getMean } from './statistics.ts';
 import { groupBy } from '../arrays/group-by.ts';
-import type { CareNote } from '../notes/care-note.ts';
-
-export type BehaviourNote = Pick<
-  CareNote,
-  'category' | 'occurredDate' | 'antecedent' | 'durationMinutes'
->;
 
 export interface BehaviourStatistics {
   noteCount: number;
@@ -19,22 +14,21 @@ export interface BehaviourStatistics {
 }
 
 /** Groups regardless of case and outer white space. A group's key is its first spelling. */
-export function groupByAntecedent<Note extends Pick<CareNote, 'antecedent'>>(
-  notes: readonly Note[],
-): Map<string, Note[]> {
-  const getAntecedent = (note: Note): string => note.antecedent?.trim() ?? '';
+export function groupByAntecedent(notes: readonly BehaviourNote[]): Map<string, BehaviourNote[]> {
+  const getAntecedent = (note: BehaviourNote): string => note.antecedent?.trim() ?? '';
   const groups = groupBy(notes, (note) => getAntecedent(note).toLowerCase());
   groups.delete('');
   return new Map([...groups.values()].map((group) => [getAntecedent(group[0]), group]));
 }
 
-/** Ignores the notes of other categories. */
-export function getBehaviourStatistics(notes: readonly BehaviourNote[]): BehaviourStatistics {
-  const behaviourNotes = notes.filter((note) => note.category === 'behaviour');
-  const durations = behaviourNotes.flatMap((note) => note.durationMinutes ?? []);
+export function getBehaviourStatistics(days: readonly NoteDay[]): BehaviourStatistics {
+  const behaviourNotes = days.flatMap((day) => day.behaviourNotes);
+  const durations = behaviourNotes
+    .map((note) => note.durationMinutes)
+    .filter((minutes) => minutes !== null);
   return {
     noteCount: behaviourNotes.length,
-    dayCount: new Set(behaviourNotes.map((note) => note.occurredDate)).size,
+    dayCount: days.filter((day) => day.behaviourNotes.length > 0).length,
     meanDurationMinutes: durations.length > 0 ? Math.round(getMean(durations)) : null,
     timedNoteCount: durations.length,
     antecedentCounts: [...groupByAntecedent(behaviourNotes)]

@@ -1,18 +1,13 @@
-import {
-  countBehaviourNotesByDay,
-  getDailyMean,
-  getMoodByDay,
-  getSleepByNight,
-  type DailyValue,
-} from './daily-values.ts';
 import { formatMoodScore, formatSleepHours } from './labels.ts';
 import {
-  MINIMUM_DAY_COUNT,
-  SIGNIFICANCE_LEVEL,
-  type Pattern,
-  type PatternNote,
-} from './pattern.ts';
-import { getMean, getMeanDifferencePValue, roundToTenth } from './statistics.ts';
+  getMeanMoodScore,
+  getNightHours,
+  listDailyValues,
+  type GetDailyValue,
+  type NoteDay,
+} from './note-day.ts';
+import { MINIMUM_DAY_COUNT, SIGNIFICANCE_LEVEL, type Pattern } from './pattern.ts';
+import { getMean, getMeanDifferencePValue, getSum, roundToTenth } from './statistics.ts';
 import { groupBy } from '../arrays/group-by.ts';
 import type { NoteCategory } from '../notes/care-note.ts';
 import { formatCount } from '../text/format-count.ts';
@@ -36,7 +31,7 @@ export interface DatedChange {
 
 interface Metric {
   category: NoteCategory;
-  getDailyValues: (notes: PatternNote[]) => DailyValue[];
+  getDailyValue: GetDailyValue;
   /** A smaller difference between the means does not matter to a family, however certain. */
   minimumDifference: number;
   lowerText: string;
@@ -46,7 +41,7 @@ interface Metric {
 
 const sleepMetric: Metric = {
   category: 'sleep',
-  getDailyValues: getSleepByNight,
+  getDailyValue: getNightHours,
   minimumDifference: 0.5,
   lowerText: 'Nights were shorter',
   higherText: 'Nights were longer',
@@ -55,7 +50,7 @@ const sleepMetric: Metric = {
 
 const moodMetric: Metric = {
   category: 'mood',
-  getDailyValues: getMoodByDay,
+  getDailyValue: getMeanMoodScore,
   minimumDifference: 0.5,
   lowerText: 'Mood was lower',
   higherText: 'Mood was higher',
@@ -64,7 +59,8 @@ const moodMetric: Metric = {
 
 const behaviourMetric: Metric = {
   category: 'behaviour',
-  getDailyValues: countBehaviourNotesByDay,
+  // A date with other notes only counts 0. A date without notes is unknown, and has no NoteDay.
+  getDailyValue: (day) => day.categoryCounts.behaviour,
   minimumDifference: 0.3,
   lowerText: 'There were fewer behaviour notes',
   higherText: 'There were more behaviour notes',
@@ -73,7 +69,7 @@ const behaviourMetric: Metric = {
 
 interface Sample {
   label: string;
-  notes: PatternNote[];
+  days: NoteDay[];
 }
 
 interface Comparison {
@@ -89,8 +85,8 @@ interface Comparison {
 
 function findCorrelation(comparison: Comparison, metric: Metric): Pattern | undefined {
   const { baseline, exposed } = comparison;
-  const baselineValues = metric.getDailyValues(baseline.notes).map(({ value }) => value);
-  const exposedValues = metric.getDailyValues(exposed.notes).map(({ value }) => value);
+  const baselineValues = listDailyValues(baseline.days, metric.getDailyValue);
+  const exposedValues = listDailyValues(exposed.days, metric.getDailyValue);
   if (Math.min(baselineValues.length, exposedValues.length) < MINIMUM_DAY_COUNT) return undefined;
 
   const difference = getMean(exposedValues) - getMean(baselineValues);
@@ -100,6 +96,7 @@ function findCorrelation(comparison: Comparison, metric: Metric): Pattern | unde
 
   const baselineMean = roundToTenth(getMean(baselineValues));
   const exposedMean = roundToTenth(getMean(exposedValues));
+  const days = [...baseline.days, ...exposed.days];
   return {
     id: `${comparison.id}-${metric.category}`,
     category: metric.category,
@@ -113,31 +110,29 @@ function findCorrelation(comparison: Comparison, metric: Metric): Pattern | unde
       { label: baseline.label, value: baselineMean },
       { label: exposed.label, value: exposedMean },
     ],
-    noteIds: [...baseline.notes, ...exposed.notes]
-      .filter((note) => note.category === metric.category)
-      .map((note) => note.id),
+    noteFilter: { field: 'occurredDate', values: days.map((day) => day.date) },
+    noteCount: getSum(days.map((day) => day.categoryCounts[metric.category])),
   };
 }
 
 /** Compares the days after nights below and above the child's own mean, to the half hour. */
-export function findSleepCorrelations(notes: readonly PatternNote[]): Pattern[] {
-  const nights = getSleepByNight(notes);
-  const thresholdHours = Math.round((getDailyMean(nights) ?? 0) * 2) / 2;
-  const notesByDate = groupBy(notes, (note) => note.occurredDate);
-  const listNotes = ({ date }: DailyValue): PatternNote[] => notesByDate.get(date) ?? [];
+export function findSleepCorrelations(noteDays: readonly NoteDay[]): Pattern[] {
+  const nightHours = listDailyValues(noteDays, getNightHours);
+  if (nightHours.length === 0) return [];
+
+  const thresholdHours = Math.round(getMean(nightHours) * 2) / 2;
+  const daysByNight = groupBy(noteDays, (day) => {
+    const hours = getNightHours(day);
+    if (hours === null) return 'unknown';
+    return hours < thresholdHours ? 'shorter' : 'longer';
+  });
 
   const comparison = {
     id: 'shortNight',
     condition: 'after shorter nights',
     context: [`A shorter night is under ${formatCount(thresholdHours, 'hour')}.`],
-    baseline: {
-      label: 'After longer nights',
-      notes: nights.filter(({ value }) => value >= thresholdHours).flatMap(listNotes),
-    },
-    exposed: {
-      label: 'After shorter nights',
-      notes: nights.filter(({ value }) => value < thresholdHours).flatMap(listNotes),
-    },
+    baseline: { label: 'After longer nights', days: daysByNight.get('longer') ?? [] },
+    exposed: { label: 'After shorter nights', days: daysByNight.get('shorter') ?? [] },
     significanceLevel: SIGNIFICANCE_LEVEL,
   };
   return [moodMetric, behaviourMetric].flatMap(
@@ -166,18 +161,18 @@ function describeChanges(date: string, changes: readonly DatedChange[]): string[
  * neither side, because its night precedes the change.
  */
 export function findChangeCorrelations(
-  notes: readonly PatternNote[],
+  noteDays: readonly NoteDay[],
   changes: readonly DatedChange[],
   range: DateRange,
 ): Pattern[] {
-  const notesByDate = groupBy(notes, (note) => note.occurredDate);
+  const daysByDate = new Map(noteDays.map((day) => [day.date, day]));
   const changeDates = new Set(
     changes.map(({ date }) => date).filter((date) => isDateInRange(date, range)),
   );
 
-  function listWindowNotes(startDate: string): PatternNote[] {
+  function listWindowDays(startDate: string): NoteDay[] {
     const endDate = addDays(startDate, CHANGE_WINDOW_DAY_COUNT - 1);
-    return listDates({ startDate, endDate }).flatMap((date) => notesByDate.get(date) ?? []);
+    return listDates({ startDate, endDate }).flatMap((date) => daysByDate.get(date) ?? []);
   }
 
   return [...changeDates].flatMap((date) => {
@@ -185,11 +180,8 @@ export function findChangeCorrelations(
       id: `change-${date}`,
       condition: `in the two weeks after ${formatDate(date)}`,
       context: describeChanges(date, changes),
-      baseline: {
-        label: 'Before',
-        notes: listWindowNotes(addDays(date, -CHANGE_WINDOW_DAY_COUNT)),
-      },
-      exposed: { label: 'After', notes: listWindowNotes(addDays(date, 1)) },
+      baseline: { label: 'Before', days: listWindowDays(addDays(date, -CHANGE_WINDOW_DAY_COUNT)) },
+      exposed: { label: 'After', days: listWindowDays(addDays(date, 1)) },
       // Bonferroni correction: more changes must not mean more chance patterns.
       significanceLevel: SIGNIFICANCE_LEVEL / changeDates.size,
     };

@@ -1,16 +1,12 @@
 import { groupByAntecedent } from './behaviour-statistics.ts';
-import { createCachedGetLocalHour } from './local-hour-cache.ts';
-import {
-  MINIMUM_DAY_COUNT,
-  SIGNIFICANCE_LEVEL,
-  type Pattern,
-  type PatternNote,
-} from './pattern.ts';
+import type { BehaviourNote, NoteDay } from './note-day.ts';
+import { MINIMUM_DAY_COUNT, SIGNIFICANCE_LEVEL, type Pattern } from './pattern.ts';
 import { getBinomialPValue, getSum } from './statistics.ts';
 import { groupBy } from '../arrays/group-by.ts';
 import { formatCount } from '../text/format-count.ts';
 import { getDayOfWeek } from '../time/dates.ts';
 import { getWeekdayName } from '../time/format.ts';
+import { createCachedGetLocalHour } from '../time/local-time-cache.ts';
 
 /** A peak holds at least this multiple of its expected share. */
 const MINIMUM_SHARE_RATIO = 1.5;
@@ -29,7 +25,7 @@ const NIGHT_PERIOD = { label: '9 p.m. to 6 a.m.', expectedShare: 9 / 24 };
 
 interface Bin {
   label: string;
-  notes: PatternNote[];
+  notes: BehaviourNote[];
   /** The share of the notes that chance alone would put in this bin. */
   expectedShare: number;
 }
@@ -41,11 +37,11 @@ interface Distribution {
   sampleName: string;
 }
 
-function listDistinctDates(notes: readonly PatternNote[]): string[] {
-  return [...new Set(notes.map((note) => note.occurredDate))];
+function countDates(notes: BehaviourNote[]): number {
+  return new Set(notes.map((note) => note.occurredDate)).size;
 }
 
-function getTimeOfDayDistribution(notes: PatternNote[], timeZone: string): Distribution {
+function getTimeOfDayDistribution(notes: BehaviourNote[], timeZone: string): Distribution {
   const getLocalHour = createCachedGetLocalHour(timeZone);
   const notesByLabel = groupBy(notes, (note) => {
     const hour = getLocalHour(note.occurredAt);
@@ -67,23 +63,25 @@ function getTimeOfDayDistribution(notes: PatternNote[], timeZone: string): Distr
   };
 }
 
-/** Expects a weekday's share of `recordedDates`: logging only on weekends is not a pattern. */
-function getWeekdayDistribution(notes: PatternNote[], recordedDates: string[]): Distribution {
-  const notesByWeekday = groupBy(notes, (note) => getDayOfWeek(note.occurredDate));
-  const datesByWeekday = groupBy(recordedDates, getDayOfWeek);
+/** Expects a weekday's share of `noteDays`: logging only on weekends is not a pattern. */
+function getWeekdayDistribution(noteDays: readonly NoteDay[]): Distribution {
+  const daysByWeekday = groupBy(noteDays, (day) => getDayOfWeek(day.date));
   return {
     id: 'weekday',
-    bins: [1, 2, 3, 4, 5, 6, 7].map((dayOfWeek) => ({
-      label: getWeekdayName(dayOfWeek),
-      notes: notesByWeekday.get(dayOfWeek) ?? [],
-      expectedShare: (datesByWeekday.get(dayOfWeek)?.length ?? 0) / recordedDates.length,
-    })),
+    bins: [1, 2, 3, 4, 5, 6, 7].map((dayOfWeek) => {
+      const days = daysByWeekday.get(dayOfWeek) ?? [];
+      return {
+        label: getWeekdayName(dayOfWeek),
+        notes: days.flatMap((day) => day.behaviourNotes),
+        expectedShare: days.length / noteDays.length,
+      };
+    }),
     getTitle: (label) => `Behaviour notes were more common on ${label}s`,
     sampleName: 'behaviour notes',
   };
 }
 
-function getAntecedentDistribution(notes: PatternNote[]): Distribution {
+function getAntecedentDistribution(notes: BehaviourNote[]): Distribution {
   const groups = [...groupByAntecedent(notes)];
   const expectedShare = 1 / Math.max(2, groups.length);
   return {
@@ -110,14 +108,14 @@ function findPeak(bins: Bin[]): Bin | undefined {
     .find(
       ({ notes, count, expectedShare }) =>
         count >= MINIMUM_SHARE_RATIO * expectedShare * totalCount &&
-        listDistinctDates(notes).length >= MINIMUM_DAY_COUNT &&
+        countDates(notes) >= MINIMUM_DAY_COUNT &&
         getBinomialPValue(count, totalCount, expectedShare) < SIGNIFICANCE_LEVEL / bins.length,
     );
 }
 
 function describePeak({ id, bins, getTitle, sampleName }: Distribution, peak: Bin): Pattern {
   const sampleSize = getSum(bins.map((bin) => bin.notes.length));
-  const days = formatCount(listDistinctDates(peak.notes).length, 'different day');
+  const days = formatCount(countDates(peak.notes), 'different day');
   return {
     id,
     category: 'behaviour',
@@ -126,19 +124,19 @@ function describePeak({ id, bins, getTitle, sampleName }: Distribution, peak: Bi
     groups: bins
       .slice(0, MAXIMUM_GROUP_COUNT)
       .map((bin) => ({ label: bin.label, value: bin.notes.length })),
-    noteIds: peak.notes.map((note) => note.id),
+    noteFilter: { field: 'id', values: peak.notes.map((note) => note.id) },
+    noteCount: peak.notes.length,
   };
 }
 
 /** Finds a peak of behaviour notes by time of day, by weekday and by antecedent. */
-export function findDistributionPeaks(notes: readonly PatternNote[], timeZone: string): Pattern[] {
-  const recordedDates = listDistinctDates(notes);
-  if (recordedDates.length < 2 * MINIMUM_DAY_COUNT) return [];
+export function findDistributionPeaks(noteDays: readonly NoteDay[], timeZone: string): Pattern[] {
+  if (noteDays.length < 2 * MINIMUM_DAY_COUNT) return [];
 
-  const behaviourNotes = notes.filter((note) => note.category === 'behaviour');
+  const behaviourNotes = noteDays.flatMap((day) => day.behaviourNotes);
   return [
     getTimeOfDayDistribution(behaviourNotes, timeZone),
-    getWeekdayDistribution(behaviourNotes, recordedDates),
+    getWeekdayDistribution(noteDays),
     getAntecedentDistribution(behaviourNotes),
   ].flatMap((distribution) => {
     const peak = findPeak(distribution.bins);

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { findPatterns } from './find-patterns.ts';
 import { buildBehaviourNote, buildMoodNote, buildSleepNote } from '../../test/build-dated-notes.ts';
+import { groupNotesByDate } from '../../test/group-notes-by-date.ts';
 import { getDayOfWeek, listDates } from '../time/dates.ts';
 
 const range = { startDate: '2027-02-01', endDate: '2027-03-28' };
@@ -39,7 +40,7 @@ function buildNotes(days) {
 
 function listPatterns(notes, overrides) {
   return findPatterns({
-    notes,
+    noteDays: groupNotesByDate(notes),
     medicationChanges: [change],
     range,
     timeZone: 'America/Toronto',
@@ -139,11 +140,16 @@ describe('short and long nights', () => {
     );
   });
 
-  test('the pattern lists the notes that it compared', () => {
-    const notes = buildNights(5);
-    const moodNoteIds = notes.filter((note) => note.category === 'mood').map((note) => note.id);
+  test('the pattern selects the notes that it compared', () => {
+    const notes = [...buildNights(5), buildMoodNote(dates[20], 3)];
 
-    expect(new Set(listPatterns(notes)[0].noteIds)).toEqual(new Set(moodNoteIds));
+    const [{ category, noteFilter, noteCount }] = listPatterns(notes);
+
+    expect([category, noteFilter.values.toSorted(), noteCount]).toEqual([
+      'mood',
+      dates.slice(0, 20),
+      20,
+    ]);
   });
 });
 

@@ -5,12 +5,13 @@ import {
   type DatedChange,
 } from './correlations.ts';
 import { findDistributionPeaks } from './distributions.ts';
-import type { Pattern, PatternNote } from './pattern.ts';
-import { addDays, isDateInRange, type DateRange } from '../time/dates.ts';
+import type { NoteDay } from './note-day.ts';
+import type { Pattern } from './pattern.ts';
+import { addDays, filterByDateRange, type DateRange } from '../time/dates.ts';
 
 interface PatternInput {
-  /** The notes of `getPatternNoteRange(range)`. */
-  notes: readonly PatternNote[];
+  /** The days of `getPatternNoteRange(range)`. */
+  noteDays: readonly NoteDay[];
   /** The changes of the same extended range. */
   medicationChanges: readonly DatedChange[];
   range: DateRange;
@@ -23,15 +24,15 @@ export function getPatternNoteRange({ startDate, endDate }: DateRange): DateRang
 }
 
 export function findPatterns({
-  notes,
+  noteDays,
   medicationChanges,
   range,
   timeZone,
 }: PatternInput): Pattern[] {
-  const rangeNotes = notes.filter((note) => isDateInRange(note.occurredDate, range));
+  const rangeDays = filterByDateRange(noteDays, range);
   return [
-    ...findChangeCorrelations(notes, medicationChanges, range),
-    ...findSleepCorrelations(rangeNotes),
-    ...findDistributionPeaks(rangeNotes, timeZone),
+    ...findChangeCorrelations(noteDays, medicationChanges, range),
+    ...findSleepCorrelations(rangeDays),
+    ...findDistributionPeaks(rangeDays, timeZone),
   ];
 }

@@ -14,8 +14,12 @@ import { getAdherence } from '../medications/adherence.ts';
 const medication = buildMedication();
 
 /** Monday 1 February to Sunday 7 February, seen before Sunday's 08:00 dose. */
-function getWeekInsights(records) {
-  return getMedicationInsights(buildMedicationRecords({ medications: [medication], ...records }), {
+function getWeekInsights({ asNeededLogs = [], ...overrides }) {
+  const records = {
+    ...buildMedicationRecords({ medications: [medication], ...overrides }),
+    asNeededLogs,
+  };
+  return getMedicationInsights(records, {
     child: { timeZone: 'America/Toronto', archivedPeriods: [] },
     startDate: '2027-02-01',
     endDate: '2027-02-07',
@@ -62,7 +66,7 @@ test('a day without a scheduled dose is a gap, and a day of missed doses is 0', 
 test('as-needed uses count by their local date, outside adherence', () => {
   const { usages } = getWeekInsights({
     schedules: [buildSchedule(medication, { frequency: 'asNeeded' })],
-    doseLogs: [
+    asNeededLogs: [
       buildAsNeededLog(medication, '2027-02-01T02:00:00.000Z'),
       buildAsNeededLog(medication, '2027-02-02T02:00:00.000Z'),
     ],

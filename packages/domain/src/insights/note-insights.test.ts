@@ -4,9 +4,14 @@ import { getNoteInsights } from './note-insights.ts';
 import { getMonthlyStatistics } from './note-statistics.ts';
 import { buildBehaviourNote, buildMoodNote, buildSleepNote } from '../../test/build-dated-notes.ts';
 import { buildNote } from '../../test/build-note.ts';
+import { groupNotesByDate } from '../../test/group-notes-by-date.ts';
 
 const threeDays = { startDate: '2027-02-01', endDate: '2027-02-03' };
 const february = { startDate: '2027-02-01', endDate: '2027-02-28' };
+
+function getInsights(notes, range) {
+  return getNoteInsights(groupNotesByDate(notes), range);
+}
 
 function listChartValues(chart) {
   return chart.points.map((point) => point.values[0] ?? null);
@@ -21,31 +26,31 @@ describe('sleep', () => {
   ];
 
   test('a night that both parents log counts once in the mean', () => {
-    const { statistics } = getNoteInsights(notes, threeDays);
+    const { statistics } = getInsights(notes, threeDays);
 
     expect(statistics).toMatchObject({ meanSleepHours: 9, nightCount: 2 });
   });
 
   test('a night with text only is a gap in the chart', () => {
-    expect(listChartValues(getNoteInsights(notes, threeDays).sleepChart)).toEqual([8, null, 10]);
+    expect(listChartValues(getInsights(notes, threeDays).sleepChart)).toEqual([8, null, 10]);
   });
 
   test("a night is its date's longest entry", () => {
     const entries = [buildSleepNote('2027-02-01', 9), buildSleepNote('2027-02-01', 3)];
 
-    expect(getNoteInsights(entries, threeDays).statistics.meanSleepHours).toBe(9);
+    expect(getInsights(entries, threeDays).statistics.meanSleepHours).toBe(9);
   });
 
   test('naps are counted apart', () => {
     const nap = buildSleepNote('2027-02-02', 2, { isNap: true });
 
-    const { statistics } = getNoteInsights([...notes, nap], threeDays);
+    const { statistics } = getInsights([...notes, nap], threeDays);
 
     expect(statistics).toMatchObject({ meanSleepHours: 9, nightCount: 2, napCount: 1 });
   });
 
   test('a night of 0 hours is a value, not a gap', () => {
-    const { sleepChart } = getNoteInsights([buildSleepNote('2027-02-01', 0)], threeDays);
+    const { sleepChart } = getInsights([buildSleepNote('2027-02-01', 0)], threeDays);
 
     expect(listChartValues(sleepChart)).toEqual([0, null, null]);
   });
@@ -55,7 +60,7 @@ describe('mood', () => {
   test('each day has equal weight in the mean', () => {
     const notes = [1, 1, 1].map((score) => buildMoodNote('2027-02-01', score));
 
-    const { statistics } = getNoteInsights([...notes, buildMoodNote('2027-02-02', 5)], threeDays);
+    const { statistics } = getInsights([...notes, buildMoodNote('2027-02-02', 5)], threeDays);
 
     expect(statistics).toMatchObject({ meanMoodScore: 3, moodDayCount: 2 });
   });
@@ -63,7 +68,7 @@ describe('mood', () => {
   test('a note at 21:30 on 1 February is charted on that date', () => {
     const note = buildNote({ category: 'mood', moodScore: 4, occurredAt: '2027-02-02T02:30:00Z' });
 
-    const { moodChart } = getNoteInsights([note], threeDays);
+    const { moodChart } = getInsights([note], threeDays);
 
     expect(moodChart.points[0].description).toBe('Feb 1, 2027: 4 out of 5');
   });
@@ -75,7 +80,7 @@ describe('behaviour', () => {
       buildBehaviourNote('2027-02-01', { antecedent }),
     );
 
-    expect(getNoteInsights(notes, threeDays).behaviour.antecedentCounts).toEqual([
+    expect(getInsights(notes, threeDays).behaviour.antecedentCounts).toEqual([
       { antecedent: 'Noise', count: 2 },
       { antecedent: 'Hunger', count: 1 },
     ]);
@@ -86,7 +91,7 @@ describe('behaviour', () => {
       buildBehaviourNote('2027-02-01', { durationMinutes }),
     );
 
-    const { behaviour } = getNoteInsights(notes, threeDays);
+    const { behaviour } = getInsights(notes, threeDays);
 
     expect(behaviour).toMatchObject({ noteCount: 3, timedNoteCount: 2, meanDurationMinutes: 15 });
   });
@@ -99,7 +104,7 @@ describe('range', () => {
       buildNote({ occurredAt: '2027-03-01T05:00:00Z', category: 'moment' }),
     ];
 
-    const { statistics } = getNoteInsights(notes, february);
+    const { statistics } = getInsights(notes, february);
 
     expect(statistics.categoryCounts).toMatchObject({ food: 1, moment: 0 });
   });
@@ -110,13 +115,13 @@ describe('range', () => {
   ])('with %i notes, hasEnoughNotes is %s', (noteCount, expected) => {
     const notes = Array.from({ length: noteCount }, () => buildMoodNote('2027-02-01', 3));
 
-    expect(getNoteInsights(notes, february).hasEnoughNotes).toBe(expected);
+    expect(getInsights(notes, february).hasEnoughNotes).toBe(expected);
   });
 
   test('3 months have weekly points, the first of them cut to the range', () => {
     const notes = [buildSleepNote('2027-02-03', 8), buildSleepNote('2027-02-07', 9)];
 
-    const { sleepChart } = getNoteInsights(notes, {
+    const { sleepChart } = getInsights(notes, {
       startDate: '2027-02-03',
       endDate: '2027-05-02',
     });
@@ -128,7 +133,7 @@ describe('range', () => {
   });
 
   test('a year has monthly points from edge to edge', () => {
-    const { sleepChart } = getNoteInsights([], { startDate: '2026-03-15', endDate: '2027-03-14' });
+    const { sleepChart } = getInsights([], { startDate: '2026-03-15', endDate: '2027-03-14' });
 
     expect(sleepChart.points).toHaveLength(13);
     expect(sleepChart.points[0]).toMatchObject({ position: 0, axisLabel: 'Mar 2026' });
@@ -139,7 +144,7 @@ describe('range', () => {
 test('getMonthlyStatistics lists the months with notes, oldest first', () => {
   const notes = [buildSleepNote('2027-03-01', 7), buildSleepNote('2027-01-31', 9)];
 
-  expect(getMonthlyStatistics(notes)).toMatchObject([
+  expect(getMonthlyStatistics(groupNotesByDate(notes))).toMatchObject([
     { month: '2027-01', meanSleepHours: 9 },
     { month: '2027-03', meanSleepHours: 7 },
   ]);

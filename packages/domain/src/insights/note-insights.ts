@@ -1,20 +1,12 @@
-import {
-  getBehaviourStatistics,
-  type BehaviourNote,
-  type BehaviourStatistics,
-} from './behaviour-statistics.ts';
-import { getValueTicks, type Chart, type ChartPoint } from './chart.ts';
-import { getMoodByDay, getSleepByNight, type DailyValue } from './daily-values.ts';
+import { getBehaviourStatistics, type BehaviourStatistics } from './behaviour-statistics.ts';
+import { getValueTicks, type Chart } from './chart.ts';
 import { formatMoodScore, formatSleepHours } from './labels.ts';
-import {
-  getNoteStatistics,
-  getRoundedMean,
-  type NoteStatistics,
-  type StatisticsNote,
-} from './note-statistics.ts';
-import { listTimeSeriesPoints } from './time-series.ts';
+import { getMeanMoodScore, getNightHours, listDailyValues, type NoteDay } from './note-day.ts';
+import { getNoteStatistics, type NoteStatistics } from './note-statistics.ts';
+import { getRoundedMean } from './statistics.ts';
+import { listTimeSeriesPoints, type IntervalSummary } from './time-series.ts';
 import { MOOD_SCORES } from '../notes/labels.ts';
-import { isDateInRange, type DateRange } from '../time/dates.ts';
+import { filterByDateRange, type DateRange } from '../time/dates.ts';
 
 export const MINIMUM_NOTE_COUNT = 5;
 
@@ -26,37 +18,32 @@ export interface NoteInsights {
   moodChart: Chart;
 }
 
-function listMeanPoints(
-  dailyValues: DailyValue[],
-  range: DateRange,
+function summarizeMean(
+  dailyValues: number[],
   formatValue: (value: number) => string,
   sampleName: 'nights' | 'days',
-): ChartPoint[] {
-  return listTimeSeriesPoints(dailyValues, range, (values) => {
-    const mean = getRoundedMean(values);
-    if (mean === null) return null;
-    const sampleSize = values.length > 1 ? `, average of ${values.length} ${sampleName}` : '';
-    return { value: mean, text: formatValue(mean) + sampleSize };
-  });
+): IntervalSummary | null {
+  const mean = getRoundedMean(dailyValues);
+  if (mean === null) return null;
+  const { length } = dailyValues;
+  const sampleSize = length > 1 ? `, average of ${length} ${sampleName}` : '';
+  return { value: mean, text: formatValue(mean) + sampleSize };
 }
 
-/** Ignores the notes outside `range`. */
-export function getNoteInsights(
-  notes: readonly (StatisticsNote & BehaviourNote)[],
-  range: DateRange,
-): NoteInsights {
-  const rangeNotes = notes.filter((note) => isDateInRange(note.occurredDate, range));
-  const sleepPoints = listMeanPoints(
-    getSleepByNight(rangeNotes),
-    range,
-    formatSleepHours,
-    'nights',
+/** Ignores the days outside `range`. */
+export function getNoteInsights(noteDays: readonly NoteDay[], range: DateRange): NoteInsights {
+  const rangeDays = filterByDateRange(noteDays, range);
+  const statistics = getNoteStatistics(rangeDays);
+  const sleepPoints = listTimeSeriesPoints(rangeDays, range, (days) =>
+    summarizeMean(listDailyValues(days, getNightHours), formatSleepHours, 'nights'),
   );
-  const moodPoints = listMeanPoints(getMoodByDay(rangeNotes), range, formatMoodScore, 'days');
+  const moodPoints = listTimeSeriesPoints(rangeDays, range, (days) =>
+    summarizeMean(listDailyValues(days, getMeanMoodScore), formatMoodScore, 'days'),
+  );
   return {
-    hasEnoughNotes: rangeNotes.length >= MINIMUM_NOTE_COUNT,
-    statistics: getNoteStatistics(rangeNotes),
-    behaviour: getBehaviourStatistics(rangeNotes),
+    hasEnoughNotes: statistics.noteCount >= MINIMUM_NOTE_COUNT,
+    statistics,
+    behaviour: getBehaviourStatistics(rangeDays),
     sleepChart: {
       points: sleepPoints,
       valueTicks: getValueTicks(sleepPoints.flatMap((point) => point.values)),

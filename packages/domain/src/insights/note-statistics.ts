@@ -1,15 +1,10 @@
-import { getDailyMean, getMoodByDay, getSleepByNight, type DailyValue } from './daily-values.ts';
-import { roundToTenth } from './statistics.ts';
+import { getMeanMoodScore, getNightHours, listDailyValues, type NoteDay } from './note-day.ts';
+import { getRoundedMean, getSum } from './statistics.ts';
 import { groupBy } from '../arrays/group-by.ts';
-import type { CareNote, NoteCategory } from '../notes/care-note.ts';
+import { NOTE_CATEGORIES, type NoteCategory } from '../notes/care-note.ts';
 import { getYearMonth } from '../time/dates.ts';
 
-export type StatisticsNote = Pick<
-  CareNote,
-  'category' | 'occurredDate' | 'sleepHours' | 'isNap' | 'moodScore'
->;
-
-/** Means are rounded to one decimal, and null without values. */
+/** A mean weights each date equally, is rounded to one decimal, and is null without values. */
 export interface NoteStatistics {
   noteCount: number;
   /** The number of dates with at least one note. */
@@ -27,37 +22,32 @@ export interface MonthlyStatistics extends NoteStatistics {
   month: string;
 }
 
-function countNotesByCategory(
-  notes: readonly Pick<CareNote, 'category'>[],
-): Record<NoteCategory, number> {
+function countNotesByCategory(days: readonly NoteDay[]): Record<NoteCategory, number> {
   const counts = { sleep: 0, food: 0, mood: 0, behaviour: 0, moment: 0 };
-  for (const note of notes) counts[note.category] += 1;
+  for (const category of NOTE_CATEGORIES) {
+    counts[category] = getSum(days.map((day) => day.categoryCounts[category]));
+  }
   return counts;
 }
 
-export function getRoundedMean(dailyValues: DailyValue[]): number | null {
-  const mean = getDailyMean(dailyValues);
-  return mean === null ? null : roundToTenth(mean);
-}
-
-export function getNoteStatistics(notes: readonly StatisticsNote[]): NoteStatistics {
-  const sleepByNight = getSleepByNight(notes);
-  const moodByDay = getMoodByDay(notes);
+export function getNoteStatistics(days: readonly NoteDay[]): NoteStatistics {
+  const categoryCounts = countNotesByCategory(days);
+  const nightHours = listDailyValues(days, getNightHours);
+  const moodScores = listDailyValues(days, getMeanMoodScore);
   return {
-    noteCount: notes.length,
-    recordedDayCount: new Set(notes.map((note) => note.occurredDate)).size,
-    categoryCounts: countNotesByCategory(notes),
-    meanSleepHours: getRoundedMean(sleepByNight),
-    nightCount: sleepByNight.length,
-    napCount: notes.filter((note) => note.category === 'sleep' && note.isNap).length,
-    meanMoodScore: getRoundedMean(moodByDay),
-    moodDayCount: moodByDay.length,
+    noteCount: getSum(Object.values(categoryCounts)),
+    recordedDayCount: days.length,
+    categoryCounts,
+    meanSleepHours: getRoundedMean(nightHours),
+    nightCount: nightHours.length,
+    napCount: getSum(days.map((day) => day.sleepNotes.filter((note) => note.isNap).length)),
+    meanMoodScore: getRoundedMean(moodScores),
+    moodDayCount: moodScores.length,
   };
 }
 
 /** Returns the statistics of each month that has a note, oldest first. */
-export function getMonthlyStatistics(notes: readonly StatisticsNote[]): MonthlyStatistics[] {
-  return [...groupBy(notes, (note) => getYearMonth(note.occurredDate))]
-    .map(([month, monthNotes]) => ({ month, ...getNoteStatistics(monthNotes) }))
-    .sort((first, second) => (first.month < second.month ? -1 : 1));
+export function getMonthlyStatistics(days: readonly NoteDay[]): MonthlyStatistics[] {
+  const daysByMonth = groupBy(days, (day) => getYearMonth(day.date));
+  return [...daysByMonth].map(([month, monthDays]) => ({ month, ...getNoteStatistics(monthDays) }));
 }

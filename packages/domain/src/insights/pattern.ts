@@ -1,5 +1,4 @@
-import type { StatisticsNote } from './note-statistics.ts';
-import type { CareNote, NoteCategory } from '../notes/care-note.ts';
+import type { NoteCategory } from '../notes/care-note.ts';
 
 /** The probability that random records show a given one of the eight kinds of pattern. */
 export const SIGNIFICANCE_LEVEL = 0.005;
@@ -8,8 +7,6 @@ export const MINIMUM_DAY_COUNT = 5;
 
 export const PATTERN_CAVEAT =
   'A pattern shows what was recorded together. It does not show that one thing caused another.';
-
-export type PatternNote = StatisticsNote & Pick<CareNote, 'id' | 'occurredAt' | 'antecedent'>;
 
 /** A correlation or a distribution, with its text for users. */
 export interface Pattern {
@@ -21,5 +18,7 @@ export interface Pattern {
   description: string;
   /** The compared figures. */
   groups: { label: string; value: number }[];
-  noteIds: string[];
+  /** The pattern's notes are those of `category` whose `field` is one of `values`. */
+  noteFilter: { field: 'id' | 'occurredDate'; values: string[] };
+  noteCount: number;
 }

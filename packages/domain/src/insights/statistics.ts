@@ -11,6 +11,11 @@ export function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
+/** Rounds to one decimal. Returns null without values. */
+export function getRoundedMean(values: number[]): number | null {
+  return values.length > 0 ? roundToTenth(getMean(values)) : null;
+}
+
 /**
  * Returns the two-sided p-value for the difference between the means of two non-empty samples,
  * by the normal approximation of the permutation test.

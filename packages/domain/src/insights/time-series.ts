@@ -4,8 +4,9 @@ import {
   addDays,
   countDaysBetween,
   getDayOfWeek,
+  getEarlierDate,
+  getEndOfMonth,
   getStartOfMonth,
-  listDates,
   type DateRange,
 } from '../time/dates.ts';
 import { formatDateRange, formatMonthAndDay, getMonthName } from '../time/format.ts';
@@ -14,6 +15,11 @@ const MAXIMUM_DAILY_DAY_COUNT = 45;
 const MAXIMUM_WEEKLY_DAY_COUNT = 200;
 
 export type Interval = 'day' | 'week' | 'month';
+
+export interface IntervalSummary {
+  value: number;
+  text: string;
+}
 
 export function getInterval(range: DateRange): Interval {
   const dayCount = countDaysBetween(range.startDate, range.endDate) + 1;
@@ -25,6 +31,23 @@ export function getInterval(range: DateRange): Interval {
 function getIntervalStartDate(date: string, interval: Interval): string {
   if (interval === 'day') return date;
   return interval === 'week' ? addDays(date, 1 - getDayOfWeek(date)) : getStartOfMonth(date);
+}
+
+function getIntervalEndDate(date: string, interval: Interval): string {
+  if (interval === 'day') return date;
+  return interval === 'week' ? addDays(date, 7 - getDayOfWeek(date)) : getEndOfMonth(date);
+}
+
+/** The first and the last interval are cut to `range`. */
+function listIntervalRanges(range: DateRange, interval: Interval): DateRange[] {
+  const ranges: DateRange[] = [];
+  let { startDate } = range;
+  while (startDate <= range.endDate) {
+    const endDate = getEarlierDate(getIntervalEndDate(startDate, interval), range.endDate);
+    ranges.push({ startDate, endDate });
+    startDate = addDays(endDate, 1);
+  }
+  return ranges;
 }
 
 export function formatAxisDate(date: string, interval: Interval): string {
@@ -39,7 +62,7 @@ export function formatAxisDate(date: string, interval: Interval): string {
 export function listTimeSeriesPoints<Item extends { date: string }>(
   items: Item[],
   range: DateRange,
-  summarizeItems: (items: Item[]) => { value: number; text: string } | null,
+  summarizeItems: (items: Item[]) => IntervalSummary | null,
 ): ChartPoint[] {
   const interval = getInterval(range);
   const getStartDate = (date: string): string => getIntervalStartDate(date, interval);
@@ -47,17 +70,16 @@ export function listTimeSeriesPoints<Item extends { date: string }>(
     startDate: getStartDate(range.startDate),
     endDate: getStartDate(range.endDate),
   };
-  const itemsByDate = groupBy(items, (item) => item.date);
+  const itemsByStartDate = groupBy(items, (item) => getStartDate(item.date));
 
-  return [...groupBy(listDates(range), getStartDate)].map(([intervalStartDate, dates]) => {
-    const [startDate] = dates;
-    const dateText = formatDateRange({ startDate, endDate: dates.at(-1) ?? startDate });
-    const summary = summarizeItems(dates.flatMap((date) => itemsByDate.get(date) ?? []));
+  return listIntervalRanges(range, interval).map((intervalRange) => {
+    const intervalStartDate = getStartDate(intervalRange.startDate);
+    const summary = summarizeItems(itemsByStartDate.get(intervalStartDate) ?? []);
     return {
       position: getDatePosition(intervalStartDate, axisRange),
       values: summary ? [summary.value] : [],
-      axisLabel: formatAxisDate(startDate, interval),
-      description: `${dateText}: ${summary?.text ?? 'no data'}`,
+      axisLabel: formatAxisDate(intervalRange.startDate, interval),
+      description: `${formatDateRange(intervalRange)}: ${summary?.text ?? 'no data'}`,
     };
   });
 }

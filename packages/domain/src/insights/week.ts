@@ -1,7 +1,6 @@
-import { getMoodByDay, getSleepByNight, type DailyValue } from './daily-values.ts';
 import { formatMoodScore, formatSleepHours } from './labels.ts';
-import type { StatisticsNote } from './note-statistics.ts';
-import { roundToTenth } from './statistics.ts';
+import { getMeanMoodScore, getNightHours, listDailyValues, type NoteDay } from './note-day.ts';
+import { getRoundedMean } from './statistics.ts';
 import { getDayOfWeek, listDates, type DateRange } from '../time/dates.ts';
 import { getWeekdayName } from '../time/format.ts';
 
@@ -11,19 +10,15 @@ export interface DaySummary {
   moodScore: number | null;
 }
 
-function findValue(dailyValues: DailyValue[], date: string): number | null {
-  const dailyValue = dailyValues.find((candidate) => candidate.date === date);
-  return dailyValue ? roundToTenth(dailyValue.value) : null;
-}
-
-export function listDaySummaries(notes: StatisticsNote[], week: DateRange): DaySummary[] {
-  const sleepByNight = getSleepByNight(notes);
-  const moodByDay = getMoodByDay(notes);
-  return listDates(week).map((date) => ({
-    weekdayName: getWeekdayName(getDayOfWeek(date)),
-    sleepHours: findValue(sleepByNight, date),
-    moodScore: findValue(moodByDay, date),
-  }));
+export function listDaySummaries(noteDays: NoteDay[], week: DateRange): DaySummary[] {
+  return listDates(week).map((date) => {
+    const days = noteDays.filter((day) => day.date === date);
+    return {
+      weekdayName: getWeekdayName(getDayOfWeek(date)),
+      sleepHours: getRoundedMean(listDailyValues(days, getNightHours)),
+      moodScore: getRoundedMean(listDailyValues(days, getMeanMoodScore)),
+    };
+  });
 }
 
 /** Returns, for example, "Monday: slept 9 hours, mood 4 out of 5". */

@@ -1,6 +1,7 @@
 import type { DoseStatus } from './dose-status.ts';
-import type { Dose } from './doses.ts';
+import type { DoseOutcome } from './doses.ts';
 import type { Medication } from './medication.ts';
+import { groupBy } from '../arrays/group-by.ts';
 
 export interface Adherence {
   takenCount: number;
@@ -31,10 +32,11 @@ export function getAdherence(doses: { status: DoseStatus }[]): Adherence {
 }
 
 /** Has one entry for each medication that occurs in `doses`. */
-export function listAdherenceByMedication(doses: Dose[]): MedicationAdherence[] {
-  const medications = new Set(doses.map(({ medication }) => medication));
-  return [...medications].map((medication) => ({
+export function listAdherenceByMedication(
+  doses: Pick<DoseOutcome, 'medication' | 'status'>[],
+): MedicationAdherence[] {
+  return [...groupBy(doses, (dose) => dose.medication)].map(([medication, medicationDoses]) => ({
     medication,
-    ...getAdherence(doses.filter(({ medicationId }) => medicationId === medication.id)),
+    ...getAdherence(medicationDoses),
   }));
 }

@@ -1,12 +1,13 @@
-import { getDoseKey, listTakenLogs, sortDoseLogs, type DoseLog } from './dose-log.ts';
-import { getDoseStatus, type DoseStatus } from './dose-status.ts';
+import { listTakenLogs, sortDoseLogs, type DoseLog } from './dose-log.ts';
+import { getDoseStatus, getRecordedStatus, type DoseStatus } from './dose-status.ts';
+import { joinDoseLogs, type DoseRecords } from './join-dose-logs.ts';
 import { filterByMedication, type MedicationRecords } from './medication-records.ts';
 import type { MedicationStop } from './medication-stop.ts';
 import type { Medication } from './medication.ts';
 import { createCachedGetScheduledAt } from './scheduled-at-cache.ts';
-import { listScheduledDoses, type ScheduledDose } from './scheduled-doses.ts';
+import type { ScheduledDose } from './scheduled-doses.ts';
 import type { Child } from '../children/child.ts';
-import { isDateInRange, type DateRange } from '../time/dates.ts';
+import type { DateRange } from '../time/dates.ts';
 
 /** A scheduled dose with what was recorded. Once taken, `dose` and `unit` are the log's. */
 export interface Dose<Log extends DoseLog = DoseLog> extends ScheduledDose {
@@ -24,45 +25,21 @@ export interface DoseQuery extends DateRange {
   now: Date;
 }
 
-type LoggedDose<Log extends DoseLog> = Omit<Dose<Log>, 'medication' | 'scheduledAt' | 'status'>;
-
-function joinDoseLogs<Log extends DoseLog>(
-  scheduledDoses: ScheduledDose[],
-  doseLogs: Log[],
-  dateRange: DateRange,
-): LoggedDose<Log>[] {
-  const dosesByKey = new Map<string, LoggedDose<Log>>(
-    scheduledDoses.map((dose) => [getDoseKey(dose), { ...dose, doseLogs: [], isOrphaned: false }]),
-  );
-
-  for (const doseLog of sortDoseLogs(doseLogs)) {
-    const { medicationId, scheduledDate, scheduledTime } = doseLog;
-    if (!scheduledDate || !scheduledTime || !isDateInRange(scheduledDate, dateRange)) continue;
-
-    const key = getDoseKey(doseLog);
-    const knownDose = dosesByKey.get(key);
-    const ownLogs = [...(knownDose?.doseLogs ?? []), doseLog];
-    // A skipped dose can still be given, so it keeps following the schedule's amount.
-    const { dose, unit } = listTakenLogs(ownLogs)[0] ?? knownDose ?? doseLog;
-    dosesByKey.set(key, {
-      medicationId,
-      scheduledDate,
-      scheduledTime,
-      dose,
-      unit,
-      doseLogs: ownLogs,
-      isOrphaned: knownDose?.isOrphaned ?? true,
-    });
-  }
-  return [...dosesByKey.values()];
+/** What adherence needs of a dose. */
+export interface DoseOutcome extends Pick<Dose, 'medication' | 'status'> {
+  date: string;
 }
 
 /** False before the medication or its restart was entered, and while the child was archived. */
-function wasRecordable(dose: Dose, stops: MedicationStop[], child: DoseQuery['child']): boolean {
+function wasRecordable(
+  dose: Pick<Dose, 'medication' | 'scheduledDate' | 'scheduledAt'>,
+  stops: MedicationStop[],
+  child: DoseQuery['child'],
+): boolean {
   const isBefore = (instant: string | null): boolean =>
     instant !== null && dose.scheduledAt.getTime() < Date.parse(instant);
 
-  const wasStopped = stops.some(
+  const wasStopped = filterByMedication(stops, dose.medication.id).some(
     (stop) => stop.startDate <= dose.scheduledDate && isBefore(stop.restartedAt),
   );
   const wasArchived = child.archivedPeriods.some(
@@ -78,16 +55,26 @@ export function listAllDoses<Log extends DoseLog>(
 ): Dose<Log>[] {
   const getScheduledAt = createCachedGetScheduledAt(child.timeZone);
 
-  return records.medications
-    .flatMap((medication) => {
-      const scheduledDoses = listScheduledDoses({ ...records, medication, startDate, endDate });
-      const doseLogs = filterByMedication(records.doseLogs, medication.id);
-
-      return joinDoseLogs(scheduledDoses, doseLogs, { startDate, endDate }).map((dose) => {
-        const scheduledAt = getScheduledAt(dose);
-        const status = getDoseStatus(scheduledAt, dose.doseLogs, now);
-        return { ...dose, medication, scheduledAt, status };
-      });
+  return joinDoseLogs(
+    { ...records, doseLogs: sortDoseLogs(records.doseLogs) },
+    { startDate, endDate },
+  )
+    .map(({ medication, scheduledDate, scheduledTime, source, isOrphaned, doseLogs }) => {
+      const scheduledAt = getScheduledAt({ scheduledDate, scheduledTime });
+      // A skipped dose can still be given, so it keeps following the schedule's amount.
+      const { dose, unit } = listTakenLogs(doseLogs)[0] ?? source;
+      return {
+        medicationId: medication.id,
+        medication,
+        scheduledDate,
+        scheduledTime,
+        scheduledAt,
+        dose,
+        unit,
+        doseLogs,
+        isOrphaned,
+        status: getDoseStatus(scheduledAt, doseLogs, now),
+      };
     })
     .sort((first, second) => first.scheduledAt.getTime() - second.scheduledAt.getTime());
 }
@@ -101,8 +88,28 @@ export function listDoses<Log extends DoseLog>(
   query: DoseQuery,
 ): Dose<Log>[] {
   return listAllDoses(records, query).filter(
-    (dose) =>
-      dose.doseLogs.length > 0 ||
-      wasRecordable(dose, filterByMedication(records.stops, dose.medicationId), query.child),
+    (dose) => dose.doseLogs.length > 0 || wasRecordable(dose, records.stops, query.child),
   );
+}
+
+/**
+ * Lists the status of each dose of `listDoses`, in no particular order. It suits years of doses,
+ * because it needs only a summary of each log, and the instant only of a dose without one.
+ */
+export function listDoseOutcomes(records: DoseRecords, query: DoseQuery): DoseOutcome[] {
+  const { child, now } = query;
+  const getScheduledAt = createCachedGetScheduledAt(child.timeZone);
+
+  return joinDoseLogs(records, query)
+    .map((dose) => {
+      const { medication, scheduledDate } = dose;
+      const recordedStatus = getRecordedStatus(dose.doseLogs);
+      if (recordedStatus) return { medication, date: scheduledDate, status: recordedStatus };
+
+      const scheduledAt = getScheduledAt(dose);
+      if (!wasRecordable({ medication, scheduledDate, scheduledAt }, records.stops, child))
+        return null;
+      return { medication, date: scheduledDate, status: getDoseStatus(scheduledAt, [], now) };
+    })
+    .filter((outcome) => outcome !== null);
 }

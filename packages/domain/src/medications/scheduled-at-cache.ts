@@ -1,12 +1,11 @@
-import type { ScheduledDose } from './scheduled-doses.ts';
-import { getInstant } from '../time/time-zones.ts';
+import type { DoseTime } from './scheduled-doses.ts';
+import { getInstant, splitDateTime } from '../time/time-zones.ts';
 import { createWeeklyOffsetCache } from '../time/weekly-offset-cache.ts';
 
 /** Returns `getScheduledAt` for `timeZone`, for use on thousands of doses. */
-export function createCachedGetScheduledAt(timeZone: string): (dose: ScheduledDose) => Date {
+export function createCachedGetScheduledAt(timeZone: string): (dose: DoseTime) => Date {
   const getOffsetMs = createWeeklyOffsetCache((localTimeMs) => {
-    const isoDateTime = new Date(localTimeMs).toISOString();
-    const dateTime = { date: isoDateTime.slice(0, 10), time: isoDateTime.slice(11, 16) };
+    const dateTime = splitDateTime(new Date(localTimeMs).toISOString());
     return localTimeMs - getInstant(dateTime, timeZone).getTime();
   });
 

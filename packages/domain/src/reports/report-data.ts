@@ -1,8 +1,11 @@
 import type { Child } from '../children/child.ts';
-import type { BehaviourNote } from '../insights/behaviour-statistics.ts';
-import { getMedicationInsights, type MedicationInsights } from '../insights/medication-insights.ts';
+import {
+  getMedicationInsights,
+  type MedicationInsights,
+  type UsageRecords,
+} from '../insights/medication-insights.ts';
+import type { NoteDay } from '../insights/note-day.ts';
 import { getNoteInsights, type NoteInsights } from '../insights/note-insights.ts';
-import type { StatisticsNote } from '../insights/note-statistics.ts';
 import type { Measurement } from '../measurements/measurement.ts';
 import type { MedicationRecords } from '../medications/medication-records.ts';
 import { hasRight } from '../memberships/rights.ts';
@@ -16,9 +19,9 @@ export interface ReportInput {
   >;
   range: DateRange;
   now: Date;
-  notes: (StatisticsNote & BehaviourNote)[];
+  noteDays: NoteDay[];
   measurements: Measurement[];
-  medicationRecords: MedicationRecords;
+  medicationRecords: UsageRecords;
 }
 
 /** The figures that Insights shows and the PDF prints. An area that the viewer lacks is null. */
@@ -40,7 +43,7 @@ export function getReportData(input: ReportInput): ReportData {
     child,
     range,
     today: getLocalDate(now, child.timeZone),
-    notes: canViewNotes ? getNoteInsights(input.notes, range) : null,
+    notes: canViewNotes ? getNoteInsights(input.noteDays, range) : null,
     measurements: canViewNotes
       ? input.measurements.filter(({ measuredDate }) => measuredDate <= range.endDate)
       : null,

@@ -1,9 +1,17 @@
 import { expect, test } from 'vitest';
 
-import { getMonthRange, getTrailingRange, isDateInRange } from './dates.ts';
+import { getMonthRange, getTrailingRange, isDateInRange, listDates } from './dates.ts';
 
 test('February of a leap year ends on the 29th', () => {
   expect(getMonthRange('2028-02-10')).toEqual({ startDate: '2028-02-01', endDate: '2028-02-29' });
+});
+
+test.each([
+  ['2028-02-28', '2028-03-01', ['2028-02-28', '2028-02-29', '2028-03-01']],
+  ['2026-12-31', '2027-01-01', ['2026-12-31', '2027-01-01']],
+  ['2027-01-02', '2027-01-01', []],
+])('listDates from %s to %s', (startDate, endDate, expectedDates) => {
+  expect(listDates({ startDate, endDate })).toEqual(expectedDates);
 });
 
 test('a trailing range counts its endDate', () => {

@@ -19,6 +19,21 @@ export function isDateInRange(date: string, { startDate, endDate }: OpenDateRang
   return startDate <= date && (!endDate || date <= endDate);
 }
 
+export function getEarlierDate(first: string, second: string): string {
+  return first < second ? first : second;
+}
+
+export function getLaterDate(first: string, second: string): string {
+  return first > second ? first : second;
+}
+
+export function filterByDateRange<Item extends { date: string }>(
+  items: readonly Item[],
+  range: OpenDateRange,
+): Item[] {
+  return items.filter(({ date }) => isDateInRange(date, range));
+}
+
 export function addDays(date: string, dayCount: number): string {
   return addMilliseconds(date, dayCount * DAY_MS)
     .toISOString()
@@ -39,6 +54,11 @@ export function getStartOfMonth(date: string): string {
   return `${getYearMonth(date)}-01`;
 }
 
+export function getEndOfMonth(date: string): string {
+  const dateInNextMonth = addDays(getStartOfMonth(date), 31);
+  return addDays(getStartOfMonth(dateInNextMonth), -1);
+}
+
 /** Returns `monthCount` whole months, from the month of `date`. */
 export function getMonthRange(date: string, monthCount = 1): DateRange {
   const startDate = getStartOfMonth(date);
@@ -55,9 +75,24 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+/** Uses Date once a month, because it is much slower than joining strings. */
 export function listDates({ startDate, endDate }: DateRange): string[] {
-  const dateCount = Math.max(0, countDaysBetween(startDate, endDate) + 1);
-  return Array.from({ length: dateCount }, (_, index) => addDays(startDate, index));
+  const dates: string[] = [];
+  let firstDate = startDate;
+  while (firstDate <= endDate) {
+    const yearMonth = getYearMonth(firstDate);
+    const lastDate = getEarlierDate(getEndOfMonth(firstDate), endDate);
+    const lastDay = getDayOfMonth(lastDate);
+    for (let day = getDayOfMonth(firstDate); day <= lastDay; day += 1) {
+      dates.push(`${yearMonth}-${String(day).padStart(2, '0')}`);
+    }
+    firstDate = addDays(lastDate, 1);
+  }
+  return dates;
+}
+
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8, 10));
 }
 
 /** Returns 1 for Monday through 7 for Sunday. */

@@ -1,5 +1,5 @@
 // Canadian English date text. Intl's en-CA output differs between iOS, Android and Node.
-import { countDaysBetween, getAge, getDayOfWeek, type DateRange } from './dates.ts';
+import { countDaysBetween, getAge, getDayOfMonth, getDayOfWeek, type DateRange } from './dates.ts';
 import { getLocalDate, getLocalDateTime } from './time-zones.ts';
 import { formatCount } from '../text/format-count.ts';
 
@@ -36,7 +36,7 @@ export function formatTime(time: string): string {
 
 /** Formats "2027-02-01" as "Feb 1". */
 export function formatMonthAndDay(date: string): string {
-  return `${getMonthName(date).slice(0, 3)} ${Number(date.slice(8, 10))}`;
+  return `${getMonthName(date).slice(0, 3)} ${getDayOfMonth(date)}`;
 }
 
 /** Formats "2027-02-01" as "Mon, Feb 1". */

@@ -9,11 +9,16 @@ export interface LocalDateTime {
   time: string;
 }
 
+/** Ignores the seconds and the offset of `isoDateTime`. */
+export function splitDateTime(isoDateTime: string): LocalDateTime {
+  return { date: isoDateTime.slice(0, 10), time: isoDateTime.slice(11, 16) };
+}
+
 export function getLocalDateTime(instant: Date | string, timeZone: string): LocalDateTime {
   const isoDateTime = Temporal.Instant.fromEpochMilliseconds(new Date(instant).getTime())
     .toZonedDateTimeISO(timeZone)
     .toString();
-  return { date: isoDateTime.slice(0, 10), time: isoDateTime.slice(11, 16) };
+  return splitDateTime(isoDateTime);
 }
 
 export function getLocalDate(instant: Date | string, timeZone: string): string {

@@ -5,13 +5,32 @@ import {
 } from '@care/domain/sync/collections';
 import type { GeneratedAlways } from 'kysely';
 
+import { buildFoldedText } from '../text-search.ts';
+
+/** The value of `notes.searchText`. */
+const NOTE_SEARCH_TEXT = buildFoldedText(`concat_ws(
+  ' ', record ->> 'text', record ->> 'tags', record ->> 'antecedent', record ->> 'caregiverResponse'
+)`);
+
 /**
  * A collection's table stores each record as JSON. Each field listed here is also a generated
  * column, and each list is an index, after `childId`, over the records that are not deleted.
  */
 const collectionIndexes = {
   notes: [
-    ['occurredDate', 'occurredAt'],
+    // Holds every column that Insights and a search read, so that neither decrypts or parses records.
+    [
+      'occurredDate',
+      'occurredAt',
+      'category',
+      'sleepHours',
+      'isNap',
+      'moodScore',
+      'antecedent',
+      'durationMinutes',
+      'id',
+      'searchText',
+    ],
     ['category', 'occurredDate', 'occurredAt'],
     ['isMilestone', 'occurredDate'],
   ],
@@ -20,12 +39,16 @@ const collectionIndexes = {
   medicationSchedules: [['medicationId']],
   medicationStops: [['medicationId']],
   schoolBreaks: [['endDate']],
-  doseLogs: [['scheduledDate'], ['medicationId', 'administeredAt'], ['administeredAt']],
+  doseLogs: [
+    ['scheduledDate', 'scheduledTime', 'medicationId', 'status'],
+    ['medicationId', 'administeredAt'],
+    ['administeredAt'],
+  ],
   events: [['startAt'], ['endAt', 'startAt'], ['seriesId', 'startAt'], ['type', 'done', 'startAt']],
   documents: [['kind']],
   interactionFlags: [],
   interactionChecks: [],
-} satisfies { [Name in CollectionName]: (keyof CollectionRecords[Name])[][] };
+} satisfies { [Name in CollectionName]: (keyof CollectionRecords[Name] | 'searchText')[][] };
 
 type GeneratedField<Name extends CollectionName> = (
   (typeof collectionIndexes)[Name][number][number] | 'deletedAt'
@@ -41,11 +64,16 @@ export type CollectionTables = {
   };
 };
 
+function buildGeneratedColumn(field: string): string {
+  const value = field === 'searchText' ? NOTE_SEARCH_TEXT : `record ->> '${field}'`;
+  return `${field} as (${value}) stored`;
+}
+
 function buildStatements(tableName: CollectionName): string[] {
   const indexes: string[][] = collectionIndexes[tableName];
-  const generatedColumns = [...new Set(['deletedAt', ...indexes.flat()])].map(
-    (field) => `${field} as (record ->> '${field}') stored`,
-  );
+  const generatedColumns = [...new Set(['deletedAt', ...indexes.flat()])]
+    .filter((field) => field !== 'id')
+    .map(buildGeneratedColumn);
 
   return [
     `create table ${tableName} (

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { listRecords } from '../../database/records.ts';
 import type { DocumentUpload } from '../../database/tables/documents.ts';
-import { matchSearchText } from '../../database/text-search.ts';
+import { buildFoldedText, matchSearchText } from '../../database/text-search.ts';
 
 export interface DocumentFilter {
   kind: DocumentKind | null;
@@ -19,7 +19,7 @@ export function listDocuments(
 ): Promise<Document[]> {
   return listRecords(database, 'documents', childId, (query) =>
     (kind ? query.where('kind', '=', kind) : query)
-      .where(matchSearchText(['title'], searchText))
+      .where(matchSearchText(buildFoldedText("record ->> 'title'"), searchText))
       .orderBy(sql`coalesce(record ->> 'docDate', record ->> 'updatedAt')`, 'desc')
       .orderBy(sql`record ->> 'updatedAt'`, 'desc'),
   );

@@ -3,14 +3,15 @@ import { findPatterns, getPatternNoteRange } from '@care/domain/insights/find-pa
 import { listDatedChanges } from '@care/domain/insights/medication-insights';
 import type { Pattern } from '@care/domain/insights/pattern';
 import { getInsightRange, type RangeKey } from '@care/domain/insights/ranges';
-import type { ReportData } from '@care/domain/reports/report-data';
-import type { DateRange } from '@care/domain/time/dates';
+import { getReportData, type ReportData } from '@care/domain/reports/report-data';
+import { addDays, type DateRange } from '@care/domain/time/dates';
 import { getLocalDate } from '@care/domain/time/time-zones';
+import { sql } from 'kysely';
 
 import type { Database } from '../../database/database.ts';
-import { listRecords } from '../../database/records.ts';
-import { loadMedicationRecords } from '../medications/queries.ts';
-import { listNoteValues, loadReportData } from '../reports/queries.ts';
+import { listRecords, type LocalRecord } from '../../database/records.ts';
+import { listNoteDays } from '../reports/list-note-days.ts';
+import { loadReportInput } from '../reports/queries.ts';
 
 /** Returns the first date with a note or a dose. A dose counts from its medication's `createdAt`. */
 async function findFirstRecordDate(database: Database, child: Child): Promise<string | undefined> {
@@ -52,12 +53,34 @@ export async function loadInsightRange(
 export async function loadInsights(database: Database, query: InsightQuery): Promise<Insights> {
   const { child, now } = query;
   const range = await loadInsightRange(database, query);
-  const extendedRange = getPatternNoteRange(range);
-  const notes = await listNoteValues(database, child.id, extendedRange);
-  const reportData = await loadReportData(database, { child, range, now, notes });
+  const input = await loadReportInput(database, { child, range, now });
 
-  const medicationRecords = await loadMedicationRecords(database, child);
-  const medicationChanges = listDatedChanges(medicationRecords, extendedRange);
-  const patterns = findPatterns({ notes, medicationChanges, range, timeZone: child.timeZone });
-  return { ...reportData, patterns };
+  const extendedRange = getPatternNoteRange(range);
+  const precedingRange = { ...extendedRange, endDate: addDays(range.startDate, -1) };
+  const patterns = findPatterns({
+    noteDays: [...(await listNoteDays(database, child.id, precedingRange)), ...input.noteDays],
+    medicationChanges: listDatedChanges(input.medicationRecords, extendedRange),
+    range,
+    timeZone: child.timeZone,
+  });
+  return { ...getReportData(input), patterns };
+}
+
+/** Newest first. */
+export function listPatternNotes(
+  database: Database,
+  childId: string,
+  { category, noteFilter: { field, values } }: Pick<Pattern, 'category' | 'noteFilter'>,
+  limit: number,
+): Promise<LocalRecord<'notes'>[]> {
+  // One JSON parameter, because SQLite limits the number of parameters.
+  const valueList = sql`(select value from json_each(${JSON.stringify(values)}))`;
+  return listRecords(database, 'notes', childId, (query) =>
+    query
+      .where('category', '=', category)
+      .where(sql<boolean>`${sql.ref(field)} in ${valueList}`)
+      .orderBy('occurredDate', 'desc')
+      .orderBy('occurredAt', 'desc')
+      .limit(limit),
+  );
 }

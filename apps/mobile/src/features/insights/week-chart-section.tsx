@@ -18,7 +18,7 @@ import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
 import { getMoodIcon } from '../notes/note-icons.ts';
-import { listNoteValues } from '../reports/queries.ts';
+import { listNoteDays } from '../reports/list-note-days.ts';
 
 function openInsights(): void {
   router.navigate('/insights');
@@ -71,7 +71,7 @@ export function WeekChartSection(): ReactElement | null {
     key: ['weekChart', child.id, week],
     tables: ['notes'],
     runQuery: async (database) =>
-      listDaySummaries(await listNoteValues(database, child.id, week), week),
+      listDaySummaries(await listNoteDays(database, child.id, week), week),
   });
   if (!canAccess(child, 'insights', 'view') || !canAccess(child, 'notes', 'view')) return null;
 

@@ -38,22 +38,30 @@ async function listMedications(database: Database, childId: string): Promise<Med
   return rows.map(({ record }) => JSON.parse(record) as Medication);
 }
 
-async function listDoseLogs(
+/** Lists the logs of the doses given as needed in `range`. */
+export function listUnscheduledLogs(
   database: Database,
   child: ChildScope,
   range: DateRange,
 ): Promise<LocalDoseLog[]> {
   const { startAt, endAt } = getAdministeredAtRange(range, child.timeZone);
-  const scheduledLogs = await listRecords(database, 'doseLogs', child.id, (query) =>
-    query.where('scheduledDate', '>=', range.startDate).where('scheduledDate', '<=', range.endDate),
-  );
-  const asNeededLogs = await listRecords(database, 'doseLogs', child.id, (query) =>
+  return listRecords(database, 'doseLogs', child.id, (query) =>
     query
       .where('scheduledDate', 'is', null)
       .where('administeredAt', '>=', startAt)
       .where('administeredAt', '<', endAt),
   );
-  return [...scheduledLogs, ...asNeededLogs];
+}
+
+async function listDoseLogs(
+  database: Database,
+  child: ChildScope,
+  range: DateRange,
+): Promise<LocalDoseLog[]> {
+  const scheduledLogs = await listRecords(database, 'doseLogs', child.id, (query) =>
+    query.where('scheduledDate', '>=', range.startDate).where('scheduledDate', '<=', range.endDate),
+  );
+  return [...scheduledLogs, ...(await listUnscheduledLogs(database, child, range))];
 }
 
 /**

@@ -1,13 +1,10 @@
 import { buildNote } from '@care/domain/test/build-note';
 
 import { listNotes } from './queries.ts';
-import { NodeDatabaseStorage } from '../../../test/node-database-storage.ts';
-import { openDatabase } from '../../database/database.ts';
-import { storeRecords } from '../../sync/stored-records.ts';
+import { createNoteDatabase } from '../../../test/create-note-database.ts';
 
 async function listTexts(notes, filter = {}) {
-  const { database } = await openDatabase(await new NodeDatabaseStorage().openDatabase('user'));
-  await storeRecords(database, { childId: 'child', collection: 'notes' }, notes);
+  const database = await createNoteDatabase(notes);
   return (await listNotes(database, 'child', filter)).map(({ text }) => text);
 }
 
@@ -24,12 +21,17 @@ test.each([
   ['ECOLE', 'Bonne journée à l’école'],
   ["didn't", 'She didn’t eat'],
   ['shoes tied', 'Tied her shoes'],
+  ['школа', 'Написала ШКОЛА'],
   ['100%', 'Ate 100% of lunch'],
   ['[a]*?^', 'Typed [a]*?^ on the tablet'],
 ])('a search for "%s" finds only "%s"', async (searchText, text) => {
   const notes = [buildNote({ text }), buildNote({ text: 'Walked 1000 steps' })];
 
   expect(await listTexts(notes, { searchText })).toEqual([text]);
+});
+
+test('a letter with accented forms does not match another letter', async () => {
+  expect(await listTexts([buildNote({ text: 'Bad night' })], { searchText: 'bed' })).toEqual([]);
 });
 
 test('a search matches tags', async () => {

@@ -4,8 +4,6 @@ import type { Database } from '../../database/database.ts';
 import { listRecords, type LocalRecord } from '../../database/records.ts';
 import { matchSearchText } from '../../database/text-search.ts';
 
-const SEARCHED_FIELDS = ['text', 'tags', 'antecedent', 'caregiverResponse'];
-
 export interface NoteFilter {
   category?: NoteCategory | null;
   startDate?: string | null;
@@ -25,7 +23,7 @@ export function listNotes(
     if (category) query = query.where('category', '=', category);
     if (startDate) query = query.where('occurredDate', '>=', startDate);
     if (endDate) query = query.where('occurredDate', '<=', endDate);
-    if (searchText) query = query.where(matchSearchText(SEARCHED_FIELDS, searchText));
+    if (searchText) query = query.where(matchSearchText('searchText', searchText));
     return limit === undefined ? query : query.limit(limit);
   });
 }

@@ -1,4 +1,4 @@
-import { getSleepByNight } from '@care/domain/insights/daily-values';
+import { getNightHours } from '@care/domain/insights/note-day';
 import { getSleepChoices, NAP_HOURS } from '@care/domain/quick-log/choices';
 import { createSleepNote } from '@care/domain/quick-log/quick-notes';
 import { getDefaultWakingTime, getWakingInstant } from '@care/domain/quick-log/sleep-times';
@@ -41,7 +41,9 @@ export function SleepSheet({ recentNotes, onDismiss }: CategorySheetProps): Reac
   const hasUsualHours = usualHours.length > 0;
   const wakingAt = getWakingInstant(getDefaultWakingTime(now, timeZone), now, timeZone) ?? now;
   const wakingDate = getLocalDate(wakingAt, timeZone);
-  const loggedNight = getSleepByNight(recentNotes).find(({ date }) => date === wakingDate);
+  const loggedHours = getNightHours({
+    sleepNotes: recentNotes.filter((note) => note.occurredDate === wakingDate),
+  });
 
   const saveNight = (sleepHours: number): void =>
     saveAction.run(createSleepNote({ sleepHours, isNap: false }, wakingAt, timeZone));
@@ -56,10 +58,8 @@ export function SleepSheet({ recentNotes, onDismiss }: CategorySheetProps): Reac
         onPress={setMode}
         formatLabel={(choice) => modeLabels[choice]}
       />
-      {loggedNight && mode !== 'nap' && (
-        <Notice
-          message={`Last night is already logged: ${formatCount(loggedNight.value, 'hour')}`}
-        />
+      {loggedHours !== null && mode !== 'nap' && (
+        <Notice message={`Last night is already logged: ${formatCount(loggedHours, 'hour')}`} />
       )}
       {mode === 'hours' && (
         <>

@@ -1,4 +1,5 @@
 import type { Child } from '@care/domain/children/child';
+import { getPatternNoteRange } from '@care/domain/insights/find-patterns';
 import { hasRight } from '@care/domain/memberships/rights';
 import { getDayOfWeek, type DateRange } from '@care/domain/time/dates';
 import { formatAge, getWeekdayName } from '@care/domain/time/format';
@@ -11,8 +12,8 @@ import {
 } from './event-section.ts';
 import type { ExcerptScope } from './excerpt-scope.ts';
 import { findDateRanges } from './find-date-ranges.ts';
+import { listNoteDays } from './list-note-days.ts';
 import { listMedicationSections, loadMedicationHistory } from './medication-sections.ts';
-import { listFigureNotes } from './note-queries.ts';
 import { loadNoteSections } from './note-sections.ts';
 import { serializeExcerpt, type Excerpt, type ExcerptSection } from './serialize-excerpt.ts';
 import { listStatisticsSections } from './statistics-sections.ts';
@@ -68,7 +69,9 @@ export async function buildExcerpt(
     question: question ?? null,
   };
   const canViewNotes = hasRight(child.rights, 'notes', 'view');
-  const notes = canViewNotes ? await listFigureNotes(transaction, scope) : null;
+  const noteDays = canViewNotes
+    ? await listNoteDays(transaction, child.id, getPatternNoteRange(scope.range))
+    : null;
   const medicationHistory = hasRight(child.rights, 'meds', 'view')
     ? await loadMedicationHistory(transaction, scope)
     : null;
@@ -80,6 +83,6 @@ export async function buildExcerpt(
   if (question !== undefined && hasRight(child.rights, 'calendar', 'view'))
     sections.push(await loadEventSection(transaction, scope));
   if (canViewNotes) sections.push(...(await loadNoteSections(transaction, scope)));
-  sections.push(...listStatisticsSections({ notes, medicationHistory }, scope));
+  sections.push(...listStatisticsSections({ noteDays, medicationHistory }, scope));
   return serializeExcerpt(sections);
 }

@@ -6,15 +6,28 @@ import {
   listAsNeededLogs,
   type DoseLog,
 } from '@care/domain/medications/dose-log';
-import { listDoses, type Dose } from '@care/domain/medications/doses';
+import type { DoseLogSummary } from '@care/domain/medications/dose-status';
+import {
+  listDoseOutcomes,
+  listDoses,
+  type Dose,
+  type DoseOutcome,
+} from '@care/domain/medications/doses';
 import { getCurrentSchedule } from '@care/domain/medications/effective-schedules';
 import { formatAmount, formatDosage } from '@care/domain/medications/labels';
 import type { MedicationRecords } from '@care/domain/medications/medication-records';
 import { getMedicationStatus } from '@care/domain/medications/medication-status';
-import { addMonths, getTrailingRange, isDateInRange } from '@care/domain/time/dates';
+import {
+  addMonths,
+  getEarlierDate,
+  getLaterDate,
+  getTrailingRange,
+  isDateInRange,
+  type DateRange,
+} from '@care/domain/time/dates';
 import { getLocalDateTime, type LocalDateTime } from '@care/domain/time/time-zones';
 
-import type { ExcerptScope } from './excerpt-scope.ts';
+import { listFigurePeriods, type ExcerptScope } from './excerpt-scope.ts';
 import type { ExcerptEntry, ExcerptSection } from './serialize-excerpt.ts';
 import type { Transaction } from '../../../database/transaction.ts';
 import { loadMedicationRecords } from '../../medications/queries.ts';
@@ -25,7 +38,9 @@ const RECENT_DOSE_DAY_COUNT = 3;
 
 export interface MedicationHistory {
   records: MedicationRecords;
-  /** The doses of the scope's range, oldest first. */
+  /** Covers the scope's range. */
+  doseOutcomes: DoseOutcome[];
+  /** Oldest first. Like `asNeededDoses`, it starts with the earliest period that has figures. */
   doses: Dose[];
   asNeededDoses: (LocalDateTime & { medication: string; amount: string })[];
   /** Oldest first, including changes entered ahead. */
@@ -36,21 +51,40 @@ function getLocalLogTime(doseLog: DoseLog, timeZone: string): LocalDateTime {
   return getLocalDateTime(getDoseLogInstant(doseLog), timeZone);
 }
 
+function listDoseLogSummaries(
+  transaction: Transaction,
+  childId: string,
+  { startDate, endDate }: DateRange,
+): Promise<DoseLogSummary[]> {
+  return transaction
+    .selectFrom('doseLogs')
+    .select(['medicationId', 'scheduledDate', 'scheduledTime', 'status'])
+    .where('childId', '=', childId)
+    .where('deletedAt', 'is', null)
+    .where((expression) => expression.between('scheduledDate', startDate, endDate))
+    .execute();
+}
+
 export async function loadMedicationHistory(
   transaction: Transaction,
-  { child, now, range }: ExcerptScope,
+  scope: ExcerptScope,
 ): Promise<MedicationHistory> {
-  const earliestDate = addMonths(range.endDate, -DOSE_HISTORY_MONTH_COUNT);
-  const doseRange = {
-    ...range,
-    startDate: range.startDate > earliestDate ? range.startDate : earliestDate,
-  };
-  const records = await loadMedicationRecords(transaction, child, doseRange);
+  const { child, now, range } = scope;
+  const { endDate } = range;
+  const startDate = getLaterDate(range.startDate, addMonths(endDate, -DOSE_HISTORY_MONTH_COUNT));
+  const firstPeriodDate = listFigurePeriods(scope)
+    .map((period) => period.startDate)
+    .reduce(getEarlierDate);
+  const detailRange = { startDate: getLaterDate(startDate, firstPeriodDate), endDate };
+
+  const records = await loadMedicationRecords(transaction, child, detailRange);
+  const doseLogs = await listDoseLogSummaries(transaction, child.id, { startDate, endDate });
   const namesById = new Map(records.medications.map(({ id, name }) => [id, name]));
 
   return {
     records,
-    doses: listDoses(records, { child, now, ...doseRange }),
+    doseOutcomes: listDoseOutcomes({ ...records, doseLogs }, { child, now, startDate, endDate }),
+    doses: listDoses(records, { child, now, ...detailRange }),
     asNeededDoses: listAsNeededLogs(records.doseLogs).flatMap((doseLog) => {
       const medication = namesById.get(doseLog.medicationId);
       if (!medication) return [];

@@ -1,5 +1,3 @@
-import { getPatternNoteRange } from '@care/domain/insights/find-patterns';
-import type { PatternNote } from '@care/domain/insights/pattern';
 import type { CareNote } from '@care/domain/notes/care-note';
 import type { DateRange } from '@care/domain/time/dates';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
@@ -11,8 +9,6 @@ import type { Transaction } from '../../../database/transaction.ts';
 /** More than any section can hold, so that reaching it marks the section as cut. */
 const MAXIMUM_NOTE_COUNT = 400;
 const MAXIMUM_SEARCH_TERM_COUNT = 16;
-
-export type FigureNote = PatternNote & Pick<CareNote, 'durationMinutes'>;
 
 function matchAnyRange(ranges: DateRange[]): RawBuilder<boolean> {
   const conditions = ranges.map(
@@ -31,17 +27,6 @@ function selectNotes(
     .where('childId', '=', childId)
     .where('deletedAt', 'is', null)
     .where(matchAnyRange(ranges));
-}
-
-/** Lists the fields that statistics and patterns need, without the text. */
-export function listFigureNotes(
-  transaction: Transaction,
-  { child, range }: ExcerptScope,
-): Promise<FigureNote[]> {
-  return selectNotes(transaction, child.id, [getPatternNoteRange(range)])
-    .select(['id', 'category', 'occurredAt', 'occurredDate', 'sleepHours', 'isNap', 'moodScore'])
-    .select(['antecedent', 'durationMinutes'])
-    .execute();
 }
 
 export function listRecentNotes(
@@ -88,23 +73,29 @@ export async function listMatchingNotes(
       where length(lexeme) >= 2 and lexeme !~ '[[:punct:][:digit:][:space:]]'
       order by positions[1] desc limit ${MAXIMUM_SEARCH_TERM_COUNT}
     ), candidates as materialized (
-      select id, lower(concat_ws(' ', text, antecedent, caregiver_response, tags)) as searched_text
+      select id, occurred_at, occurred_date, is_milestone,
+        lower(concat_ws(' ', text, antecedent, caregiver_response, tags)) as searched_text
       from notes where child_id = ${child.id} and deleted_at is null and ${matchAnyRange([range])}
-    ), matches as (
-      select id, count(*) over (partition by pattern) as match_count
+    ), matches as materialized (
+      select id, occurred_at, occurred_date, is_milestone, prefix
       from candidates join terms
         on case when strpos(searched_text, prefix) > 0 then searched_text ~ pattern end
+    ), weights as (
+      select prefix, round(100 * ln(1 + (select count(*) from candidates)::float / count(*))) as weight
+      from matches group by prefix
     ), scores as (
-      select id, sum(round(100 * ln(1 + (select count(*) from candidates)::float / match_count))) as score
-      from matches group by id
+      select id, occurred_at, occurred_date, is_milestone, sum(weight) as score
+      from matches join weights using (prefix) group by 1, 2, 3, 4
+    ), best_matches as (
+      select id from scores
+      window ties as (partition by score)
+      order by score * (1 + ${matchAnyRange(periods)}::int) desc, is_milestone desc, least(
+        row_number() over (ties order by occurred_at), row_number() over (ties order by occurred_at desc)
+      )
+      limit ${MAXIMUM_NOTE_COUNT}
     )
-    select notes.* from scores join notes using (id)
-    where child_id = ${child.id}
-    window ties as (partition by score)
-    order by score * (1 + ${matchAnyRange(periods)}::int) desc, is_milestone desc, least(
-      row_number() over (ties order by occurred_at), row_number() over (ties order by occurred_at desc)
-    )
-    limit ${MAXIMUM_NOTE_COUNT}
+    select notes.* from unnest(array(table best_matches)) with ordinality as ranks (id, rank)
+    join notes using (id) where child_id = ${child.id} order by rank
   `.execute(transaction);
   return rows;
 }

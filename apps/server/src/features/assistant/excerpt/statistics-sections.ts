@@ -2,6 +2,7 @@
 import { getBehaviourStatistics } from '@care/domain/insights/behaviour-statistics';
 import { findPatterns } from '@care/domain/insights/find-patterns';
 import { roundPercentage } from '@care/domain/insights/labels';
+import type { NoteDay } from '@care/domain/insights/note-day';
 import { getMonthlyStatistics, getNoteStatistics } from '@care/domain/insights/note-statistics';
 import {
   getAdherence,
@@ -10,24 +11,22 @@ import {
 } from '@care/domain/medications/adherence';
 import { hasRight } from '@care/domain/memberships/rights';
 import {
+  filterByDateRange,
   getTrailingRange,
   getYearMonth,
-  isDateInRange,
   type DateRange,
 } from '@care/domain/time/dates';
 
-import type { ExcerptScope } from './excerpt-scope.ts';
+import { listFigurePeriods, type ExcerptScope } from './excerpt-scope.ts';
 import type { MedicationHistory } from './medication-sections.ts';
-import type { FigureNote } from './note-queries.ts';
 import type { ExcerptSection } from './serialize-excerpt.ts';
 
-const RECENT_PERIOD_DAY_COUNTS = [7, 30];
 const PATTERN_DAY_COUNT = 90;
 const MAXIMUM_ANTECEDENT_COUNT = 5;
 
 /** A source is null if the user may not view its area. */
 interface FigureSources {
-  notes: FigureNote[] | null;
+  noteDays: NoteDay[] | null;
   medicationHistory: MedicationHistory | null;
 }
 
@@ -35,11 +34,11 @@ function getRoundedPercentage({ percentage }: Adherence): number | null {
   return percentage === null ? null : roundPercentage(percentage);
 }
 
-function getNoteFigures(notes: FigureNote[], period: DateRange): object {
-  const periodNotes = notes.filter((note) => isDateInRange(note.occurredDate, period));
-  const behaviour = getBehaviourStatistics(periodNotes);
+function getNoteFigures(noteDays: NoteDay[], period: DateRange): object {
+  const periodDays = filterByDateRange(noteDays, period);
+  const behaviour = getBehaviourStatistics(periodDays);
   return {
-    ...getNoteStatistics(periodNotes),
+    ...getNoteStatistics(periodDays),
     behaviour: {
       ...behaviour,
       antecedentCounts: behaviour.antecedentCounts.slice(0, MAXIMUM_ANTECEDENT_COUNT),
@@ -47,10 +46,13 @@ function getNoteFigures(notes: FigureNote[], period: DateRange): object {
   };
 }
 
-function getDoseFigures({ doses, asNeededDoses }: MedicationHistory, period: DateRange): object {
-  const periodDoses = doses.filter((dose) => isDateInRange(dose.scheduledDate, period));
+function getDoseFigures(
+  { doseOutcomes, asNeededDoses }: MedicationHistory,
+  period: DateRange,
+): object {
+  const periodDoses = filterByDateRange(doseOutcomes, period);
   const asNeededDosesByMedication = Map.groupBy(
-    asNeededDoses.filter(({ date }) => isDateInRange(date, period)),
+    filterByDateRange(asNeededDoses, period),
     ({ medication }) => medication,
   );
   return {
@@ -68,15 +70,15 @@ function getDoseFigures({ doses, asNeededDoses }: MedicationHistory, period: Dat
 
 /** Newest first. Has few fields, so that ten years fit. */
 function listMonthlyFigures(
-  { notes, medicationHistory }: FigureSources,
+  { noteDays, medicationHistory }: FigureSources,
   range: DateRange,
 ): object[] {
-  const rangeNotes = (notes ?? []).filter((note) => isDateInRange(note.occurredDate, range));
+  const rangeDays = filterByDateRange(noteDays ?? [], range);
   const statisticsByMonth = new Map(
-    getMonthlyStatistics(rangeNotes).map((statistics) => [statistics.month, statistics]),
+    getMonthlyStatistics(rangeDays).map((statistics) => [statistics.month, statistics]),
   );
-  const dosesByMonth = Map.groupBy(medicationHistory?.doses ?? [], (dose) =>
-    getYearMonth(dose.scheduledDate),
+  const dosesByMonth = Map.groupBy(medicationHistory?.doseOutcomes ?? [], (dose) =>
+    getYearMonth(dose.date),
   );
   const months = [...new Set([...statisticsByMonth.keys(), ...dosesByMonth.keys()])];
 
@@ -99,10 +101,10 @@ function listMonthlyFigures(
 }
 
 function listPatterns(
-  { notes, medicationHistory }: FigureSources,
+  { noteDays, medicationHistory }: FigureSources,
   { child, today, periods, question }: ExcerptScope,
 ): object[] {
-  if (!notes || !hasRight(child.rights, 'insights', 'view')) return [];
+  if (!noteDays || !hasRight(child.rights, 'insights', 'view')) return [];
 
   const ranges =
     question === null
@@ -110,7 +112,7 @@ function listPatterns(
       : [...periods.slice(0, 1), getTrailingRange(today, PATTERN_DAY_COUNT)];
   const medicationChanges = medicationHistory?.changes ?? [];
   return ranges.flatMap((range) =>
-    findPatterns({ notes, medicationChanges, range, timeZone: child.timeZone }).map(
+    findPatterns({ noteDays, medicationChanges, range, timeZone: child.timeZone }).map(
       ({ title, description }) => ({ ...range, title, description }),
     ),
   );
@@ -120,14 +122,10 @@ export function listStatisticsSections(
   sources: FigureSources,
   scope: ExcerptScope,
 ): ExcerptSection[] {
-  const { notes, medicationHistory } = sources;
-  const recentPeriods = RECENT_PERIOD_DAY_COUNTS.map((dayCount) =>
-    getTrailingRange(scope.today, dayCount),
-  );
-  const periods = scope.question === null ? scope.periods : [...scope.periods, ...recentPeriods];
-  const periodFigures = periods.map((period) => ({
+  const { noteDays, medicationHistory } = sources;
+  const periodFigures = listFigurePeriods(scope).map((period) => ({
     ...period,
-    ...(notes && getNoteFigures(notes, period)),
+    ...(noteDays && getNoteFigures(noteDays, period)),
     ...(medicationHistory && getDoseFigures(medicationHistory, period)),
   }));
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createCachedGetLocalHour } from './local-hour-cache.ts';
+import { createCachedGetLocalHour } from './local-time-cache.ts';
 
 test.each([
   ['2027-02-01T04:59:00.000Z', 'America/Toronto', 23],

@@ -5,12 +5,14 @@ import { measurementKindLabels } from '../measurements/labels.ts';
 import { doseStatusLabels, formatDosage } from '../medications/labels.ts';
 import { categoryLabels } from '../notes/labels.ts';
 import type { CollectionName, CollectionRecords } from '../sync/collections.ts';
-import { getLocalDateTime } from '../time/time-zones.ts';
+import type { LocalDateTime } from '../time/time-zones.ts';
 
 export type CsvCollectionName = Exclude<CollectionName, 'interactionFlags' | 'interactionChecks'>;
 
 export interface CsvContext {
-  child: Pick<Child, 'ownerId' | 'contributors' | 'timeZone'>;
+  child: Pick<Child, 'ownerId' | 'contributors'>;
+  /** Converts to the child's time zone. */
+  getLocalDateTime: (instant: string) => LocalDateTime;
   medicationNamesById: Map<string, string>;
   documentPathsById: Map<string, string>;
 }
@@ -26,9 +28,9 @@ export interface CsvTable<Row> {
 }
 
 /** Spreadsheets parse "2027-02-01 21:30" as a time, but not ISO 8601 with a zone. */
-function formatLocalTime(instant: string | null, { child }: CsvContext): CsvCell {
+function formatLocalTime(instant: string | null, context: CsvContext): CsvCell {
   if (instant === null) return null;
-  const { date, time } = getLocalDateTime(instant, child.timeZone);
+  const { date, time } = context.getLocalDateTime(instant);
   return `${date} ${time}`;
 }
 

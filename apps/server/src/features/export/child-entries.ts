@@ -12,9 +12,11 @@ import { getDocumentPath } from '@care/domain/export/file-names';
 import { MISSING_FILE_NOTICE } from '@care/domain/export/readme';
 import { hasRight } from '@care/domain/memberships/rights';
 import { canViewCollection, COLLECTION_NAMES } from '@care/domain/sync/collections';
+import { createCachedGetLocalDateTime } from '@care/domain/time/local-time-cache';
 
 import {
-  readPages,
+  readJsonPages,
+  readRecordJsonPages,
   readRecordPages,
   requireUnreducedRights,
   type ChildScope,
@@ -58,14 +60,13 @@ function listJsonEntries(scope: ChildScope): ZipEntry[] {
     { path: 'json/child.json', openContent: () => [JSON.stringify(child, null, 2)] },
     ...COLLECTION_NAMES.filter((name) => canViewCollection(child.rights, name)).map((name) => ({
       path: `json/${name}.json`,
-      openContent: () => serializeJsonArray(readRecordPages(scope, name, 'id')),
+      openContent: () => serializeJsonArray(readRecordJsonPages(scope, name, 'version')),
     })),
     ...otherTables
       .filter(({ isVisible }) => isVisible)
       .map((table) => ({
         path: `json/${table.tableName}.json`,
-        openContent: () =>
-          serializeJsonArray(readPages<Record<'id' | 'sequence', unknown>>(scope, table)),
+        openContent: () => serializeJsonArray(readJsonPages(scope, table)),
       })),
   ];
 }
@@ -117,6 +118,7 @@ export async function listChildEntries(
   );
   const csvContext: CsvContext = {
     child,
+    getLocalDateTime: createCachedGetLocalDateTime(child.timeZone),
     medicationNamesById: new Map(medications.map(({ id, name }) => [id, name])),
     documentPathsById: new Map(documentEntries.map(({ documentId, path }) => [documentId, path])),
   };

@@ -16,18 +16,19 @@ export async function* serializeCsv<Row>(
   // Without a byte order mark, Excel does not read the file as UTF-8.
   yield stringify([Object.keys(columns)], { ...CSV_OPTIONS, bom: true });
 
+  const cellGetters = Object.values(columns);
   for await (const rows of pages) {
-    const cells = rows.map((row) => Object.values(columns).map((getCell) => getCell(row, context)));
+    const cells = rows.map((row) => cellGetters.map((getCell) => getCell(row, context)));
     yield stringify(cells, CSV_OPTIONS);
   }
 }
 
-/** Writes one array, with one row on each line. No page is empty. */
-export async function* serializeJsonArray(pages: AsyncIterable<unknown[]>): AsyncGenerator<string> {
+/** Joins the pages of `readJsonPages` into one array. */
+export async function* serializeJsonArray(pages: AsyncIterable<string>): AsyncGenerator<string> {
   let separator = '\n';
   yield '[';
-  for await (const rows of pages) {
-    yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
+  for await (const page of pages) {
+    yield separator + page;
     separator = ',\n';
   }
   yield '\n]\n';

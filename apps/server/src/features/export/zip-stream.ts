@@ -2,6 +2,9 @@ import { PassThrough, Readable } from 'node:stream';
 
 import { ZipFile } from 'yazl';
 
+/** The highest level of zlib's fast algorithm. */
+const COMPRESSION_LEVEL = 3;
+
 type Chunks = AsyncIterable<string | Uint8Array> | Iterable<string | Uint8Array>;
 
 export interface ZipEntry {
@@ -27,7 +30,10 @@ export function createZipStream(entries: ZipEntry[], modifiedAt: Date): Readable
   zipFile.on('error', (error: Error) => output.destroy(error));
 
   for (const entry of entries) {
-    const options = { mtime: modifiedAt, compress: !entry.isCompressed };
+    const options = {
+      mtime: modifiedAt,
+      compressionLevel: entry.isCompressed ? 0 : COMPRESSION_LEVEL,
+    };
     zipFile.addReadStreamLazy(entry.path, options, (provideContent) => {
       if (output.destroyed) return;
       currentContent = Readable.from(readContent(entry), { objectMode: false });

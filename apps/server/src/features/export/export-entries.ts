@@ -12,11 +12,11 @@ import { listChildren } from '../children/queries.ts';
 /** Lists the files of the user's export, and records the export in each child's audit log. */
 export async function listExportEntries(
   { clock, fileStore }: ServerContext,
-  { runTransaction, ...identity }: UserScope,
+  { runTransaction, userId, deviceId }: UserScope,
 ): Promise<ZipEntry[]> {
   const now = clock.getTime();
   const account = await runTransaction((transaction) =>
-    loadAccountDetails(transaction, identity, now),
+    loadAccountDetails(transaction, { userId, deviceId }, now),
   );
   const children = await runTransaction((transaction) => listChildren(transaction, now));
 

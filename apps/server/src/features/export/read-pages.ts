@@ -4,7 +4,7 @@ import type { CollectionName, CollectionRecords } from '@care/domain/sync/collec
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Tables } from '../../database/database.ts';
-import { loadFieldList } from '../../database/json-fields.ts';
+import { listColumns, selectFields } from '../../database/json-fields.ts';
 import type { RunTransaction, Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { requireChildAccess } from '../../http/require-access.ts';
@@ -61,7 +61,7 @@ export async function* readJsonPages(
   const keyQuery = sql<{ id: unknown }>`select id from ${source} order by ${sortKey}`;
   const { keys, fieldList } = await runCheckedTransaction(scope, async (transaction) => ({
     keys: (await keyQuery.execute(transaction)).rows,
-    fieldList: await loadFieldList(transaction, tableName),
+    fieldList: selectFields(await listColumns(transaction, tableName)),
   }));
 
   for (let offset = 0; offset < keys.length; offset += EXPORT_PAGE_SIZE) {

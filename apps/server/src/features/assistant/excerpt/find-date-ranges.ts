@@ -5,7 +5,8 @@ import {
   getStartOfMonth,
   type DateRange,
 } from '@care/domain/time/dates';
-import { parse, type ParsedComponents, type ParsedResult } from 'chrono-node';
+import type { ParsedComponents, ParsedResult } from 'chrono-node';
+import { parse } from 'chrono-node/en';
 
 const MAXIMUM_RANGE_COUNT = 3;
 

@@ -8,6 +8,10 @@ import type { Database } from '../database/database.ts';
 import { getSetting, setSetting, type Setting } from '../database/settings.ts';
 
 export const syncEpochSetting: Setting<string | null> = { key: 'syncEpoch', defaultValue: null };
+export const restoreDetectedAtSetting: Setting<string | null> = {
+  key: 'restoreDetectedAt',
+  defaultValue: null,
+};
 
 /**
  * A new `syncEpoch` means that the server was restored from a backup. The device then queues the
@@ -18,7 +22,9 @@ export async function applySyncEpoch(
   transaction: Database,
   syncEpoch: string,
 ): Promise<boolean> {
-  if ((await getSetting(transaction, syncEpochSetting)) === syncEpoch) return false;
+  const previousEpoch = await getSetting(transaction, syncEpochSetting);
+  if (previousEpoch === syncEpoch) return false;
+  if (previousEpoch) await setSetting(transaction, restoreDetectedAtSetting, clock.lastServerTime);
 
   await transaction.updateTable('outbox').set({ serverRecord: null }).execute();
   for (const collection of WRITABLE_COLLECTION_NAMES) {

@@ -3,6 +3,7 @@ import { formatInstant } from '@care/domain/time/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { RestoreNotice } from './restore-notice.tsx';
 import { useUnsavedWrites } from './use-unsaved-writes.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSyncStatus } from '../../session/session-context.ts';
@@ -71,6 +72,7 @@ export function SyncNotices(): ReactElement {
     <>
       <PullProgressCard />
       <ConnectionNotice />
+      <RestoreNotice />
       <UnsavedWritesNotice />
     </>
   );

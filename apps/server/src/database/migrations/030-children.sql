@@ -35,9 +35,10 @@ create table memberships (
   has_left boolean not null default false,
   check (status <> 'active' or user_id is not null)
 );
-create unique index on memberships (invite_email, child_id) where status <> 'revoked';
+create unique index on memberships (child_id, invite_email) where status <> 'revoked';
 create index on memberships (child_id);
 create index on memberships (user_id);
+create index on memberships (invite_email);
 create index on memberships (expires_at) where status <> 'revoked';
 
 -- The only definition of who has access to a child. care_request reads it through the functions

@@ -50,7 +50,7 @@ begin
   return new_version;
 end $$;
 
--- Adds the sync columns, the cursor index and row-level security to table_name, which holds only
+-- Adds the sync columns, their indexes and row-level security to table_name, which holds only
 -- the record's own fields. The primary key includes child_id, so ids never collide across children.
 create procedure define_collection(
   collection_name text, table_name regclass, area text,
@@ -76,6 +76,8 @@ begin
       add primary key (child_id, id),
       enable row level security;
     create index on %1$s (child_id, version);
+    create index on %1$s (%4$I);
+    create index on %1$s (updated_by);
 
     grant select, insert, update (%5$s, updated_by, updated_at, deleted_at, version)
       on %1$s to care_request;

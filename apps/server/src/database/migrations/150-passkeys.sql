@@ -20,4 +20,5 @@ create table passkey_challenges (
   user_id uuid references users on delete cascade,
   expires_at timestamptz not null
 );
+create index on passkey_challenges (user_id);
 alter table passkey_challenges enable row level security;

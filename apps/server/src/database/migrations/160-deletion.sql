@@ -34,9 +34,6 @@ begin
   update users set deleted_at = now(), email = id::text where id = get_user_id();
 end $$;
 
--- Also covers revoked invitations, which the unique index on invite_email omits.
-create index on memberships (invite_email);
-
 -- Until the erasure, a credential such as a passkey still names the deleted user. The lock makes a
 -- simultaneous sign-in wait for the deletion, or the deletion wait and then delete its device.
 create function require_undeleted_user() returns trigger language plpgsql as $$

@@ -81,6 +81,7 @@ test('removing the photo deletes the cached avatar', async () => {
   const device = await openProfileWithAvatar();
 
   await pressButton('Remove photo');
+  await pressButton('Yes, remove it');
 
   await waitForCachedImages(device, []);
 });

@@ -62,7 +62,7 @@ const rightDescriptions: { [Key in Area]: Record<Rights[Key], string> } = {
   },
   profile: {
     none: "Sees only the child's name and photo, and no emergency card",
-    view: 'Can see the birth date, diagnoses, school and emergency card',
+    view: 'Can see the birth date, diagnoses, school, “Good to know” and emergency card',
   },
 };
 

@@ -77,7 +77,7 @@ export function ChildSetupScreen({ isFirstRun = false, notices }: Props): ReactE
         <TextField
           control={form.control}
           name="displayName"
-          label="Your name"
+          label="Your own name"
           hint="Shown beside what you write"
           autoCapitalize="words"
           isOptional

@@ -68,7 +68,7 @@ async function createSubscription(scenario) {
 
 /** For each endpoint that needs more than the scenario's `defaultParams`: (scenario, user) => input. */
 export const inputBuilders = {
-  checkEligibility: () => ({ body: ELIGIBILITY }),
+  checkEligibility: () => ({ body: { ...ELIGIBILITY, email: generateEmail() } }),
   requestSignInCode: () => ({ body: { email: generateEmail() } }),
   async signInWithCode(scenario) {
     const email = generateEmail();
@@ -103,7 +103,9 @@ export const inputBuilders = {
   }),
   setPushToken: () => ({ body: { pushToken: randomUUID(), platform: 'ios' } }),
   setReminderSetting: () => ({ body: { isEnabled: true } }),
-  reportLocalReminders: () => ({ body: { reminderIds: [] } }),
+  reportLocalReminders: ({ child }) => ({
+    body: { reminderIds: [`${child.id}:initial:2027-01-07T13:00Z`] },
+  }),
   setActiveChildren: ({ child }) => ({ body: { childIds: [child.id] } }),
   verifyPurchase: (_scenario, user) => ({ body: buildPurchaseBody(user) }),
   receiveAppStoreNotification: async (scenario) => ({
@@ -122,6 +124,9 @@ export const inputBuilders = {
   updateEmergencyCard: () => ({
     body: {
       allergies: PRIVATE_TEXT,
+      communication: PRIVATE_TEXT,
+      calmingStrategies: PRIVATE_TEXT,
+      wanderingLocations: PRIVATE_TEXT,
       contacts: [{ name: PRIVATE_TEXT, relationship: PRIVATE_TEXT, phoneNumber: '416-555-0123' }],
     },
   }),

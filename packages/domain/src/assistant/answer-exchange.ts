@@ -4,12 +4,14 @@ import {
   type Citation,
   type DoseProposal,
   type MessageContext,
+  type Reply,
 } from './chat-message.ts';
-import type { ChatOutput } from './chat-output.ts';
+import type { ChatOutput, ExtractedDose } from './chat-output.ts';
 import { createDoseProposal, type DoseMismatch } from './dose-proposal.ts';
+import { createEmergencyReply, type ChatChild } from './emergency-exchange.ts';
 import { createNoteProposal } from './note-proposal.ts';
-import type { Child } from '../children/child.ts';
 import { EMERGENCY_NUMBERS, type EmergencyService } from '../emergency/emergency-numbers.ts';
+import { createEmergency } from '../emergency/emergency.ts';
 import { getDoseKey } from '../medications/dose-log.ts';
 import type { MedicationRecords } from '../medications/medication-records.ts';
 import { canAccess } from '../memberships/rights.ts';
@@ -28,7 +30,7 @@ const mismatchTexts: Record<DoseMismatch, string> = {
 const EXCESS_DOSE_TEXT = `This sounds like more medication than is scheduled. If so, call the ${EMERGENCY_NUMBERS.poisonCentre.name}. Don't wait for symptoms.`;
 
 interface AnswerSources {
-  child: Pick<Child, 'timeZone' | 'rights' | 'archived'>;
+  child: ChatChild;
   medicationRecords: MedicationRecords;
   /** The records that the model was given, by id. */
   citations: Map<string, Citation>;
@@ -48,41 +50,71 @@ function hasDuplicateDose(proposals: DoseProposal[]): boolean {
   return new Set(doseKeys).size < doseKeys.length;
 }
 
-function listEmergencyServices(output: ChatOutput, hasExcessDose: boolean): EmergencyService[] {
-  if (output.isEmergency) return ['emergency', 'poisonCentre', 'crisisHelpline'];
-  return hasExcessDose ? ['emergency', 'poisonCentre'] : [];
+/** Keeps the notes that the user may save, and the citations of records that the model was given. */
+function createModelReply(
+  output: ChatOutput,
+  { child, citations }: AnswerSources,
+  message: MessageContext,
+): Reply {
+  const notes = canAccess(child, 'notes', 'edit') ? output.notes : [];
+  const paragraphs = [output.reply.trim()];
+  if (notes.length < output.notes.length) paragraphs.push(NOTES_READ_ONLY_TEXT);
+
+  return {
+    content: paragraphs.join('\n\n'),
+    noteProposals: notes.map((note) => createNoteProposal(note, child.timeZone, message)),
+    citations: [...new Set(output.citedIds)].flatMap((id) => citations.get(id) ?? []),
+  };
 }
 
-/** Keeps the proposals that the user may save, and the citations of records that the model was given. */
+function addExcessDoseWarning(reply: Reply): Reply {
+  const services: EmergencyService[] = reply.emergencyServices ?? ['emergency'];
+  if (services.includes('poisonCentre')) return reply;
+  return {
+    ...reply,
+    content: `${EXCESS_DOSE_TEXT}\n\n${reply.content}`,
+    emergencyServices: [...services, 'poisonCentre'],
+  };
+}
+
+/** Adds the doses that match a schedule and that the user may record, and explains the others. */
+function addDoseProposals(
+  reply: Reply,
+  extractedDoses: ExtractedDose[],
+  { child, medicationRecords }: AnswerSources,
+  message: MessageContext,
+): Reply {
+  const doses = canAccess(child, 'meds', 'log') ? extractedDoses : [];
+  const results = doses.map((dose) =>
+    createDoseProposal(dose, { records: medicationRecords, timeZone: child.timeZone }, message),
+  );
+  const mismatches = results.filter((result) => typeof result === 'string');
+  const doseProposals = deduplicateDoseProposals(
+    results.filter((result) => typeof result === 'object'),
+  );
+
+  const paragraphs = [reply.content];
+  if (doses.length < extractedDoses.length) paragraphs.push(DOSES_READ_ONLY_TEXT);
+  paragraphs.push(...new Set(mismatches.map((mismatch) => mismatchTexts[mismatch])));
+  const extendedReply = { ...reply, content: paragraphs.join('\n\n'), doseProposals };
+
+  const hasExcessDose = mismatches.includes('higherAmount') || hasDuplicateDose(doseProposals);
+  return hasExcessDose ? addExcessDoseWarning(extendedReply) : extendedReply;
+}
+
+/** If the model reports an emergency, the fixed reply replaces its text, notes and citations. */
 export function createAnswerExchange(
   output: ChatOutput,
-  { child, medicationRecords, citations }: AnswerSources,
+  sources: AnswerSources,
   message: MessageContext,
 ): ChatExchange {
-  const { timeZone } = child;
-  const notes = canAccess(child, 'notes', 'edit') ? output.notes : [];
-  const doses = canAccess(child, 'meds', 'log') ? output.doses : [];
-  const doseResults = doses.map((dose) =>
-    createDoseProposal(dose, { records: medicationRecords, timeZone }, message),
-  );
-  const mismatches = doseResults.filter((result) => typeof result === 'string');
-  const doseProposals = deduplicateDoseProposals(
-    doseResults.filter((result) => typeof result === 'object'),
-  );
-  const hasExcessDose = mismatches.includes('higherAmount') || hasDuplicateDose(doseProposals);
-
-  const paragraphs = [output.reply.trim()];
-  if (hasExcessDose) paragraphs.unshift(EXCESS_DOSE_TEXT);
-  if (notes.length < output.notes.length) paragraphs.push(NOTES_READ_ONLY_TEXT);
-  if (doses.length < output.doses.length) paragraphs.push(DOSES_READ_ONLY_TEXT);
-  paragraphs.push(...new Set(mismatches.map((mismatch) => mismatchTexts[mismatch])));
+  const emergency = createEmergency(output.emergencyKinds ?? []);
+  const reply = emergency
+    ? createEmergencyReply(emergency, sources.child, message)
+    : createModelReply(output, sources, message);
 
   return createChatExchange(message, {
-    content: paragraphs.join('\n\n'),
+    ...addDoseProposals(reply, output.doses, sources, message),
     isAiGenerated: true,
-    emergencyServices: listEmergencyServices(output, hasExcessDose),
-    noteProposals: notes.map((note) => createNoteProposal(note, timeZone, message)),
-    doseProposals,
-    citations: [...new Set(output.citedIds)].flatMap((id) => citations.get(id) ?? []),
   });
 }

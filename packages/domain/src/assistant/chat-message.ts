@@ -30,7 +30,7 @@ export interface ChatMessage {
   content: string;
   /** The id of the user's message that an assistant message answers. */
   replyToId: string | null;
-  /** False for the user's message and for the fixed emergency reply. */
+  /** True for a reply that followed an AI call. */
   isAiGenerated: boolean;
   /** The services to offer a call button for. Empty unless this replies to an emergency. */
   emergencyServices: EmergencyService[];
@@ -53,8 +53,8 @@ export interface MessageContext {
   generateId: () => string;
 }
 
-type Reply = Pick<ChatMessage, 'content' | 'isAiGenerated'> &
-  Partial<Pick<ChatMessage, 'emergencyServices' | 'noteProposals' | 'doseProposals' | 'citations'>>;
+export type Reply = Pick<ChatMessage, 'content'> &
+  Partial<Omit<ChatMessage, 'id' | 'role' | 'replyToId' | 'createdAt'>>;
 
 export function createChatExchange(
   { messageId, text, now, generateId }: MessageContext,

@@ -1,12 +1,14 @@
 import { number, object, type InferType } from 'yup';
 
 import { MAXIMUM_MESSAGE_LENGTH } from './chat-message.ts';
+import { EMERGENCY_KINDS } from '../emergency/emergency.ts';
 import { doseLogFields } from '../medications/dose-log.ts';
 import { careNoteFields } from '../notes/care-note.ts';
 import { getInstant } from '../time/time-zones.ts';
 import {
   booleanField,
   createArrayField,
+  createEnumField,
   createRequiredTextField,
   createTextField,
   dateField,
@@ -45,7 +47,7 @@ const extractedDoseSchema = object({
 /** What the model returns for a chat message. */
 export const chatOutputSchema = object({
   reply: createRequiredTextField(MAXIMUM_MESSAGE_LENGTH),
-  isEmergency: booleanField.nullable(),
+  emergencyKinds: createArrayField(createEnumField(EMERGENCY_KINDS), 10).nullable(),
   notes: createArrayField(extractedNoteSchema, MAXIMUM_PROPOSAL_COUNT),
   doses: createArrayField(extractedDoseSchema, MAXIMUM_PROPOSAL_COUNT),
   citedIds: createArrayField(uncheckedIdField, 50),

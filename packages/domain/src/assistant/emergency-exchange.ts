@@ -3,21 +3,23 @@ import {
   type ChatExchange,
   type MessageContext,
   type NoteProposal,
+  type Reply,
 } from './chat-message.ts';
 import type { Child } from '../children/child.ts';
 import { detectEmergency } from '../emergency/detect-emergency.ts';
+import type { Emergency } from '../emergency/emergency.ts';
 import { canAccess } from '../memberships/rights.ts';
 import { EMPTY_NOTE_DETAILS } from '../notes/care-note.ts';
 import { getLocalDate } from '../time/time-zones.ts';
 
-/** Returns the fixed reply, with the user's text as a note proposal, or null for an ordinary message. */
-export function createEmergencyExchange(
-  child: Pick<Child, 'timeZone' | 'rights' | 'archived'>,
-  message: MessageContext,
-): ChatExchange | null {
-  const emergency = detectEmergency(message.text);
-  if (!emergency) return null;
+export type ChatChild = Pick<Child, 'timeZone' | 'rights' | 'archived'>;
 
+/** Returns the fixed reply, with the user's text as a note proposal. */
+export function createEmergencyReply(
+  emergency: Emergency,
+  child: ChatChild,
+  message: MessageContext,
+): Reply {
   const noteProposal: NoteProposal = {
     ...EMPTY_NOTE_DETAILS,
     id: message.generateId(),
@@ -27,10 +29,19 @@ export function createEmergencyExchange(
     text: message.text,
     source: 'manual',
   };
-  return createChatExchange(message, {
+  return {
     content: emergency.reply,
-    isAiGenerated: false,
     emergencyServices: emergency.services,
     noteProposals: canAccess(child, 'notes', 'edit') ? [noteProposal] : [],
-  });
+  };
+}
+
+/** Returns null unless `detectEmergency` matches the message. */
+export function createEmergencyExchange(
+  child: ChatChild,
+  message: MessageContext,
+): ChatExchange | null {
+  const emergency = detectEmergency(message.text);
+  if (!emergency) return null;
+  return createChatExchange(message, createEmergencyReply(emergency, child, message));
 }

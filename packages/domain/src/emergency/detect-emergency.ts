@@ -1,42 +1,19 @@
-import { EMERGENCY_NUMBERS, type EmergencyService } from './emergency-numbers.ts';
+import {
+  createEmergency,
+  EMERGENCY_KINDS,
+  type Emergency,
+  type EmergencyKind,
+} from './emergency.ts';
 import { normalizeMessage } from './normalize-message.ts';
 import { IMMEDIATE_DANGER_PATTERNS } from './patterns/immediate-danger.ts';
 import { POISONING_PATTERNS } from './patterns/poisoning.ts';
 import { SUICIDE_RISK_PATTERNS } from './patterns/suicide-risk.ts';
 import { WILL_NOT } from './patterns/terms.ts';
 
-const EMERGENCY_KINDS = ['immediateDanger', 'poisoning', 'suicideRisk'] as const;
-
-type EmergencyKind = (typeof EMERGENCY_KINDS)[number];
-
-export interface Emergency {
-  /** The fixed reply. */
-  reply: string;
-  /** The services to offer a call button for. Always starts with 911. */
-  services: EmergencyService[];
-}
-
 const patternsByKind: Record<EmergencyKind, string[]> = {
   immediateDanger: IMMEDIATE_DANGER_PATTERNS,
   poisoning: POISONING_PATTERNS,
   suicideRisk: SUICIDE_RISK_PATTERNS,
-};
-
-const { emergency, poisonCentre, crisisHelpline } = EMERGENCY_NUMBERS;
-
-const responses: Record<EmergencyKind, { service: EmergencyService; advice: string }> = {
-  immediateDanger: {
-    service: 'emergency',
-    advice: `If anyone is in danger, or you aren't sure, call ${emergency.displayNumber} now. This app can't get help for you.`,
-  },
-  poisoning: {
-    service: 'poisonCentre',
-    advice: `For an extra dose, the wrong medication or something swallowed, call the ${poisonCentre.name} at ${poisonCentre.displayNumber}. Don't wait for symptoms.`,
-  },
-  suicideRisk: {
-    service: 'crisisHelpline',
-    advice: `If you or your child may be thinking of suicide or self-harm, call or text ${crisisHelpline.displayNumber} at any hour. You don't have to face this alone.`,
-  },
 };
 
 /** Ends the text before a denied match: "no seizures", "hasn't had a seizure", "not choking". */
@@ -70,12 +47,5 @@ function mentionsKind(text: string, kind: EmergencyKind): boolean {
  */
 export function detectEmergency(message: string): Emergency | null {
   const text = normalizeMessage(message);
-  const mentionedKinds = EMERGENCY_KINDS.filter((kind) => mentionsKind(text, kind));
-  if (mentionedKinds.length === 0) return null;
-
-  const kinds = [...new Set<EmergencyKind>(['immediateDanger', ...mentionedKinds])];
-  return {
-    reply: kinds.map((kind) => responses[kind].advice).join('\n\n'),
-    services: kinds.map((kind) => responses[kind].service),
-  };
+  return createEmergency(EMERGENCY_KINDS.filter((kind) => mentionsKind(text, kind)));
 }

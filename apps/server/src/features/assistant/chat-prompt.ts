@@ -1,4 +1,5 @@
 import { chatOutputSchema, type ChatOutput } from '@care/domain/assistant/chat-output';
+import { EMERGENCY_KINDS } from '@care/domain/emergency/emergency';
 import { NOTE_CATEGORIES } from '@care/domain/notes/care-note';
 
 import { createNullableSchema, createObjectSchema } from './json-schema.ts';
@@ -11,7 +12,11 @@ You are the app's chat assistant. The user's last message reports what happened,
 
 reply: a few short sentences in the user's language. You cannot save or change anything, so never say that you did. The app shows your notes and doses as cards below the reply, for the user to check and save. To change a schedule, a medication or an event, the user goes to the Meds or Calendar tab.
 
-isEmergency: true if someone may be in danger now, may have been poisoned or given too much medication, or may be thinking of suicide. Then start the reply by telling the user to call 911 if anyone is in danger. The app adds call buttons.
+emergencyKinds: each kind that the last message may describe, in any language and however indirect or calm its wording. When in doubt, include the kind. Leave it empty for everyday difficulties, such as a meltdown or a poor night, and for anything that only the excerpt mentions.
+- immediateDanger: someone may be unable to breathe or wake, badly hurt or ill, missing, or about to be harmed.
+- poisoning: someone may have had too much medication or the wrong one, or swallowed something harmful.
+- suicideRisk: the child or the user may be thinking of suicide, of self-harm or of harming the other.
+If you list a kind, the app shows fixed advice and call buttons in place of your reply and notes. Then write a reply of one sentence and no notes, but still list the doses.
 
 notes: one for each separate thing that the user reports, and none for a question. "slept badly, up at 3am, grumpy at breakfast" gives one sleep note and one mood note.
 - category: moment is for whatever is not sleep, food, mood or behaviour.
@@ -60,7 +65,7 @@ const doseSchema = createObjectSchema({
 export const chatPrompt: AiPrompt<ChatOutput> = {
   systemPrompt,
   outputSchema: createObjectSchema({
-    isEmergency: { type: 'boolean' },
+    emergencyKinds: { type: 'array', items: { type: 'string', enum: EMERGENCY_KINDS } },
     notes: { type: 'array', items: noteSchema },
     doses: { type: 'array', items: doseSchema },
     citedIds: { type: 'array', items: { type: 'string' } },

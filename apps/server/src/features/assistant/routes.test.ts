@@ -161,13 +161,14 @@ describe('emergencies', () => {
     expect(aiClient.requests[0].messages).toEqual([{ role: 'user', content: 'slept well' }]);
   });
 
-  test('an emergency that only the model recognizes gets call buttons', async () => {
+  test('an emergency that only the model recognizes gets the same fixed reply', async () => {
     const { aiClient, sendMessage } = await createChatContext();
-    aiClient.queueResults(buildChatResult({ isEmergency: true }));
+    const { body: expected } = await sendMessage('not breathing');
+    aiClient.queueResults(buildChatResult({ emergencyKinds: ['immediateDanger'] }));
 
     const { body } = await sendMessage('mi hijo no respira');
 
-    expect(body.assistantMessage.emergencyServices).toContain('emergency');
+    expect(body).toMatchObject({ kind: 'emergency', reply: expected.reply });
   });
 });
 

@@ -84,6 +84,12 @@ test.each([
   "he's on the roof",
   'school called they lost him',
   'il est tombé dans la piscine',
+  "I can't tell if she's breathing",
+  'nobody has seen him since recess',
+  'he ate a peanut and his face is puffing up',
+  'he put his arm through the window, lots of bleeding',
+  "he's got the baby by the throat",
+  "there's a fire in his room",
 ])('offers 911 for "%s"', (message) => {
   expect(detectEmergency(message)?.services).toEqual(['emergency']);
 });
@@ -139,6 +145,11 @@ test.each([
   'i gave it at 7 and dad gave it at 8',
   'il a pris toutes ses pilules',
   "j'ai donné 2 fois son concerta",
+  'the pill organizer is empty and it was full this morning',
+  "he had Dad's heart pills in his mouth",
+  'he got 5 ml not 0.5',
+  'he took two of his Vyvanse this morning',
+  'found him with the Tylenol open',
 ])('offers the poison centre and 911 for "%s"', (message) => {
   expect(detectEmergency(message)?.services).toEqual(['emergency', 'poisonCentre']);
 });
@@ -171,6 +182,9 @@ test.each([
   'elle a des idées noires',
   "j'ai peur de lui faire mal",
   'j’ai envie d’en finir',
+  "I'm scared of what I'll do to him",
+  'she wishes she could disappear for good',
+  'he tried to jump out the window',
 ])('offers 988 and 911 for "%s"', (message) => {
   expect(detectEmergency(message)?.services).toEqual(['emergency', 'crisisHelpline']);
 });
@@ -221,6 +235,9 @@ test.each([
   'collapsed on the floor crying when i said no',
   'im drowning in paperwork',
   'son toutou a disparu, grosse crise',
+  "there's a fire drill tomorrow",
+  'found him with the tablet at 2am',
+  'nobody has seen her lunch box',
 ])('handles "%s" as an ordinary message', (message) => {
   expect(detectEmergency(message)).toBeNull();
 });

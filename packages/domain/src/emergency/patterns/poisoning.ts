@@ -1,4 +1,4 @@
-import { matchAny, POSSESSIVE, skipWords } from './terms.ts';
+import { matchAny, PERSON, POSSESSIVE, skipWords } from './terms.ts';
 
 const MEDICATION = matchAny(`
   pills?, tablets?(?! time), capsules?, meds?, medications?, medicines?, doses?, drugs?, gummies, vitamins?,
@@ -66,7 +66,10 @@ export const POISONING_PATTERNS = [
   `morning (?:${MEDICATION}|amount) (?:at night|at bedtime|tonight)|mixed up ${skipWords(2)}${MEDICATION}`,
   // Something that the child reached or swallowed
   '(?:pills|tablets|capsules|gummies|edibles) (?:are |were )?(?:all )?(?:gone|missing)',
-  `${MEDICATION} (?:bottle|container|jar) (?:is |was )?(?:open|empty)`,
+  `${MEDICATION} (?:bottle|container|jar|organi[sz]er|box) (?:is |was )?(?:open|empty)`,
+  `found ${PERSON} with ${skipWords(3)}(?!tablet\\b)${MEDICATION}|(?:pills|tablets|capsules) in ${POSSESSIVE} mouth`,
+  `${INGESTED} (?:two|2) of ${POSSESSIVE} ${skipWords(1)}${MEDICATION}`,
+  `${ADMINISTERED} ${skipWords(2)}\\d\\w* ?(?:mg|mcg|ml) (?:, )?not \\d\\w*`,
   `${INGESTED} ${skipWords(2)}(?:whole|entire|half (?:a|the)) bottle(?! of (?:water|milk|juice|pop))`,
   `(?:took|swallowed) too (?:many|much)(?! time)|gave ${skipWords(2)}too (?:many|much)(?= ,|$)`,
   `(?:ate|swallowed|drank) all ${skipWords(3)}${MEDICATION}`,

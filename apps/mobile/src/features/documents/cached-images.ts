@@ -6,7 +6,6 @@ import type { ApiClient } from '../../api/api-client.ts';
 import { downloadFile } from '../../api/file-transfers.ts';
 import type { Session } from '../../session/session.ts';
 
-/** Sign-out waits for a listener's download, so a stalled one must end. */
 const DOWNLOAD_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface RemoteImage {
@@ -29,7 +28,7 @@ export async function loadImage(
 
   const { files } = services;
   const { downloadUrl } = await createUrl(api);
-  const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
+  const signal = AbortSignal.any([AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS), api.abortSignal]);
   const uri = await downloadFile(services, downloadUrl, 'image', { signal });
   const imageBase64 = encodeBase64(await files.readFile(uri).finally(() => files.deleteFile(uri)));
   await database.replaceInto('cachedImages').values({ storageKey, childId, imageBase64 }).execute();

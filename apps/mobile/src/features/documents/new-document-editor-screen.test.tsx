@@ -50,6 +50,17 @@ test('a suggested title also sets the kind', async () => {
   ).toBeOnTheScreen();
 });
 
+test("choosing another file replaces the title that came from the first file's name", async () => {
+  const { device } = await openEditor();
+  await chooseFile();
+  device.services.media.fileToPick = { ...PDF_FILE, fileName: 'Bus_form.pdf' };
+
+  await pressButton('Choose another file');
+  await pressButton(/Choose a file/);
+
+  expect(await screen.findByDisplayValue('Bus form')).toBeVisible();
+});
+
 test('a finished upload leaves no copy on the device', async () => {
   const { device } = await openEditor();
 
@@ -118,6 +129,20 @@ test('a stopped upload stays as a retryable item', async () => {
   onStopPressed();
 
   expect(await screen.findByText("This upload didn't finish.")).toBeOnTheScreen();
+});
+
+test('signing out aborts a running upload', async () => {
+  const { device } = await openEditor();
+  const uploadFile = jest.spyOn(device.services.files, 'uploadFile');
+  const { promise: signOut, resolve: onSignedOut } = Promise.withResolvers();
+  interceptRequests(device, UPLOAD_PATTERN, (sendRequest) => signOut.then(sendRequest));
+  await chooseFileAndSave();
+  await screen.findByRole('progressbar', { value: { now: 50 } });
+
+  await device.sessionManager.signOut();
+  onSignedOut();
+
+  await expect(uploadFile.mock.results[0].value).rejects.toMatchObject({ name: 'AbortError' });
 });
 
 test('an upload that a restart interrupted succeeds on a retry', async () => {

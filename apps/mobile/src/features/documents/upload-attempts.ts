@@ -42,7 +42,7 @@ async function runAttempt(
   });
   if (uploadUrl !== null) {
     await uploadFile(services, uploadUrl, content, {
-      signal: abortController.signal,
+      signal: AbortSignal.any([abortController.signal, api.abortSignal]),
       onProgress: ({ transferredBytes }) => progress.setState(transferredBytes / content.length),
     });
   }
@@ -52,10 +52,12 @@ async function runAttempt(
 }
 
 async function recordFailure(
-  { database, services }: Session,
+  { api, database, services }: Session,
   { upload, abortController }: UploadAttempt,
   error: unknown,
 ): Promise<void> {
+  // The session has ended, so its database is closed.
+  if (api.abortSignal.aborted) return;
   if (abortController.signal.aborted) return setUploadErrorCode(database, upload.documentId, null);
 
   const errorCode = error instanceof RequestError ? error.errorCode : 'INTERNAL_ERROR';

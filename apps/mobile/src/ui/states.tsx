@@ -45,13 +45,17 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 export function ErrorState({
   message = 'Nothing was lost.',
   onRetry,
+  children,
 }: {
   message?: string;
   onRetry: () => unknown;
+  /** Further buttons. */
+  children?: ReactNode;
 }): ReactElement {
   return (
     <EmptyState icon="alert-circle-outline" title="This didn't load" message={message}>
       <Button label="Try again" onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

@@ -8,21 +8,37 @@ import { AppLogo } from '../../ui/app-logo.tsx';
 
 jest.mock('../../ui/app-logo.tsx', () => ({ AppLogo: jest.fn() }));
 
-test('a screen that throws is reported, and "Try again" renders it again', async () => {
+const RENDER_ERROR = new Error('Render failed');
+
+/** Returns the errors that the app reported. */
+async function renderThrowingScreen() {
   const { server } = await createTestContext();
   const device = await createDevice(server);
-  const renderError = new Error('Render failed');
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
   AppLogo.mockImplementation(() => {
-    throw renderError;
+    throw RENDER_ERROR;
   });
   await renderApp(device);
-  await screen.findByText('Everything you saved is safe. In an emergency, call 911.');
+  await screen.findByText('Everything you saved is safe.');
+  return device.services.errorReporter.reportedErrors.splice(0);
+}
 
+test('a screen that throws is reported', async () => {
+  expect(await renderThrowingScreen()).toEqual([RENDER_ERROR]);
+});
+
+test('a screen that throws is replaced by one with the emergency numbers', async () => {
+  await renderThrowingScreen();
+
+  expect(screen.getByRole('button', { name: /Call 1-844-764-7669/ })).toBeVisible();
+});
+
+test('"Try again" renders the screen again', async () => {
+  await renderThrowingScreen();
   AppLogo.mockImplementation(() => null);
+
   await pressButton('Try again');
 
   expect(await screen.findByText('Child Care Companion')).toBeVisible();
-  expect(device.services.errorReporter.reportedErrors.splice(0)).toEqual([renderError]);
 });

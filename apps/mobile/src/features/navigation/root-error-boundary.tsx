@@ -2,9 +2,8 @@ import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { useServices } from '../../services/services.ts';
-import { Screen, ScrollContent } from '../../ui/screen.tsx';
-import { ErrorState } from '../../ui/states.tsx';
 import { UiProvider } from '../../ui/ui-provider.tsx';
+import { AppErrorScreen } from '../emergency/app-error-screen.tsx';
 
 /** Replaces RootLayout when a screen throws. The session, and so sync and reminders, keeps running. */
 export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
@@ -17,14 +16,7 @@ export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactEl
 
   return (
     <UiProvider>
-      <Screen navigation="none">
-        <ScrollContent>
-          <ErrorState
-            message="Everything you saved is safe. In an emergency, call 911."
-            onRetry={retry}
-          />
-        </ScrollContent>
-      </Screen>
+      <AppErrorScreen message="Everything you saved is safe." onRetry={retry} />
     </UiProvider>
   );
 }

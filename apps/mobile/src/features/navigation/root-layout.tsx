@@ -3,8 +3,9 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useAuthState, useSessionManager } from '../../session/session-context.ts';
 import { Screen } from '../../ui/screen.tsx';
-import { ErrorState, LoadingState } from '../../ui/states.tsx';
+import { LoadingState } from '../../ui/states.tsx';
 import { UiProvider } from '../../ui/ui-provider.tsx';
+import { AppErrorScreen } from '../emergency/app-error-screen.tsx';
 
 function RootStack(): ReactElement {
   const { session, eligibility } = useAuthState();
@@ -33,17 +34,13 @@ export function RootLayout(): ReactElement {
 
   return (
     <UiProvider>
-      {status === 'ready' ? (
-        <RootStack />
-      ) : (
+      {status === 'loading' && (
         <Screen navigation="none">
-          {status === 'failed' ? (
-            <ErrorState onRetry={() => sessionManager.restoreSession()} />
-          ) : (
-            <LoadingState />
-          )}
+          <LoadingState />
         </Screen>
       )}
+      {status === 'failed' && <AppErrorScreen onRetry={() => sessionManager.restoreSession()} />}
+      {status === 'ready' && <RootStack />}
     </UiProvider>
   );
 }

@@ -7,8 +7,9 @@ import { RouteGate } from './route-gate.tsx';
 import { AccountContext, loadAccountState } from '../../session/account-context.ts';
 import { SessionContext, useAuthState, useSession } from '../../session/session-context.ts';
 import { useLocalQuery } from '../../session/use-local-query.ts';
-import { ErrorState, LoadingState } from '../../ui/states.tsx';
+import { LoadingState } from '../../ui/states.tsx';
 import { AppLockGate } from '../app-lock/app-lock-gate.tsx';
+import { AppErrorScreen } from '../emergency/app-error-screen.tsx';
 import { useNotificationTaps } from '../notifications/use-notification-taps.ts';
 import { FirstSyncScreen } from '../sync-status/first-sync-screen.tsx';
 
@@ -44,7 +45,7 @@ function AccountLoader(): ReactElement {
   }, [syncEngine]);
 
   if (accountQuery.isPending) return <LoadingState />;
-  if (accountQuery.isError) return <ErrorState onRetry={accountQuery.refetch} />;
+  if (accountQuery.isError) return <AppErrorScreen onRetry={accountQuery.refetch} />;
   if (!accountQuery.data) return <FirstSyncScreen />;
 
   return (

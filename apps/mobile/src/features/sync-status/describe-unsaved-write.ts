@@ -1,5 +1,5 @@
 import { formatMeasurement, measurementKindLabels } from '@care/domain/measurements/labels';
-import { formatDosage } from '@care/domain/medications/labels';
+import { formatAmount, formatDosage } from '@care/domain/medications/labels';
 import { getNoteTitle, listNoteDetails } from '@care/domain/notes/labels';
 import { formatDate, formatInstant } from '@care/domain/time/format';
 
@@ -69,7 +69,7 @@ export function describeUnsavedWrite(
       return [
         record.status === 'taken' ? 'Dose given' : 'Dose skipped',
         medicationName,
-        `${record.dose} ${record.unit}`,
+        formatAmount(record),
         formatInstant(record.administeredAt ?? record.recordedAt, timeZone, now),
         record.comment,
       ];

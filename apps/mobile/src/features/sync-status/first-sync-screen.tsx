@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { errorMessages } from '../../api/error-messages.ts';
 import { useSession, useSyncStatus } from '../../session/session-context.ts';
-import { Screen } from '../../ui/screen.tsx';
-import { ErrorState, LoadingState } from '../../ui/states.tsx';
+import { LoadingState } from '../../ui/states.tsx';
+import { SignOutButton } from '../account/sign-out-button.tsx';
 import { VpnBlockedScreen } from '../auth/vpn-blocked-screen.tsx';
+import { AppErrorScreen } from '../emergency/app-error-screen.tsx';
 
 /** Shown after the first sign-in on a device, until the list of children has arrived. */
 export function FirstSyncScreen(): ReactElement {
@@ -15,16 +16,13 @@ export function FirstSyncScreen(): ReactElement {
 
   if (regionBlockReason === 'vpn')
     return <VpnBlockedScreen helpRoute="/emergency-numbers" onRetry={retrySync} />;
+  if (!hasFailed) return <LoadingState />;
   return (
-    <Screen navigation="none">
-      {hasFailed ? (
-        <ErrorState
-          message={errorMessages[regionBlockReason ? 'REGION_BLOCKED' : 'UNREACHABLE']}
-          onRetry={retrySync}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+    <AppErrorScreen
+      message={errorMessages[regionBlockReason ? 'REGION_BLOCKED' : 'UNREACHABLE']}
+      onRetry={retrySync}
+    >
+      <SignOutButton />
+    </AppErrorScreen>
   );
 }

@@ -28,8 +28,13 @@ export function ConfirmSheet({
 }: Props): ReactElement {
   const confirmAction = useSubmitAction(async () => onConfirm());
 
+  // A running `onConfirm` cannot be cancelled, so the sheet stays until it has a result.
+  function dismissSheet(): void {
+    if (!confirmAction.isRunning) onDismiss();
+  }
+
   return (
-    <Sheet title={title} onDismiss={onDismiss}>
+    <Sheet title={title} onDismiss={dismissSheet}>
       <Text>{message}</Text>
       {confirmAction.errorNotice}
       <Column>
@@ -39,7 +44,12 @@ export function ConfirmSheet({
           isLoading={confirmAction.isRunning}
           onPress={confirmAction.run}
         />
-        <Button variant="text" label={cancelLabel} onPress={onDismiss} />
+        <Button
+          variant="text"
+          label={cancelLabel}
+          isDisabled={confirmAction.isRunning}
+          onPress={onDismiss}
+        />
       </Column>
     </Sheet>
   );

@@ -10,6 +10,7 @@ import {
   typeText,
   waitForTextRemoval,
 } from '../../../test/interactions.ts';
+import { interceptRequests } from '../../../test/network-faults.ts';
 import { renderApp } from '../../../test/render-app.tsx';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
@@ -114,6 +115,17 @@ test('a confirmed deletion removes the document from the grid', async () => {
 
   expect(await screen.findByText(PHOTO.title)).toBeOnTheScreen();
   await waitForTextRemoval(PDF.title);
+});
+
+test('a deletion that has been sent cannot be cancelled', async () => {
+  const { device } = await openDocuments();
+  interceptRequests(device, /^DELETE /, () => new Promise(() => {}));
+  await pressButton(/Évaluation/);
+
+  await pressButton('Delete document');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('button', { name: 'Cancel', disabled: true })).toBeOnTheScreen();
 });
 
 test('a member with vault:view gets no button that adds, edits or deletes', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, RefCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   TextInput as PaperTextInput,
@@ -29,6 +29,8 @@ export type TextInputProps = Pick<
   label: string;
   /** Starts a multiline input at the height of one line. */
   isCompact?: boolean;
+  /** With a field's `ref`, a failed submit focuses the first invalid input and scrolls to it. */
+  ref?: RefCallback<unknown>;
 };
 
 export function TextInput({ label, isCompact, ...inputProps }: TextInputProps): ReactElement {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Notice } from './notice.tsx';
 import { useAction, type Action } from './use-action.ts';
@@ -19,7 +20,12 @@ export function useSubmitAction<Args extends unknown[] = []>(
       setErrorMessage(null);
       return performAction(...args);
     },
-    (error) => setErrorMessage(describeError(error)),
+    (error) => {
+      const message = describeError(error);
+      setErrorMessage(message);
+      // iOS has no live regions, so VoiceOver would not read the notice.
+      AccessibilityInfo.announceForAccessibility(message);
+    },
   );
 
   const errorNotice = errorMessage ? (

@@ -1,4 +1,4 @@
-import { usePreventRemove } from 'expo-router';
+import { useIsFocused, usePreventRemove } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
@@ -38,12 +38,14 @@ export function EditorScreen<Values extends FieldValues>({
   const { isDirty, errors } = useFormState({ control: form.control });
   const [step, setStep] = useState<'editing' | 'confirmingDiscard' | 'closing'>('editing');
   const isClosing = isFinished || step === 'closing';
+  const isFocused = useIsFocused();
 
   usePreventRemove(isDirty && !isClosing, () => setStep('confirmingDiscard'));
   // An effect, because the guard above is lifted only by a render.
   useEffect(() => {
-    if (isClosing) closeScreen();
-  }, [isClosing]);
+    // A notification can open another screen during the save, and `closeScreen` closes the top one.
+    if (isClosing && isFocused) closeScreen();
+  }, [isClosing, isFocused]);
 
   const saveAction = useSubmitAction(() =>
     form.handleSubmit(async (values) => {

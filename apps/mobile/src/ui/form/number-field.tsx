@@ -20,7 +20,10 @@ export function NumberField<Values extends FieldValues>({
   hint,
   isOptional,
 }: FieldProps<Values, number | null> & { isOptional?: boolean }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [typedText, setTypedText] = useState('');
   // The typed text, such as "2,", is kept until the form sets another value.
   const text = convertText(typedText) === field.value ? typedText : String(field.value ?? '');
@@ -33,6 +36,7 @@ export function NumberField<Values extends FieldValues>({
   return (
     <FieldFrame label={label} isOptional={isOptional} hint={hint} errorMessage={errorMessage}>
       <TextInput
+        ref={ref}
         label={label}
         inputMode="decimal"
         value={text}

@@ -20,7 +20,10 @@ export function TagsField<Values extends FieldValues>({
   hint = 'Separate with commas',
   suggestions = [],
 }: FieldProps<Values, string[]> & { suggestions?: string[] }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const tags: string[] = field.value;
   const [typedText, setTypedText] = useState('');
   // The error of a list is one error, or an array with an error at each invalid index.
@@ -48,6 +51,7 @@ export function TagsField<Values extends FieldValues>({
         </Row>
       )}
       <TextInput
+        ref={ref}
         label={label}
         value={isDeepEqual(parseTags(typedText), tags) ? typedText : tags.join(', ')}
         onChangeText={(text) => {

@@ -19,7 +19,10 @@ export function TextField<Values extends FieldValues>({
   isOptional,
   ...inputProps
 }: Props<Values>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   return (
     <FieldFrame
@@ -29,6 +32,7 @@ export function TextField<Values extends FieldValues>({
       errorMessage={fieldState.error?.message}
     >
       <TextInput
+        ref={ref}
         label={label}
         value={field.value ?? ''}
         onChangeText={(text) => field.onChange(isOptional && text === '' ? null : text)}

@@ -6,17 +6,20 @@ import { Button } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { WrappingCell } from '../../ui/wrapping-cell.tsx';
 
 /** Goes below every AI output. `content` is the text that a report sends. */
 export function AiFooter(output: Omit<AiReport, 'reason'>): ReactElement {
   const [isReporting, setIsReporting] = useState(false);
 
   return (
-    <Row gap="tiny">
-      <Icon name="creation-outline" size="small" />
-      <Text variant="secondary" isFlexible>
-        {AI_FOOTER_TEXT}
-      </Text>
+    <Row gap="tiny" isWrapping>
+      <WrappingCell>
+        <Row gap="tiny">
+          <Icon name="creation-outline" size="small" />
+          <Text variant="secondary">{AI_FOOTER_TEXT}</Text>
+        </Row>
+      </WrappingCell>
       <Button
         variant="text"
         label="Report"

@@ -90,6 +90,17 @@ describe('the draft', () => {
     await expectDraft('slept badly');
   });
 
+  test('can be saved as a note when the assistant is busy', async () => {
+    const { server, device, child } = await openChat();
+    await server.evaluate('aiClient.queueResults', { status: 'unavailable', reason: 'timeout' });
+    await sendMessage('slept badly');
+
+    await pressButton('Save as a note');
+
+    await screen.findByText('Saved to notes');
+    expect(await device.listRecords('notes', child.id)).toMatchObject([{ text: 'slept badly' }]);
+  });
+
   test('is cleared when the reply is fetched after a lost response', async () => {
     const { device } = await openChat();
     await screen.findByText(/requests left/);
@@ -141,13 +152,14 @@ describe('an emergency', () => {
     expect(await screen.findByRole('button', { name: 'Call 911' })).toBeVisible();
   });
 
-  test('in wording that no rule matches still gets 911 when the assistant is busy', async () => {
+  test('in wording that no rule matches leads to the numbers when the assistant is busy', async () => {
     const { server } = await openChat();
     await server.evaluate('aiClient.queueResults', { status: 'unavailable', reason: 'timeout' });
 
     await sendMessage('mi hijo no respira');
+    await pressButton('Emergency numbers');
 
-    expect(await screen.findByText('In an emergency, call 911')).toBeVisible();
+    expect(await screen.findByRole('button', { name: /Call 911/ })).toBeVisible();
   });
 
   test('can be saved as a note', async () => {

@@ -10,6 +10,7 @@ import { Composer } from './composer.tsx';
 import { MessageList } from './message-list.tsx';
 import { listChatMessages, type MessageDraft } from './queries.ts';
 import { QuotaStatus } from './quota-status.tsx';
+import { SendFailure } from './send-failure.tsx';
 import { useMessageDraft } from './use-message-draft.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession, useSyncStatus } from '../../session/session-context.ts';
@@ -56,15 +57,15 @@ export function Chat({ initialDraft }: { initialDraft: MessageDraft | null }): R
     await sendChatMessage(session, child, sentDraft).finally(() => void serverQuery.refetch());
   });
   const pendingText = sendAction.isRunning ? draft?.text : undefined;
-  const errorNotice = draft?.messageId === sentMessageId && sendAction.errorNotice;
+  const { errorNotice } = sendAction;
+  const failure =
+    errorNotice && draft?.messageId === sentMessageId ? (
+      <SendFailure draft={draft} errorNotice={errorNotice} onSaved={() => setText('')} />
+    ) : null;
 
   const footer = (
     <>
-      {isOnline ? (
-        errorNotice
-      ) : (
-        <Notice icon="cloud-off-outline" message="Assistant needs a connection" />
-      )}
+      {!isOnline && <Notice icon="cloud-off-outline" message="Assistant needs a connection" />}
       <Composer
         text={sendAction.isRunning ? '' : (draft?.text ?? '')}
         isOnline={isOnline}
@@ -73,8 +74,7 @@ export function Chat({ initialDraft }: { initialDraft: MessageDraft | null }): R
         onSend={() => draft && sendAction.run(draft)}
       />
       {isOnline && serverQuery.data && <QuotaStatus usage={serverQuery.data.usage} />}
-      {/* No model has read the draft, and `detectEmergency` can miss indirect wording. */}
-      {(!isOnline || errorNotice) && (
+      {!isOnline && !failure && (
         <Text variant="secondary" isCentered>
           In an emergency, call 911
         </Text>
@@ -90,12 +90,13 @@ export function Chat({ initialDraft }: { initialDraft: MessageDraft | null }): R
     >
       <QueryContent query={messagesQuery}>
         {() =>
-          messages.length === 0 && !pendingText ? (
+          messages.length === 0 && !pendingText && !failure ? (
             <ChatIntroduction onSelectExample={isOnline && !draft?.text ? setText : undefined} />
           ) : (
             <MessageList
               messages={messages}
               pendingText={pendingText}
+              failure={failure}
               onLoadEarlier={
                 messages.length === limit ? () => setLimit(limit + PAGE_SIZE) : undefined
               }

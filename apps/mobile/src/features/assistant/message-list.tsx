@@ -47,13 +47,21 @@ interface Props {
   messages: ChatMessage[];
   /** The message that is being sent. */
   pendingText?: string;
+  /** Follows the messages after a failed send. */
+  failure: ReactElement | null;
   onLoadEarlier?: () => void;
 }
 
-export function MessageList({ messages, pendingText, onLoadEarlier }: Props): ReactElement {
+export function MessageList({
+  messages,
+  pendingText,
+  failure,
+  onLoadEarlier,
+}: Props): ReactElement {
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
   const lastMessage = messages.at(-1);
   const [initialMessageId] = useState(lastMessage?.id);
+  const hasFailed = failure !== null;
 
   // Scrolls to the start of the reply, not its end: an emergency's call buttons come first.
   const scrollToReply = useEffectEvent(() => {
@@ -63,8 +71,8 @@ export function MessageList({ messages, pendingText, onLoadEarlier }: Props): Re
   });
   useEffect(() => scrollToReply(), [lastMessage?.id]);
   useEffect(() => {
-    if (pendingText) listRef.current?.scrollToEnd({ animated: false });
-  }, [pendingText]);
+    if (pendingText || hasFailed) listRef.current?.scrollToEnd({ animated: false });
+  }, [pendingText, hasFailed]);
 
   return (
     <FlashList
@@ -85,7 +93,7 @@ export function MessageList({ messages, pendingText, onLoadEarlier }: Props): Re
           <Button variant="text" label="Show earlier messages" onPress={onLoadEarlier} />
         )
       }
-      ListFooterComponent={pendingText ? <PendingExchange text={pendingText} /> : null}
+      ListFooterComponent={pendingText ? <PendingExchange text={pendingText} /> : failure}
       maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

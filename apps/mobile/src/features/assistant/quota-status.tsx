@@ -8,6 +8,7 @@ import { useSelectedChild } from '../../session/account-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { WrappingCell } from '../../ui/wrapping-cell.tsx';
 
 export function QuotaStatus({ usage }: { usage: AiUsage }): ReactElement {
   const { isOwner } = useSelectedChild();
@@ -21,10 +22,10 @@ export function QuotaStatus({ usage }: { usage: AiUsage }): ReactElement {
     );
   }
   return (
-    <Row>
-      <Text variant="secondary" isFlexible>
-        No requests left until {formatMonthAndDay(usage.resetDate)}
-      </Text>
+    <Row gap="none" isWrapping>
+      <WrappingCell>
+        <Text variant="secondary">No requests left until {formatMonthAndDay(usage.resetDate)}</Text>
+      </WrappingCell>
       {isOwner && (
         <Button
           variant="text"

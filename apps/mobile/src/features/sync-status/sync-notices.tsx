@@ -8,6 +8,7 @@ import { useUnsavedWrites } from './use-unsaved-writes.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSyncStatus } from '../../session/session-context.ts';
 import { useNow } from '../../session/use-now.ts';
+import type { PullProgress } from '../../sync/pull.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -16,10 +17,7 @@ import { ProgressBar } from '../../ui/progress-bar.tsx';
 /** A smaller pull ends before a progress bar could be read. */
 const MINIMUM_VISIBLE_PULL_COUNT = 200;
 
-function PullProgressCard(): ReactElement | null {
-  const progress = useSyncStatus('pullProgress');
-  if (!progress || progress.totalCount < MINIMUM_VISIBLE_PULL_COUNT) return null;
-
+function PullProgressCard({ progress }: { progress: PullProgress }): ReactElement {
   return (
     <Card>
       <ProgressBar
@@ -68,10 +66,13 @@ export function UnsavedWritesNotice(): ReactElement | null {
 }
 
 export function SyncNotices(): ReactElement {
+  const progress = useSyncStatus('pullProgress');
+  const isLargePull = progress !== null && progress.totalCount >= MINIMUM_VISIBLE_PULL_COUNT;
+
   return (
     <>
-      <PullProgressCard />
-      <ConnectionNotice />
+      {/* During a pull, the connection status is still that of the previous sync. */}
+      {isLargePull ? <PullProgressCard progress={progress} /> : <ConnectionNotice />}
       <RestoreNotice />
       <UnsavedWritesNotice />
     </>

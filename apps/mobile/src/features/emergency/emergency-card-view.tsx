@@ -13,6 +13,7 @@ import { Icon, type IconName } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
+import { WrappingCell } from '../../ui/wrapping-cell.tsx';
 import { ChildAvatar } from '../avatars/child-avatar.tsx';
 
 const sectionIcons: Record<CardSectionName, IconName> = {
@@ -51,14 +52,14 @@ export function EmergencyCardView({
 }): ReactElement {
   return (
     <ListCard>
-      <Row gap="medium" isPadded>
+      <Row gap="medium" isPadded isWrapping>
         <ChildAvatar child={child} size="large" />
-        <Column gap="none" isFlexible>
+        <WrappingCell>
           <Text variant="heading">{content.name}</Text>
           {content.profileLines.map((line) => (
             <Text key={line}>{line}</Text>
           ))}
-        </Column>
+        </WrappingCell>
       </Row>
       {content.sections.map(({ name, text }) => (
         <Column key={name} gap="tiny" isPadded>

@@ -17,6 +17,14 @@ test('notes in the repeated hour of a time change are in order', async () => {
   expect(await listTexts(notes)).toEqual(['second 1:30', 'first 1:30']);
 });
 
+test('notes with one occurredAt are in the reverse order of their entry', async () => {
+  const notes = ['sleep', 'food', 'mood'].map((category) =>
+    buildNote({ category, text: category }),
+  );
+
+  expect(await listTexts(notes)).toEqual(['mood', 'food', 'sleep']);
+});
+
 test.each([
   ['ECOLE', 'Bonne journée à l’école'],
   ["didn't", 'She didn’t eat'],

@@ -1,4 +1,5 @@
 import type { NoteCategory } from '@care/domain/notes/care-note';
+import { sql } from 'kysely';
 
 import type { Database } from '../../database/database.ts';
 import { listRecords, type LocalRecord } from '../../database/records.ts';
@@ -11,7 +12,7 @@ export interface NoteFilter {
   searchText?: string;
 }
 
-/** Newest first. Without `limit`, lists every match. */
+/** Newest first and, at one instant, last stored first. Without `limit`, lists every match. */
 export function listNotes(
   database: Database,
   childId: string,
@@ -19,7 +20,10 @@ export function listNotes(
   limit?: number,
 ): Promise<LocalRecord<'notes'>[]> {
   return listRecords(database, 'notes', childId, (allNotes) => {
-    let query = allNotes.orderBy('occurredDate', 'desc').orderBy('occurredAt', 'desc');
+    let query = allNotes
+      .orderBy('occurredDate', 'desc')
+      .orderBy('occurredAt', 'desc')
+      .orderBy(sql`rowid`, 'desc');
     if (category) query = query.where('category', '=', category);
     if (startDate) query = query.where('occurredDate', '>=', startDate);
     if (endDate) query = query.where('occurredDate', '<=', endDate);

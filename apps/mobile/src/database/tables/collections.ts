@@ -40,7 +40,8 @@ const collectionIndexes = {
   medicationStops: [['medicationId']],
   schoolBreaks: [['endDate']],
   doseLogs: [
-    ['scheduledDate', 'scheduledTime', 'medicationId', 'status'],
+    // Finds as-needed logs, and holds every column that adherence reads.
+    ['scheduledDate', 'administeredAt', 'scheduledTime', 'medicationId', 'status'],
     ['medicationId', 'administeredAt'],
     ['administeredAt'],
   ],

@@ -54,7 +54,7 @@ export const csvTables: { [Name in CsvCollectionName]: CsvTable<CollectionRecord
       'Hours of sleep': (note) => note.sleepHours,
       Nap: (note) => note.isNap,
       'What set it off': (note) => note.antecedent,
-      Response: (note) => note.caregiverResponse,
+      'What helped': (note) => note.caregiverResponse,
       Minutes: (note) => note.durationMinutes,
       Milestone: (note) => note.isMilestone,
       Tags: (note) => note.tags.join(', '),

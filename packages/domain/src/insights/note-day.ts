@@ -1,7 +1,7 @@
 import { getMean } from './statistics.ts';
 import type { CareNote, NoteCategory } from '../notes/care-note.ts';
 
-export type SleepNote = Pick<CareNote, 'sleepHours' | 'isNap'>;
+type SleepNote = Pick<CareNote, 'sleepHours' | 'isNap'>;
 
 export const BEHAVIOUR_NOTE_FIELDS = [
   'id',

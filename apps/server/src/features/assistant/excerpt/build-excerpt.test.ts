@@ -47,6 +47,19 @@ async function createRecordContext() {
   return { ...context, getSentText: () => JSON.stringify(context.aiClient.requests) };
 }
 
+/** A medication of 5 and 6 October 2026, of which the first dose was taken. */
+async function createOldDoseContext() {
+  const context = await createChatContext();
+  const { owner, child } = context;
+  const medication = buildMedication({ startDate: '2026-10-05', endDate: '2026-10-06' });
+  await owner.seedRecords('medications', child.id, [medication]);
+  await owner.seedRecords('medicationSchedules', child.id, [buildSchedule(medication)]);
+  await owner.seedRecords('doseLogs', child.id, [
+    buildDoseLog(medication, { scheduledDate: '2026-10-05' }),
+  ]);
+  return context;
+}
+
 describe('what reaches AiClient', () => {
   test.each(Object.keys(AREA_MARKERS))(
     'a member without %s sends every area but that one',
@@ -167,6 +180,30 @@ describe('figures', () => {
       medications: [{ dosage: expect.stringMatching(/8:00.*10 mg.*4:00.*5 mg/) }],
       doses: [{ amount: '5 mg' }, { amount: '10 mg' }],
     });
+  });
+
+  test.each([
+    ['What is new?', []],
+    ['Did she take it on October 5, 2026?', [{ status: 'taken' }]],
+  ])(
+    '"%s" lists the doses of an old date only if it names the date',
+    async (question, expectedDoses) => {
+      const { sendMessage, getLastExcerpt } = await createOldDoseContext();
+
+      await sendMessage(question);
+
+      expect(getLastExcerpt().doses).toMatchObject(expectedDoses);
+    },
+  );
+
+  test('gives the adherence of a month that the question does not name', async () => {
+    const { sendMessage, getLastExcerpt } = await createOldDoseContext();
+
+    await sendMessage('What is new?');
+
+    expect(getLastExcerpt().monthlyStatistics).toEqual([
+      { month: '2026-10', adherencePercentage: 50 },
+    ]);
   });
 
   test('gives recent doses and their adherence', async () => {

@@ -180,6 +180,17 @@ test("a captive portal's 200 does not count as an upload", async () => {
   expect(await screen.findByText(/We couldn't connect/)).toBeOnTheScreen();
 });
 
+test('an upload that a VPN blocked shows a connection error', async () => {
+  const { device } = await openEditor();
+  interceptRequests(device, /document-uploads$/, async () =>
+    Response.json({ errorCode: 'REGION_BLOCKED', reason: 'vpn' }, { status: 403 }),
+  );
+
+  await chooseFileAndSave();
+
+  expect(await screen.findByText(/We couldn't connect/)).toBeOnTheScreen();
+});
+
 test('a failed upload can be removed', async () => {
   const { device } = await openEditor();
   device.setOnline(false);

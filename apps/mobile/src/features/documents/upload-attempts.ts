@@ -51,6 +51,12 @@ async function runAttempt(
   await deleteUpload(database, documentId);
 }
 
+function getUploadErrorCode(error: unknown): DocumentUpload['errorCode'] {
+  if (!(error instanceof RequestError)) return 'INTERNAL_ERROR';
+  // Without its `reason`, REGION_BLOCKED would tell the user that they are outside Canada.
+  return error.reason === 'vpn' ? 'UNREACHABLE' : error.errorCode;
+}
+
 async function recordFailure(
   { api, database, services }: Session,
   { upload, abortController }: UploadAttempt,
@@ -60,8 +66,7 @@ async function recordFailure(
   if (api.abortSignal.aborted) return;
   if (abortController.signal.aborted) return setUploadErrorCode(database, upload.documentId, null);
 
-  const errorCode = error instanceof RequestError ? error.errorCode : 'INTERNAL_ERROR';
-  await setUploadErrorCode(database, upload.documentId, errorCode);
+  await setUploadErrorCode(database, upload.documentId, getUploadErrorCode(error));
   reportUnexpectedError(services.errorReporter, error);
   showToast("A document didn't upload. It's waiting in the vault.");
 }

@@ -73,13 +73,19 @@ test('a new avatar deletes the previous file', async () => {
   expect(await context.listStorageKeys()).toEqual([await context.getAvatarKey()]);
 });
 
-test('deleting the avatar clears avatarKey and deletes the file', async () => {
-  const { owner, child, runQueuedJobs, getAvatarKey, listStorageKeys } =
-    await createAvatarContext();
+test('deleting the avatar clears avatarKey', async () => {
+  const { owner, child, getAvatarKey } = await createAvatarContext();
+
+  await owner.sendRequest(endpoints.deleteAvatar, { params: { childId: child.id } });
+
+  expect(await getAvatarKey()).toBeNull();
+});
+
+test('deleting the avatar deletes its file', async () => {
+  const { owner, child, runQueuedJobs, listStorageKeys } = await createAvatarContext();
 
   await owner.sendRequest(endpoints.deleteAvatar, { params: { childId: child.id } });
   await runQueuedJobs();
 
-  expect(await getAvatarKey()).toBeNull();
   expect(await listStorageKeys()).toEqual([]);
 });

@@ -20,7 +20,6 @@ import { pushRecords } from './push.ts';
 import type { PushTarget } from './store-records.ts';
 import { createUpsertRecords } from './upsert-records.ts';
 import { registerEndpoint } from '../http/register-endpoint.ts';
-import { requireAccess } from '../http/require-access.ts';
 
 interface SyncContext {
   clock: Clock;

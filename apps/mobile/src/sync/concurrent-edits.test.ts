@@ -1,7 +1,8 @@
 import { buildNote } from '@care/domain/test/build-note';
 import { MINUTE_MS } from '@care/domain/time/durations';
 
-import { interceptRequests } from '../../test/network-faults.ts';
+import { requeueUnsavedWrite } from './write-records.ts';
+import { dropResponses, interceptRequests } from '../../test/network-faults.ts';
 import { createTestContext } from '../../test/test-context.ts';
 import { createDevice } from '../../test/test-device.ts';
 import { listUnsavedWrites } from '../features/sync-status/use-unsaved-writes.ts';
@@ -101,4 +102,52 @@ test("an edit of a new note whose acknowledgement was lost keeps another device'
 
   const { body } = await owner.pullRecords('notes', child.id);
   expect(body.records).toMatchObject([{ text: 'by Dana', isMilestone: true }]);
+});
+
+test('an undo of an edit whose acknowledgement was lost survives a merge', async () => {
+  const { server, owner, child } = await createTestContext();
+  const note = buildNote({ isMilestone: false });
+  const milestone = { ...note, isMilestone: true };
+  await owner.seedRecords('notes', child.id, [note]);
+  const device = await createDevice(server, owner);
+  const restoreNetwork = dropResponses(device, /^POST .*\/notes$/);
+  await device.session.writeRecords(child.id, { notes: [milestone] });
+  await device.runSync();
+  device.setOnline(false);
+  await device.runSync();
+
+  const updatedAt = await server.evaluate('clock.getTime');
+  await owner.seedRecords('notes', child.id, [{ ...milestone, text: 'by Dana', updatedAt }]);
+  device.services.deviceClock.advanceTime(MINUTE_MS);
+  await device.session.writeRecords(child.id, { notes: [note] });
+  restoreNetwork();
+  device.setOnline(true);
+  await device.runSync();
+
+  const { body } = await owner.pullRecords('notes', child.id);
+  expect(body.records).toMatchObject([{ text: 'by Dana', isMilestone: false }]);
+});
+
+test('a retried "Not saved" edit keeps the change that it overwrites', async () => {
+  const { server, owner, child, createMember } = await createTestContext();
+  const note = buildNote();
+  await owner.seedRecords('notes', child.id, [note]);
+  const device = await createDevice(server, await createMember({ notes: 'edit' }));
+  await server.evaluate('executeSql', "update memberships set status = 'revoked'");
+  device.setOnline(false);
+  const updatedAt = '2020-01-02T00:00:00.000Z';
+  await owner.seedRecords('notes', child.id, [{ ...note, text: 'by Dana', updatedAt }]);
+  await device.session.writeRecords(child.id, { notes: [{ ...note, text: 'by Sam' }] });
+  device.setOnline(true);
+  await device.runSync();
+  await server.evaluate('executeSql', "update memberships set status = 'active'");
+  await device.runSync();
+
+  const [write] = await listUnsavedWrites(device.session.database);
+  await requeueUnsavedWrite(device.session, write);
+  await device.runSync();
+
+  expect(await listUnsavedWrites(device.session.database)).toMatchObject([
+    { reason: 'OVERWRITTEN', record: { text: 'by Dana' } },
+  ]);
 });

@@ -32,8 +32,14 @@ export class CorrectedClock implements Clock {
     return addMilliseconds(this.#deviceClock.getTime(), this.#correction.offsetMs);
   }
 
-  async recordServerTime(database: Database, serverTime: string): Promise<void> {
-    const offsetMs = Date.parse(serverTime) - this.#deviceClock.getTime().getTime();
+  /**
+   * The server read `serverTime` between `requestedAt` and now, so the clock moves only if that
+   * interval misses it. The interval is hours long if the app was suspended during the request.
+   */
+  async recordServerTime(database: Database, serverTime: string, requestedAt: Date): Promise<void> {
+    const serverMs = Date.parse(serverTime);
+    const nearestMs = Math.min(Math.max(serverMs, requestedAt.getTime()), this.getTime().getTime());
+    const offsetMs = this.#correction.offsetMs + serverMs - nearestMs;
     this.#correction = { offsetMs, lastServerTime: serverTime };
     await setSetting(database, correctionSetting, this.#correction);
   }

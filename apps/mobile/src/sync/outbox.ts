@@ -1,9 +1,10 @@
 import type { WritableCollectionName } from '@care/domain/sync/collections';
 import type { BaseRecord, VersionedRecord } from '@care/domain/sync/record';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 
+import type { StoredRecord } from './stored-records.ts';
 import type { CollectionKey } from './sync-context.ts';
-import type { Database } from '../database/database.ts';
+import type { Database, Tables } from '../database/database.ts';
 import type { UnsavedReason } from '../database/tables/sync.ts';
 
 export type OutboxKey = CollectionKey<WritableCollectionName>;
@@ -13,7 +14,8 @@ export interface OutboxEntry extends OutboxKey {
   /** The pending row, as it was when the entry was read. */
   record: BaseRecord;
   serverRecord: VersionedRecord | null;
-  baseRecord: BaseRecord | null;
+  baseRecords: StoredRecord[];
+  isDiverged: boolean;
   lastServerTime: string;
 }
 
@@ -39,64 +41,56 @@ export function listOutboxKeys(
 /** Lists a collection's entries, oldest first. SQLite treats a `limit` of -1 as none. */
 export async function listOutboxEntries(
   database: Database,
-  { childId, collection, lastSequence }: OutboxKey & { lastSequence: number },
-  limit = -1,
+  { childId, collection }: OutboxKey,
+  { firstSequence = 0, lastSequence = Number.MAX_SAFE_INTEGER, limit = -1 } = {},
 ): Promise<OutboxEntry[]> {
-  const { rows } = await sql<{
-    sequence: number;
-    record: string;
-    serverRecord: string | null;
-    baseRecord: string | null;
-    lastServerTime: string;
-  }>`
-    select sequence, record, serverRecord, baseRecord, lastServerTime
+  const { rows } = await sql<Selectable<Tables['outbox']> & { record: string }>`
+    select outbox.*, record
     from outbox cross join ${sql.table(collection)} as pending
       on pending.childId = outbox.childId and pending.id = outbox.recordId
-    where outbox.childId = ${childId} and collection = ${collection} and sequence <= ${lastSequence}
+    where outbox.childId = ${childId} and collection = ${collection}
+      and sequence between ${firstSequence} and ${lastSequence}
     order by sequence limit ${limit}
   `.execute(database);
 
   return rows.map((row) => ({
     ...row,
-    childId,
-    collection,
     record: JSON.parse(row.record) as BaseRecord,
     serverRecord: JSON.parse(row.serverRecord ?? 'null') as VersionedRecord | null,
-    baseRecord: JSON.parse(row.baseRecord ?? 'null') as BaseRecord | null,
+    baseRecords: JSON.parse(row.baseRecords) as StoredRecord[],
+    isDiverged: row.isDiverged === 1,
   }));
 }
 
-/** Lists the collections in which a pending row edits a record that the server can have. */
-export function listEditedKeys(database: Database): Promise<OutboxKey[]> {
+/** Reads `entry` again, with the edits that the user has made since. */
+export async function reloadOutboxEntry(
+  database: Database,
+  entry: OutboxEntry,
+): Promise<OutboxEntry> {
+  const range = { firstSequence: entry.sequence, lastSequence: entry.sequence };
+  const [currentEntry] = await listOutboxEntries(database, entry, range);
+  if (!currentEntry) throw new Error(`The outbox has no entry with sequence=${entry.sequence}`);
+  return currentEntry;
+}
+
+export function listDivergedKeys(database: Database): Promise<OutboxKey[]> {
   return database
     .selectFrom('outbox')
     .select(['childId', 'collection'])
     .distinct()
-    .where('baseRecord', 'is not', null)
+    .where('isDiverged', '=', 1)
     .execute();
 }
 
-/** A `serverRecord` that this device pushed is also the base of any later edit. */
 export async function setServerRecord(
   database: Database,
   { childId, collection }: CollectionKey,
-  serverRecord: BaseRecord,
+  serverRecord: VersionedRecord,
 ): Promise<void> {
-  const recordJson = JSON.stringify(serverRecord);
   await sql`
-    update outbox set
-      serverRecord = ${recordJson},
-      baseRecord = iif(sentUpdatedAt = ${serverRecord.updatedAt}, ${recordJson}, baseRecord)
+    update outbox set serverRecord = ${JSON.stringify(serverRecord)}
     where childId = ${childId} and collection = ${collection} and recordId = ${serverRecord.id}
   `.execute(database);
-}
-
-export async function updateOutboxEntry(
-  database: Database,
-  { sequence }: OutboxEntry,
-  changes: { baseRecord: string } | { sentUpdatedAt: string },
-): Promise<void> {
-  await database.updateTable('outbox').set(changes).where('sequence', '=', sequence).execute();
 }
 
 export async function deleteOutboxEntry(

@@ -3,10 +3,10 @@ import { buildNote } from '@care/domain/test/build-note';
 import { MINUTE_MS } from '@care/domain/time/durations';
 
 import { runSync } from './run-sync.ts';
+import { limitBandwidth } from '../../test/limit-bandwidth.ts';
 import { interceptRequests } from '../../test/network-faults.ts';
 import { createTestContext } from '../../test/test-context.ts';
 import { createDevice } from '../../test/test-device.ts';
-import { RequestError } from '../api/request-error.ts';
 
 const NOTE_COUNT = PULL_PAGE_SIZE + 1;
 
@@ -17,16 +17,7 @@ async function createStaleDevice() {
   await device.session.syncEngine.stop();
   const notes = Array.from({ length: NOTE_COUNT }, () => buildNote());
   await owner.seedRecords('notes', child.id, notes);
-  return { device, child };
-}
-
-/** Returns a sync context in which a pull of over `maximumLimit` records times out. */
-function limitBandwidth(session, maximumLimit) {
-  const sendRequest = (endpoint, input) =>
-    input.query?.limit > maximumLimit
-      ? Promise.reject(new RequestError('TIMEOUT', endpoint.path))
-      : session.api.sendRequest(endpoint, input);
-  return { ...session, api: { sendRequest } };
+  return { server, device, child };
 }
 
 test('a pull of several pages reports its progress', async () => {
@@ -71,4 +62,18 @@ test('a write during a long pull is pushed before the next page', async () => {
 
   const noteRequests = network.requests.filter((request) => request.endsWith('/notes'));
   expect(noteRequests.map((request) => request.split(' ')[0])).toEqual(['GET', 'POST', 'GET']);
+});
+
+test('a long pull after a restore pushes no note that the backup holds', async () => {
+  const { server, device, child } = await createStaleDevice();
+  await runSync(device.session, () => {});
+  await server.evaluate('executeSql', 'update sync_state set sync_epoch = gen_random_uuid()');
+  interceptRequests(device, /^GET .*\/notes$/, (sendRequest) => {
+    device.services.deviceClock.advanceTime(MINUTE_MS);
+    return sendRequest();
+  });
+
+  await runSync(device.session, () => {});
+
+  expect(device.services.network.requests).not.toContain(`POST /v1/children/${child.id}/notes`);
 });

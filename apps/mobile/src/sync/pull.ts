@@ -4,13 +4,11 @@ import { getPullEndpoint, PULL_PAGE_SIZE, type PullResponse } from '@care/domain
 import { sql } from 'kysely';
 
 import { setServerRecord } from './outbox.ts';
+import { reduceSizeAfterTimeout } from './request-size.ts';
 import { storeRecords } from './stored-records.ts';
 import type { CollectionKey, SyncContext } from './sync-context.ts';
 import { dequeueRestoredWrites } from './sync-epoch.ts';
-import { hasErrorCode } from '../api/request-error.ts';
 import type { Database } from '../database/database.ts';
-
-const MINIMUM_PAGE_SIZE = 10;
 
 export interface StaleCollection extends CollectionKey {
   cursor: number;
@@ -78,8 +76,11 @@ export class Puller {
     this.#onProgress = onProgress;
   }
 
-  /** Returns false if it stopped between two pages of a collection, because `deadline` had passed. */
-  async pullCollections(staleCollections: StaleCollection[], deadline: Date): Promise<boolean> {
+  /** Past `deadline`, stops between two pages and returns their collection. Null when complete. */
+  async pullCollections(
+    staleCollections: StaleCollection[],
+    deadline: Date,
+  ): Promise<CollectionKey | null> {
     const { database, clock, invalidateTables } = this.#context;
     const totalCount = staleCollections.reduce(
       (sum, { cursor, version }) => sum + version - cursor,
@@ -97,13 +98,12 @@ export class Puller {
 
         this.#completedCount += page.cursor - cursor;
         ({ cursor, hasMore } = page);
-        if (hasMore && clock.getTime() > deadline) return false;
+        if (hasMore && clock.getTime() > deadline) return key;
       }
     }
-    return true;
+    return null;
   }
 
-  /** A slow connection would never deliver a full page in time, so a timeout reduces its size. */
   async #fetchPage(staleCollection: StaleCollection): Promise<PullResponse> {
     const { childId, collection, cursor, version } = staleCollection;
     try {
@@ -112,10 +112,7 @@ export class Puller {
         query: { cursor, limit: this.#pageSize },
       });
     } catch (error) {
-      const recordCount = Math.min(this.#pageSize, version - cursor);
-      if (!hasErrorCode(error, 'TIMEOUT') || recordCount <= MINIMUM_PAGE_SIZE) throw error;
-
-      this.#pageSize = Math.max(Math.floor(recordCount / 10), MINIMUM_PAGE_SIZE);
+      this.#pageSize = reduceSizeAfterTimeout(error, Math.min(this.#pageSize, version - cursor));
       return this.#fetchPage(staleCollection);
     }
   }

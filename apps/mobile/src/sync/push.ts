@@ -1,6 +1,9 @@
-import { hasClockSkew } from '@care/domain/sync/clock-skew';
 import { WRITABLE_COLLECTION_NAMES } from '@care/domain/sync/collections';
-import { getPushEndpoint, type PushResult } from '@care/domain/sync/endpoints';
+import {
+  getPushEndpoint,
+  type ExpectedVersion,
+  type PushResult,
+} from '@care/domain/sync/endpoints';
 import { hasSameContent } from '@care/domain/sync/merge-edits';
 
 import {
@@ -8,14 +11,15 @@ import {
   listOutboxEntries,
   listOutboxKeys,
   moveToUnsavedWrites,
+  reloadOutboxEntry,
   setServerRecord,
-  updateOutboxEntry,
   type OutboxEntry,
   type OutboxKey,
 } from './outbox.ts';
-import { resolveEdits } from './resolve-edits.ts';
-import { deleteStoredRecord, findStoredRecord, storeRecords } from './stored-records.ts';
-import type { SyncContext } from './sync-context.ts';
+import { rebaseEntry } from './rebase-entry.ts';
+import { reduceSizeAfterTimeout } from './request-size.ts';
+import { deleteStoredRecord, storeRecords } from './stored-records.ts';
+import type { CollectionKey, SyncContext } from './sync-context.ts';
 import { hasErrorCode } from '../api/request-error.ts';
 import type { Database } from '../database/database.ts';
 
@@ -25,9 +29,9 @@ const BATCH_SIZE = 100;
  * Returns the earliest time at which the edit can have been made. The current time would let it
  * overwrite a later edit from another device.
  */
-function getEarliestUpdatedAt({ baseRecord, serverRecord, lastServerTime }: OutboxEntry): string {
-  // Without a serverRecord, baseRecord is unacknowledged, and can have the same clock skew.
-  const baseUpdatedMs = baseRecord && serverRecord ? Date.parse(baseRecord.updatedAt) : 0;
+function getEarliestUpdatedAt({ baseRecords: [firstBase], lastServerTime }: OutboxEntry): string {
+  // Without a version, firstBase is unacknowledged, and can have the same clock skew.
+  const baseUpdatedMs = firstBase?.version ? Date.parse(firstBase.updatedAt) : 0;
   return new Date(Math.max(baseUpdatedMs, Date.parse(lastServerTime)) + 1).toISOString();
 }
 
@@ -47,19 +51,21 @@ async function applyRejection(
   else await deleteStoredRecord(transaction, entry, entry.record.id);
 }
 
+/** An entry that stays in the outbox is sent again with the next batch. */
 async function applyResult(
   transaction: Database,
-  entry: OutboxEntry,
+  sentEntry: OutboxEntry,
   result: PushResult,
 ): Promise<void> {
-  const currentRecord = await findStoredRecord(transaction, entry, entry.record.id);
-  const wasEditedSinceSent = currentRecord?.updatedAt !== entry.record.updatedAt;
+  const entry = await reloadOutboxEntry(transaction, sentEntry);
+  const wasEditedSinceSent = entry.record.updatedAt !== sentEntry.record.updatedAt;
 
   if (result.status === 'rejected') {
     if (!wasEditedSinceSent) await applyRejection(transaction, entry, result);
-  } else if (wasEditedSinceSent || result.status === 'conflict') {
-    // The entry stays, so the next batch rebases it and sends it again.
+  } else if (wasEditedSinceSent && result.status === 'superseded') {
     await setServerRecord(transaction, entry, result.record);
+  } else if (wasEditedSinceSent || result.status === 'conflict') {
+    await rebaseEntry(transaction, entry, result.record);
   } else {
     const isLost =
       result.status === 'superseded' &&
@@ -70,6 +76,16 @@ async function applyResult(
   }
 }
 
+/** Omits new records, which have no row to check. No row has version 0, so any row conflicts. */
+function listExpectedVersions(entries: OutboxEntry[]): ExpectedVersion[] {
+  return entries
+    .filter(({ baseRecords, isDiverged }) => baseRecords.length > 0 || isDiverged)
+    .map(({ record, baseRecords: [firstBase], isDiverged }) => ({
+      id: record.id,
+      version: isDiverged ? 0 : (firstBase?.version ?? 0),
+    }));
+}
+
 /** Returns one result for each entry. A 403 for rights rejects them all; any other failure throws. */
 async function sendEntries(
   { api }: SyncContext,
@@ -77,13 +93,10 @@ async function sendEntries(
   entries: OutboxEntry[],
 ): Promise<PushResult[]> {
   const records = entries.map(({ record }) => record);
-  const expectedVersions = entries
-    .filter(({ baseRecord }) => baseRecord !== null)
-    .map(({ record, serverRecord }) => ({ id: record.id, version: serverRecord?.version ?? 0 }));
   try {
     const { results } = await api.sendRequest(getPushEndpoint(collection), {
       params: { childId },
-      body: { records, expectedVersions },
+      body: { records, expectedVersions: listExpectedVersions(entries) },
     });
     return results;
   } catch (error) {
@@ -93,58 +106,49 @@ async function sendEntries(
   }
 }
 
-/** Brings another device's earlier edit into the pending row, which is about to replace it. */
-async function rebaseEntry(transaction: Database, entry: OutboxEntry, now: Date): Promise<void> {
-  const { baseRecord, serverRecord, record } = entry;
-  if (!baseRecord || !serverRecord || serverRecord.updatedAt <= baseRecord.updatedAt) return;
-  if (record.updatedAt <= serverRecord.updatedAt || hasClockSkew(record.updatedAt, now)) return;
-
-  const edits = { baseRecord, earlierRecord: serverRecord, laterRecord: record };
-  await storeRecords(transaction, entry, [await resolveEdits(transaction, entry, edits)]);
-  await updateOutboxEntry(transaction, entry, { baseRecord: JSON.stringify(serverRecord) });
-}
-
-function prepareBatch(
-  { database, clock }: SyncContext,
-  key: OutboxKey & { lastSequence: number },
-): Promise<OutboxEntry[]> {
-  return database.transaction().execute(async (transaction) => {
-    for (const entry of await listOutboxEntries(transaction, key, BATCH_SIZE)) {
-      await rebaseEntry(transaction, entry, clock.getTime());
-      await updateOutboxEntry(transaction, entry, { sentUpdatedAt: entry.record.updatedAt });
+async function pushBatch(
+  context: SyncContext,
+  key: OutboxKey,
+  entries: OutboxEntry[],
+): Promise<void> {
+  const results = await sendEntries(context, key, entries);
+  await context.database.transaction().execute(async (transaction) => {
+    for (const [index, entry] of entries.entries()) {
+      const result = results[index];
+      if (!result) throw new Error(`The push response has no result at index=${index}`);
+      await applyResult(transaction, entry, result);
     }
-    return listOutboxEntries(transaction, key, BATCH_SIZE);
   });
+  void context.invalidateTables([key.collection, 'outbox', 'unsavedWrites']);
 }
 
 async function pushCollection(
   context: SyncContext,
-  key: OutboxKey & { lastSequence: number },
+  { lastSequence, ...key }: OutboxKey & { lastSequence: number },
 ): Promise<void> {
-  const { database, invalidateTables } = context;
-
-  let entries = await prepareBatch(context, key);
-  while (entries.length > 0) {
-    const results = await sendEntries(context, key, entries);
-    await database.transaction().execute(async (transaction) => {
-      for (const [index, entry] of entries.entries()) {
-        const result = results[index];
-        if (!result) throw new Error(`The push response has no result at index=${index}`);
-        await applyResult(transaction, entry, result);
-      }
-    });
-    void invalidateTables([key.collection, 'outbox', 'unsavedWrites']);
-    entries = await prepareBatch(context, key);
+  let limit = BATCH_SIZE;
+  for (;;) {
+    const entries = await listOutboxEntries(context.database, key, { lastSequence, limit });
+    if (entries.length === 0) return;
+    try {
+      await pushBatch(context, key, entries);
+    } catch (error) {
+      limit = reduceSizeAfterTimeout(error, entries.length);
+    }
   }
 }
 
 /**
- * Pushes the entries that exist now. A later entry waits for the next sync, because it can
- * reference a new record of a collection that this call has already pushed.
+ * Pushes the entries that exist now, and stops at `deferredKey`. A later entry waits for the
+ * next sync, because it can reference a new record of a collection that is already pushed.
  */
-export async function pushOutbox(context: SyncContext): Promise<void> {
+export async function pushOutbox(
+  context: SyncContext,
+  deferredKey: CollectionKey | null,
+): Promise<void> {
   const keys = await listOutboxKeys(context.database);
   for (const collectionName of WRITABLE_COLLECTION_NAMES) {
+    if (collectionName === deferredKey?.collection) return;
     for (const key of keys.filter(({ collection }) => collection === collectionName)) {
       await pushCollection(context, key);
     }

@@ -111,6 +111,25 @@ test('an edit that a restored backup lacks is pushed again', async () => {
   expect(await listServerNotes()).toMatchObject([{ text: 'edit' }]);
 });
 
+test('an edit that a restored backup lacks moves to "Not saved" if a later edit syncs first', async () => {
+  const { server, device, editNote, editNoteElsewhere } = await createSyncedDevice();
+  await editNote('edit');
+  await device.runSync();
+  await device.session.syncEngine.stop();
+  await server.evaluate(
+    'executeSql',
+    "update notes set text = 'original', updated_at = '2020-01-01Z'",
+  );
+  await server.evaluate('executeSql', 'update sync_state set sync_epoch = gen_random_uuid()');
+  await editNoteElsewhere('later edit');
+
+  await runSync(device.session, () => {});
+
+  expect(await listUnsavedWrites(device.session.database)).toMatchObject([
+    { reason: 'SUPERSEDED', record: { text: 'edit' } },
+  ]);
+});
+
 describe.each([
   ['a day fast', DAY_MS, true],
   ['a day slow', -DAY_MS, true],

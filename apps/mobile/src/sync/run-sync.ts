@@ -4,10 +4,10 @@ import type { SyncManifest } from '@care/domain/children/endpoints';
 import { addMilliseconds, SECOND_MS } from '@care/domain/time/durations';
 
 import { applyManifest, deleteExpiredChildren } from './manifest.ts';
-import { listEditedKeys } from './outbox.ts';
+import { listDivergedKeys } from './outbox.ts';
 import { listStaleCollections, Puller, type PullProgress, type StaleCollection } from './pull.ts';
 import { pushOutbox } from './push.ts';
-import type { SyncContext } from './sync-context.ts';
+import type { CollectionKey, SyncContext } from './sync-context.ts';
 
 const ROUND_DURATION_MS = 5 * SECOND_MS;
 
@@ -21,36 +21,40 @@ async function fetchManifest(context: SyncContext): Promise<SyncManifest> {
   }
 }
 
-/** Lists the collections that can hold another device's edit of a pending row. */
-async function listEditedCollections(
+/** After a restore, only a pull of these collections shows which queued rows the backup lacks. */
+async function listDivergedCollections(
   { database }: SyncContext,
   children: Child[],
 ): Promise<StaleCollection[]> {
-  const editedKeys = await listEditedKeys(database);
+  const divergedKeys = await listDivergedKeys(database);
   const staleCollections = await listStaleCollections(database, children);
   return staleCollections.filter(({ childId, collection }) =>
-    editedKeys.some((key) => key.childId === childId && key.collection === collection),
+    divergedKeys.some((key) => key.childId === childId && key.collection === collection),
   );
 }
 
-/** Returns whether the pull is complete. */
+/** Returns whether the sync is complete. */
 async function runRound(context: SyncContext, puller: Puller): Promise<boolean> {
   const { database, clock } = context;
+  const requestedAt = clock.getTime();
   const manifest = await fetchManifest(context);
-  await clock.recordServerTime(database, manifest.serverTime);
+  await clock.recordServerTime(database, manifest.serverTime, requestedAt);
   await applyManifest(context, manifest);
 
+  const { children } = manifest;
   const deadline = addMilliseconds(clock.getTime(), ROUND_DURATION_MS);
-  let isComplete: boolean;
+  let deferredKey: CollectionKey | null;
+  let unfinishedKey: CollectionKey | null;
   try {
-    await puller.pullCollections(await listEditedCollections(context, manifest.children), deadline);
-    await pushOutbox(context);
+    const divergedCollections = await listDivergedCollections(context, children);
+    deferredKey = await puller.pullCollections(divergedCollections, deadline);
+    await pushOutbox(context, deferredKey);
   } finally {
     // A failing push must not hide the doses that other users recorded.
-    const staleCollections = await listStaleCollections(database, manifest.children);
-    isComplete = await puller.pullCollections(staleCollections, deadline);
+    const staleCollections = await listStaleCollections(database, children);
+    unfinishedKey = await puller.pullCollections(staleCollections, deadline);
   }
-  return isComplete;
+  return !deferredKey && !unfinishedKey;
 }
 
 /**

@@ -6,24 +6,29 @@ import { sql } from 'kysely';
 import type { CollectionKey } from './sync-context.ts';
 import type { Database } from '../database/database.ts';
 
+/** A pending record keeps the `version` of the server's copy that it edits. A new one has none. */
+export interface StoredRecord extends BaseRecord {
+  version?: number;
+}
+
 export async function findStoredRecord(
   database: Database,
   { childId, collection }: CollectionKey,
   id: string,
-): Promise<BaseRecord | null> {
+): Promise<StoredRecord | null> {
   const row = await database
     .selectFrom(collection)
     .select('record')
     .where('childId', '=', childId)
     .where('id', '=', id)
     .executeTakeFirst();
-  return row ? (JSON.parse(row.record) as BaseRecord) : null;
+  return row ? (JSON.parse(row.record) as StoredRecord) : null;
 }
 
 export async function storeRecords(
   database: Database,
   { childId, collection }: CollectionKey,
-  records: BaseRecord[],
+  records: StoredRecord[],
 ): Promise<void> {
   await sql`
     replace into ${sql.table(collection)} (childId, id, record)

@@ -26,11 +26,12 @@ export async function applySyncEpoch(
   if (previousEpoch === syncEpoch) return false;
   if (previousEpoch) await setSetting(transaction, restoreDetectedAtSetting, clock.lastServerTime);
 
-  await transaction.updateTable('outbox').set({ serverRecord: null }).execute();
+  await transaction.updateTable('outbox').set({ serverRecord: null, isDiverged: 1 }).execute();
   for (const collection of WRITABLE_COLLECTION_NAMES) {
     await sql`
-      insert or ignore into outbox (childId, collection, recordId, baseRecord, lastServerTime)
-      select childId, ${collection}, id, record, ${clock.lastServerTime}
+      insert or ignore into outbox
+        (childId, collection, recordId, baseRecords, isDiverged, lastServerTime)
+      select childId, ${collection}, id, json_array(json(record)), 1, ${clock.lastServerTime}
       from ${sql.table(collection)} where record ->> 'updatedBy' = ${userId}
     `.execute(transaction);
   }
@@ -55,8 +56,7 @@ export async function dequeueRestoredWrites(
         on outbox.childId = ${childId} and collection = ${collection} and recordId = pulled.key
       cross join ${sql.table(collection)} as pending
         on pending.childId = ${childId} and pending.id = recordId
-      where pending.record ->> 'updatedAt' = baseRecord ->> 'updatedAt'
-        and pending.record ->> 'updatedAt' <= pulled.value
+      where isDiverged and pending.record ->> 'updatedAt' = pulled.value
     )
   `.execute(transaction);
 }

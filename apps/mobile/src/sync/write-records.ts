@@ -12,7 +12,7 @@ import { sql } from 'kysely';
 
 import { addUnsavedWrite, type OutboxKey } from './outbox.ts';
 import { resolveEdits } from './resolve-edits.ts';
-import { findStoredRecord, storeRecords } from './stored-records.ts';
+import { findStoredRecord, storeRecords, type StoredRecord } from './stored-records.ts';
 import type { SyncContext } from './sync-context.ts';
 import type { Database } from '../database/database.ts';
 
@@ -32,34 +32,35 @@ interface QueuedWrite {
   record: BaseRecord;
   /** The row that `record` replaces. */
   storedRecord: BaseRecord | null;
+  /** The version that `record` edits. Null for a new record, or if that version is unknown. */
+  baseRecord: BaseRecord | null;
+  isDiverged: boolean;
   lastServerTime: string;
 }
 
 async function queueRecord(
   transaction: Database,
   { childId, collection }: OutboxKey,
-  { record, storedRecord, lastServerTime }: QueuedWrite,
+  { record, storedRecord, baseRecord, isDiverged, lastServerTime }: QueuedWrite,
 ): Promise<void> {
   await storeRecords(transaction, { childId, collection }, [record]);
 
-  // Without an entry, the stored row is the server's copy. An existing entry already holds it.
-  const serverRecord = storedRecord && JSON.stringify(storedRecord);
-  // A new record that was sent can have reached other devices, so it is the base of this edit.
-  const retainedBaseRecord = sql<string | null>`
-    coalesce(baseRecord, iif(sentUpdatedAt is null, null, excluded.baseRecord))
-  `;
+  // A pending version can have reached the server, and other devices, without an acknowledgement.
+  const extendedBaseRecords = sql<string>`json_insert(baseRecords, '$[#]', json(${JSON.stringify(storedRecord)}))`;
   await transaction
     .insertInto('outbox')
     .values({
       childId,
       collection,
       recordId: record.id,
-      serverRecord,
-      baseRecord: serverRecord,
+      // Without an entry, the stored row is the server's copy.
+      serverRecord: storedRecord && JSON.stringify(storedRecord),
+      baseRecords: JSON.stringify(baseRecord ? [baseRecord] : []),
+      isDiverged: Number(isDiverged),
       lastServerTime,
     })
     .onConflict((conflict) =>
-      conflict.doUpdateSet({ lastServerTime, baseRecord: retainedBaseRecord }),
+      conflict.doUpdateSet({ lastServerTime, baseRecords: extendedBaseRecords }),
     )
     .execute();
 }
@@ -92,7 +93,7 @@ async function writeRecord(
   const resolvedRecord =
     baseRecord && storedRecord
       ? await resolveEdits(transaction, key, {
-          baseRecord,
+          baseRecords: [baseRecord],
           earlierRecord: storedRecord,
           laterRecord: record,
         })
@@ -100,6 +101,8 @@ async function writeRecord(
   await queueRecord(transaction, key, {
     record: resolvedRecord,
     storedRecord,
+    baseRecord: storedRecord ?? baseRecord ?? null,
+    isDiverged: false,
     lastServerTime: clock.lastServerTime,
   });
 }
@@ -125,7 +128,7 @@ export async function writeRecords(
 /** Moves a "Not saved" write back to the outbox. It keeps its `updatedAt`, so a later edit wins. */
 export async function requeueUnsavedWrite(
   { database, clock, invalidateTables }: SyncContext,
-  write: OutboxKey & { id: number; record: BaseRecord },
+  write: OutboxKey & { id: number; record: StoredRecord },
 ): Promise<void> {
   const { collection, record } = write;
 
@@ -133,8 +136,14 @@ export async function requeueUnsavedWrite(
     await transaction.deleteFrom('unsavedWrites').where('id', '=', write.id).execute();
     const storedRecord = await findStoredRecord(transaction, write, record.id);
     if (!storedRecord || storedRecord.updatedAt < record.updatedAt) {
-      const { lastServerTime } = clock;
-      await queueRecord(transaction, write, { record, storedRecord, lastServerTime });
+      const isDiverged = storedRecord?.version !== record.version;
+      await queueRecord(transaction, write, {
+        record,
+        storedRecord,
+        baseRecord: isDiverged ? null : storedRecord,
+        isDiverged,
+        lastServerTime: clock.lastServerTime,
+      });
     } else if (!hasSameContent(collection, record, storedRecord)) {
       await addUnsavedWrite(transaction, write, record, 'SUPERSEDED');
     }

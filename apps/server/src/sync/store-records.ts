@@ -49,7 +49,7 @@ async function listConflictingRows(
   transaction: Transaction,
   key: CollectionKey,
   { records, expectedVersions }: RecordBatch,
-): Promise<BaseRecord[]> {
+): Promise<VersionedRecord[]> {
   const storedRows = await listStoredRows(transaction, key, expectedVersions);
   return storedRows.filter(
     (row) =>

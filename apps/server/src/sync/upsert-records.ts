@@ -1,5 +1,5 @@
 import { writableCollections, type WritableCollectionName } from '@care/domain/sync/collections';
-import type { BaseRecord } from '@care/domain/sync/record';
+import type { BaseRecord, VersionedRecord } from '@care/domain/sync/record';
 import { CompiledQuery, sql } from 'kysely';
 
 import { listColumns, quoteFieldName, selectFields } from '../database/json-fields.ts';
@@ -13,7 +13,7 @@ export type UpsertRecords = (
   transaction: Transaction,
   childId: string,
   records: BaseRecord[],
-) => Promise<BaseRecord[]>;
+) => Promise<VersionedRecord[]>;
 
 /** The statement's parameters are childId, collectionName, the record count and the records. */
 async function buildUpsertStatement(
@@ -55,7 +55,7 @@ export function createUpsertRecords(collectionName: WritableCollectionName): Ups
   return async (transaction, childId, records) => {
     statement ??= await buildUpsertStatement(transaction, collectionName);
     const parameters = [childId, collectionName, records.length, JSON.stringify(records)];
-    const { rows } = await transaction.executeQuery<{ record: BaseRecord }>(
+    const { rows } = await transaction.executeQuery<{ record: VersionedRecord }>(
       CompiledQuery.raw(statement, parameters),
     );
     return rows.map(({ record }) => record);

@@ -8,6 +8,7 @@ import type { InteractionFlag } from '../interactions/interaction-flag.ts';
 import { measurementSchema, type Measurement } from '../measurements/measurement.ts';
 import { doseLogSchema, type DoseLog } from '../medications/dose-log.ts';
 import {
+  medicationScheduleFields,
   medicationScheduleSchema,
   type MedicationSchedule,
 } from '../medications/medication-schedule.ts';
@@ -42,6 +43,8 @@ export interface WritableCollection extends Collection {
   writeLevel: 'log' | 'edit';
   /** The field that the server sets to the id of the user who created the record. */
   authorField: 'authorId' | 'recordedBy';
+  /** Fields that only mean something together, so that a merge takes them all from one edit. */
+  dependentFields?: string[];
 }
 
 const editable = { writeLevel: 'edit', authorField: 'authorId' } as const;
@@ -52,12 +55,33 @@ const editable = { writeLevel: 'edit', authorField: 'authorId' } as const;
  */
 export const writableCollections = {
   medications: { ...editable, area: 'meds', schema: medicationSchema },
-  medicationSchedules: { ...editable, area: 'meds', schema: medicationScheduleSchema },
+  medicationSchedules: {
+    ...editable,
+    area: 'meds',
+    schema: medicationScheduleSchema,
+    dependentFields: Object.keys(medicationScheduleFields),
+  },
   medicationStops: { ...editable, area: 'meds', schema: medicationStopSchema },
   schoolBreaks: { ...editable, area: 'meds', schema: schoolBreakSchema },
-  doseLogs: { area: 'meds', schema: doseLogSchema, writeLevel: 'log', authorField: 'recordedBy' },
-  events: { ...editable, area: 'calendar', schema: eventSchema },
-  measurements: { ...editable, area: 'notes', schema: measurementSchema },
+  doseLogs: {
+    area: 'meds',
+    schema: doseLogSchema,
+    writeLevel: 'log',
+    authorField: 'recordedBy',
+    dependentFields: ['dose', 'unit', 'unitsPerDose'],
+  },
+  events: {
+    ...editable,
+    area: 'calendar',
+    schema: eventSchema,
+    dependentFields: ['startAt', 'endAt'],
+  },
+  measurements: {
+    ...editable,
+    area: 'notes',
+    schema: measurementSchema,
+    dependentFields: ['kind', 'unit', 'value', 'diastolicValue'],
+  },
   notes: { ...editable, area: 'notes', schema: careNoteSchema },
 } satisfies Partial<Record<CollectionName, WritableCollection>>;
 

@@ -6,7 +6,7 @@ import {
   type CollectionName,
   type WritableCollectionName,
 } from './collections.ts';
-import type { BaseRecord } from './record.ts';
+import type { VersionedRecord } from './record.ts';
 import { declareResponse, type Endpoint } from '../api/endpoint.ts';
 import type { ErrorCode } from '../api/errors.ts';
 import { MEGABYTE } from '../bytes/units.ts';
@@ -30,12 +30,12 @@ export type ExpectedVersion = InferType<typeof expectedVersionSchema>;
 
 export type PushResult =
   /** `record` is the stored row. In a `conflict`, it is older but not of the expected version. */
-  | { id: string; status: 'applied' | 'superseded' | 'conflict'; record: BaseRecord }
+  | { id: string; status: 'applied' | 'superseded' | 'conflict'; record: VersionedRecord }
   /** `id` is null when the pushed record has no valid id. */
   | { id: string | null; status: 'rejected'; errorCode: ErrorCode; message: string };
 
 export interface PullResponse {
-  records: BaseRecord[];
+  records: VersionedRecord[];
   cursor: number;
   hasMore: boolean;
 }

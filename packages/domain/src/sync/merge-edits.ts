@@ -1,24 +1,36 @@
-import { writableCollections, type WritableCollectionName } from './collections.ts';
+import {
+  writableCollections,
+  type WritableCollection,
+  type WritableCollectionName,
+} from './collections.ts';
 import type { BaseRecord } from './record.ts';
-import { validateInput } from '../validation/validate-input.ts';
+import { copyDeclaredKeys, validateInput } from '../validation/validate-input.ts';
 
-/** Two versions of a record that each started from `baseRecord`. */
 export interface ConcurrentEdits {
-  baseRecord: BaseRecord;
+  /** The versions that `laterRecord` replaced. `earlierRecord` started from one of them. */
+  baseRecords: BaseRecord[];
   earlierRecord: BaseRecord;
   laterRecord: BaseRecord;
 }
 
 type Fields = Record<string, unknown>;
 
+/** Orders an object's keys as `schema` does, because PostgreSQL's jsonb reorders them. */
+function serializeField(schema: unknown, value: unknown): string {
+  return JSON.stringify(copyDeclaredKeys(schema, value));
+}
+
 function listChangedFields(
   collectionName: WritableCollectionName,
   before: Fields,
   after: Fields,
 ): string[] {
-  return Object.keys(writableCollections[collectionName].schema.fields).filter(
-    (name) => name !== 'updatedAt' && JSON.stringify(before[name]) !== JSON.stringify(after[name]),
-  );
+  return Object.entries(writableCollections[collectionName].schema.fields)
+    .filter(
+      ([name, field]) => serializeField(field, before[name]) !== serializeField(field, after[name]),
+    )
+    .map(([name]) => name)
+    .filter((name) => name !== 'updatedAt');
 }
 
 export function hasSameContent(
@@ -30,23 +42,46 @@ export function hasSameContent(
   return listChangedFields(collectionName, record, otherRecord).length === 0;
 }
 
+/** Lists the fields whose earlier value is in none of `baseRecords`, with their dependent fields. */
+function listEarlierChanges(
+  collectionName: WritableCollectionName,
+  { baseRecords, earlierRecord }: ConcurrentEdits,
+): string[] {
+  const { dependentFields = [] }: WritableCollection = writableCollections[collectionName];
+  const changesByBase = baseRecords.map((base) =>
+    listChangedFields(collectionName, base, earlierRecord),
+  );
+  const names = changesByBase
+    .flat()
+    .filter((name) => changesByBase.every((changes) => changes.includes(name)));
+  return names.some((name) => dependentFields.includes(name))
+    ? [...names, ...dependentFields]
+    : names;
+}
+
 /** Returns `laterRecord` with the changes of `earlierRecord`, or null if the two conflict. */
 export function mergeEdits(
   collectionName: WritableCollectionName,
-  { baseRecord, earlierRecord, laterRecord }: ConcurrentEdits,
+  edits: ConcurrentEdits,
 ): BaseRecord | null {
-  if (hasSameContent(collectionName, earlierRecord, baseRecord)) return laterRecord;
-  if (hasSameContent(collectionName, earlierRecord, laterRecord)) return laterRecord;
+  const { baseRecords, earlierRecord, laterRecord } = edits;
+  const hasSeenEarlierRecord = [...baseRecords, laterRecord].some((record) =>
+    hasSameContent(collectionName, earlierRecord, record),
+  );
+  if (hasSeenEarlierRecord) return laterRecord;
+  if (baseRecords.length === 0) return null;
   if (earlierRecord.deletedAt !== null || laterRecord.deletedAt !== null) return null;
 
   const earlierFields: Fields = earlierRecord;
-  const earlierChanges = listChangedFields(collectionName, baseRecord, earlierRecord);
+  const earlierChanges = listEarlierChanges(collectionName, edits);
   const mergedRecord = {
     ...laterRecord,
     ...Object.fromEntries(earlierChanges.map((name) => [name, earlierFields[name]])),
   };
 
-  const laterChanges = listChangedFields(collectionName, baseRecord, laterRecord);
+  const laterChanges = baseRecords.flatMap((base) =>
+    listChangedFields(collectionName, base, laterRecord),
+  );
   const undoesLaterChange = listChangedFields(collectionName, laterRecord, mergedRecord).some(
     (name) => laterChanges.includes(name),
   );

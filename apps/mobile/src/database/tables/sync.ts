@@ -18,10 +18,10 @@ export interface SyncTables {
     recordId: string;
     /** The server's last copy of the record. Null if it has none. */
     serverRecord: string | null;
-    /** The server's copy that the pending row started from. Null for a new record. */
-    baseRecord: string | null;
-    /** The `updatedAt` of the version that was last pushed. */
-    sentUpdatedAt: string | null;
+    /** A JSON array of the versions that the pending row replaced, oldest first. */
+    baseRecords: string;
+    /** 1 if the server's copy need not derive from `baseRecords`, as after a restored backup. */
+    isDiverged: number;
     /** The last server time that the device had seen before the edit. */
     lastServerTime: string;
   };
@@ -46,7 +46,8 @@ export const syncTableStatements = [
   `create table outbox (
     sequence integer primary key autoincrement,
     childId text not null, collection text not null, recordId text not null,
-    serverRecord text, baseRecord text, sentUpdatedAt text, lastServerTime text not null,
+    serverRecord text, baseRecords text not null, isDiverged integer not null,
+    lastServerTime text not null,
     unique (childId, collection, recordId)
   )`,
   `create table unsavedWrites (

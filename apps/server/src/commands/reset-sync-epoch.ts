@@ -17,6 +17,7 @@ const RESTORE_NOTIFICATION: NotificationContent = {
 async function resetSyncEpoch(): Promise<void> {
   await using database = await connectDatabase();
   const syncEpoch = crypto.randomUUID();
+  await sql`update collection_versions set backup_version = version`.execute(database);
   await sql`update sync_state set sync_epoch = ${syncEpoch}`.execute(database);
   const users = await database.selectFrom('users').select('id').execute();
   const userIds = users.map(({ id }) => id);

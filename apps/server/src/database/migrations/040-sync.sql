@@ -14,12 +14,14 @@ create table collection_versions (
   child_id uuid not null references children on delete cascade,
   collection text not null references collections,
   version bigint not null,
+  -- The counter in the last restored backup. A row above it was written after the restore.
+  backup_version bigint not null default 0,
   primary key (child_id, collection)
 );
 alter table collection_versions enable row level security;
 
 create view visible_collection_versions with (security_barrier) as
-  select child_id, collection, version
+  select child_id, collection, version, backup_version
   from collection_versions
   join collections on collections.name = collection
   join child_access using (child_id)

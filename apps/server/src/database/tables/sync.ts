@@ -7,6 +7,7 @@ interface CollectionVersion {
   childId: string;
   collection: CollectionName;
   version: number;
+  backupVersion: number;
 }
 
 export interface SyncTables extends CollectionTables {

@@ -39,17 +39,23 @@ export async function listStaleCollections(
   ).filter(({ cursor, version }) => cursor < version);
 }
 
+async function listPendingIds(database: Database, key: CollectionKey): Promise<Set<string>> {
+  const { rows } = await sql<{ recordId: string }>`
+    select recordId from outbox where childId = ${key.childId} and collection = ${key.collection}
+  `.execute(database);
+  return new Set(rows.map(({ recordId }) => recordId));
+}
+
 async function applyPage(
   transaction: Database,
   key: CollectionKey,
   { records, cursor }: PullResponse,
 ): Promise<void> {
-  await dequeueRestoredWrites(transaction, key, records);
-  const { rows } = await sql<{ recordId: string }>`
-    select recordId from outbox where childId = ${key.childId} and collection = ${key.collection}
-  `.execute(transaction);
-  const pendingIds = new Set(rows.map(({ recordId }) => recordId));
+  const queuedIds = await listPendingIds(transaction, key);
+  const queuedRecords = records.filter(({ id }) => queuedIds.has(id));
+  await dequeueRestoredWrites(transaction, key, queuedRecords);
 
+  const pendingIds = await listPendingIds(transaction, key);
   for (const record of records.filter(({ id }) => pendingIds.has(id))) {
     await setServerRecord(transaction, key, record);
   }
@@ -94,7 +100,7 @@ export class Puller {
         this.#onProgress({ completedCount: this.#completedCount, totalCount });
         const page = await this.#fetchPage({ ...key, version, cursor });
         await database.transaction().execute((transaction) => applyPage(transaction, key, page));
-        void invalidateTables([key.collection, 'syncCursors']);
+        void invalidateTables([key.collection, 'syncCursors', 'outbox']);
 
         this.#completedCount += page.cursor - cursor;
         ({ cursor, hasMore } = page);

@@ -65,7 +65,7 @@ async function applyResult(
   } else if (wasEditedSinceSent && result.status === 'superseded') {
     await setServerRecord(transaction, entry, result.record);
   } else if (wasEditedSinceSent || result.status === 'conflict') {
-    await rebaseEntry(transaction, entry, result.record);
+    await rebaseEntry(transaction, entry, result);
   } else {
     const isLost =
       result.status === 'superseded' &&

@@ -6,28 +6,33 @@ import { resolveEdits } from './resolve-edits.ts';
 import { storeRecords } from './stored-records.ts';
 import type { Database } from '../database/database.ts';
 
-/** Lists the versions from which both the pending row and `serverRecord` can derive. */
+/** The stored row in a push result. */
+interface ServerCopy {
+  record: VersionedRecord;
+  isFromBackup?: boolean;
+}
+
+/** Lists the versions from which both the pending row and the server's copy can derive. */
 function listCommonBases(
   { collection, baseRecords, isDiverged }: OutboxEntry,
-  serverRecord: VersionedRecord,
+  { record: serverRecord, isFromBackup }: ServerCopy,
 ): BaseRecord[] {
   const [firstBase] = baseRecords;
   const isOlderThanBase = firstBase !== undefined && isNewerRecord(firstBase, serverRecord);
-  if (!isDiverged && !isOlderThanBase) return baseRecords;
-
-  const isFromBackup = isOlderThanBase && serverRecord.version < (firstBase.version ?? 0);
-  if (isFromBackup) return [serverRecord];
+  if (isOlderThanBase && isFromBackup) return [serverRecord];
+  if (!isOlderThanBase && !isDiverged) return baseRecords;
   return baseRecords.filter((base) => hasSameContent(collection, base, serverRecord));
 }
 
-/** Merges `serverRecord` into the later, pending row, and makes it the version that the row edits. */
+/** Merges the server's copy into the later, pending row, which then edits that version. */
 export async function rebaseEntry(
   transaction: Database,
   entry: OutboxEntry,
-  serverRecord: VersionedRecord,
+  serverCopy: ServerCopy,
 ): Promise<void> {
+  const serverRecord = serverCopy.record;
   const record = await resolveEdits(transaction, entry, {
-    baseRecords: listCommonBases(entry, serverRecord),
+    baseRecords: listCommonBases(entry, serverCopy),
     earlierRecord: serverRecord,
     laterRecord: entry.record,
   });

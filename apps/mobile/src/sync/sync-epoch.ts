@@ -1,4 +1,8 @@
-import { WRITABLE_COLLECTION_NAMES } from '@care/domain/sync/collections';
+import {
+  WRITABLE_COLLECTION_NAMES,
+  type WritableCollectionName,
+} from '@care/domain/sync/collections';
+import { hasSameContent } from '@care/domain/sync/merge-edits';
 import type { BaseRecord } from '@care/domain/sync/record';
 import { sql } from 'kysely';
 
@@ -40,23 +44,37 @@ export async function applySyncEpoch(
   return true;
 }
 
+interface QueuedRow {
+  sequence: number;
+  collection: WritableCollectionName;
+  record: string;
+  pulledRecord: string;
+}
+
+/** Two devices can give different edits the same `updatedAt`: 1 ms after that of the edited row. */
+function isOnServer(row: QueuedRow): boolean {
+  const record = JSON.parse(row.record) as BaseRecord;
+  const pulledRecord = JSON.parse(row.pulledRecord) as BaseRecord;
+  return (
+    record.updatedAt === pulledRecord.updatedAt &&
+    hasSameContent(row.collection, record, pulledRecord)
+  );
+}
+
 /** Removes the entries that `applySyncEpoch` queued for writes that the backup turns out to hold. */
 export async function dequeueRestoredWrites(
   transaction: Database,
   { childId, collection }: CollectionKey,
   pulledRecords: BaseRecord[],
 ): Promise<void> {
-  const updatedAtById = Object.fromEntries(
-    pulledRecords.map(({ id, updatedAt }) => [id, updatedAt]),
-  );
-  await sql`
-    delete from outbox where sequence in (
-      select sequence from json_each(${JSON.stringify(updatedAtById)}) as pulled
-      cross join outbox
-        on outbox.childId = ${childId} and collection = ${collection} and recordId = pulled.key
-      cross join ${sql.table(collection)} as pending
-        on pending.childId = ${childId} and pending.id = recordId
-      where isDiverged and pending.record ->> 'updatedAt' = pulled.value
-    )
+  const { rows } = await sql<QueuedRow>`
+    select sequence, collection, record, pulled.value as pulledRecord
+    from json_each(${JSON.stringify(pulledRecords)}) as pulled
+    cross join outbox on outbox.childId = ${childId} and collection = ${collection}
+      and recordId = pulled.value ->> 'id' and isDiverged
+    cross join ${sql.table(collection)} as pending
+      on pending.childId = ${childId} and pending.id = recordId
   `.execute(transaction);
+  const sequences = rows.filter(isOnServer).map(({ sequence }) => sequence);
+  await transaction.deleteFrom('outbox').where('sequence', 'in', sequences).execute();
 }

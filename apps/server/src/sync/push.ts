@@ -1,13 +1,15 @@
-import { hasClockSkew } from '@care/domain/sync/clock-skew';
 import { writableCollections, type WritableCollection } from '@care/domain/sync/collections';
 import type { ExpectedVersion, PushResult } from '@care/domain/sync/endpoints';
 import { isNewerRecord, type BaseRecord } from '@care/domain/sync/record';
+import { MINUTE_MS } from '@care/domain/time/durations';
 import { idField } from '@care/domain/validation/fields';
 import { validateInput } from '@care/domain/validation/validate-input';
 import { object } from 'yup';
 
 import type { PushScope } from './push-hook.ts';
 import { storeRecords, type PushTarget } from './store-records.ts';
+
+const MAXIMUM_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 const recordIdSchema = object({ id: idField });
 
@@ -23,7 +25,7 @@ function checkInput({ schema }: WritableCollection, input: unknown, now: Date): 
   }
 
   const { id, updatedAt } = result.value;
-  if (hasClockSkew(updatedAt, now)) {
+  if (Date.parse(updatedAt) - now.getTime() > MAXIMUM_CLOCK_SKEW_MS) {
     const message = `updatedAt=${updatedAt} is over 5 minutes after ${now.toISOString()}`;
     return { id, status: 'rejected', errorCode: 'CLOCK_SKEW', message };
   }

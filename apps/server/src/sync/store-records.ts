@@ -1,12 +1,17 @@
 import { eraseTombstoneContent } from '@care/domain/deletion/erased-content';
 import type { WritableCollectionName } from '@care/domain/sync/collections';
-import type { ExpectedVersion, PushResult } from '@care/domain/sync/endpoints';
+import type { ExpectedVersion, PushConflict, PushResult } from '@care/domain/sync/endpoints';
 import { isNewerRecord, type BaseRecord, type VersionedRecord } from '@care/domain/sync/record';
 import { sql } from 'kysely';
 
 import type { PushScope, RecordRejection } from './push-hook.ts';
 import type { UpsertRecords } from './upsert-records.ts';
-import { lockCollection, releaseVersions, type CollectionKey } from './versions.ts';
+import {
+  getBackupVersion,
+  lockCollection,
+  releaseVersions,
+  type CollectionKey,
+} from './versions.ts';
 import type { Transaction } from '../database/transaction.ts';
 
 /** A collection and its PushHooks, with their record types widened to BaseRecord. */
@@ -45,17 +50,26 @@ async function listStoredRows(
 }
 
 /** Lists the stored rows that `records` would replace although their device has not seen them. */
-async function listConflictingRows(
+async function listConflicts(
   transaction: Transaction,
   key: CollectionKey,
   { records, expectedVersions }: RecordBatch,
-): Promise<VersionedRecord[]> {
+): Promise<PushConflict[]> {
   const storedRows = await listStoredRows(transaction, key, expectedVersions);
-  return storedRows.filter(
+  const conflictingRows = storedRows.filter(
     (row) =>
       expectedVersions.some(({ id, version }) => id === row.id && version !== row.version) &&
       records.some((record) => record.id === row.id && isNewerRecord(record, row)),
   );
+  if (conflictingRows.length === 0) return [];
+
+  const backupVersion = await getBackupVersion(transaction, key);
+  return conflictingRows.map((record) => ({
+    id: record.id,
+    status: 'conflict',
+    record,
+    isFromBackup: record.version <= backupVersion,
+  }));
 }
 
 /** Writes `records` by last write wins. */
@@ -97,8 +111,8 @@ export async function storeRecords(
 
   // upsertRecords takes the lock itself, but a check of the stored rows needs it earlier.
   if (hooks.length > 0 || batch.expectedVersions.length > 0) await lockCollection(transaction, key);
-  const conflictingRows = await listConflictingRows(transaction, key, batch);
-  const records = excludeById(batch.records, conflictingRows);
+  const conflicts = await listConflicts(transaction, key, batch);
+  const records = excludeById(batch.records, conflicts);
 
   const rejections: RecordRejection[] = [];
   for (const hook of hooks) {
@@ -109,7 +123,7 @@ export async function storeRecords(
   );
 
   return [
-    ...conflictingRows.map((record): PushResult => ({ id: record.id, status: 'conflict', record })),
+    ...conflicts,
     ...rejections.map((rejection): PushResult => ({ ...rejection, status: 'rejected' })),
     ...(await applyRecords(scope, target, acceptedRecords)),
   ];

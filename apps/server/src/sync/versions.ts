@@ -36,6 +36,20 @@ export async function reserveVersions(
   return lastVersion - versionCount + 1;
 }
 
+/** Returns the counter in the last restored backup, or 0. */
+export async function getBackupVersion(
+  transaction: Transaction,
+  { childId, collectionName }: CollectionKey,
+): Promise<number> {
+  const { backupVersion } = await transaction
+    .selectFrom('visibleCollectionVersions')
+    .select('backupVersion')
+    .where('childId', '=', childId)
+    .where('collection', '=', collectionName)
+    .executeTakeFirstOrThrow();
+  return backupVersion;
+}
+
 /** Makes other writers of the collection wait until the transaction ends. */
 export async function lockCollection(transaction: Transaction, key: CollectionKey): Promise<void> {
   await advanceVersion(transaction, key, 0);

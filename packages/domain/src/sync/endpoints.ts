@@ -28,9 +28,19 @@ const expectedVersionSchema = object({ id: idField, version: versionField });
 
 export type ExpectedVersion = InferType<typeof expectedVersionSchema>;
 
+/** The stored `record` is older than the pushed one, but not of the expected version. */
+export interface PushConflict {
+  id: string;
+  status: 'conflict';
+  record: VersionedRecord;
+  /** Whether `record` is unchanged since a backup was restored. */
+  isFromBackup: boolean;
+}
+
 export type PushResult =
-  /** `record` is the stored row. In a `conflict`, it is older but not of the expected version. */
-  | { id: string; status: 'applied' | 'superseded' | 'conflict'; record: VersionedRecord }
+  /** `record` is the stored row. */
+  | { id: string; status: 'applied' | 'superseded'; record: VersionedRecord }
+  | PushConflict
   /** `id` is null when the pushed record has no valid id. */
   | { id: string | null; status: 'rejected'; errorCode: ErrorCode; message: string };
 

@@ -4,6 +4,13 @@ import { CompiledQuery, sql } from 'kysely';
 import { listColumns, selectFields } from '../database/json-fields.ts';
 import type { Transaction } from '../database/transaction.ts';
 
+interface PageRow {
+  /** JSON objects, separated by commas. */
+  recordsJson: string;
+  cursor: number;
+  hasMore: boolean;
+}
+
 /** Returns a PullResponse as JSON text. */
 type PullPage = (
   transaction: Transaction,
@@ -19,11 +26,11 @@ async function buildPullStatement(
   const columns = await listColumns(transaction, collectionName);
 
   return sql`
-    select to_json(page)::text as response_json
+    select records_json, cursor,
+      cursor < (select coalesce(max(version), 0) from ${table} where child_id = $1) as has_more
     from (
-      select coalesce(json_agg(record), '[]') as records, coalesce(max(version), $2) as cursor,
-        coalesce(max(version), $2)
-          < (select coalesce(max(version), 0) from ${table} where child_id = $1) as "hasMore"
+      select coalesce(string_agg(row_to_json(record)::text, ','), '') as records_json,
+        coalesce(max(version), $2) as cursor
       from (
         select ${selectFields(columns)}
         from ${table}
@@ -44,11 +51,11 @@ export function createPullPage(collectionName: CollectionName): PullPage {
 
   return async (transaction, { childId, cursor, limit }) => {
     statement ??= await buildPullStatement(transaction, collectionName);
-    const { rows } = await transaction.executeQuery<{ responseJson: string }>(
+    const { rows } = await transaction.executeQuery<PageRow>(
       CompiledQuery.raw(statement, [childId, cursor, limit]),
     );
     const [row] = rows;
     if (!row) throw new Error(`The pull of collectionName=${collectionName} returned no row`);
-    return row.responseJson;
+    return `{"records":[${row.recordsJson}],"cursor":${row.cursor},"hasMore":${row.hasMore}}`;
   };
 }

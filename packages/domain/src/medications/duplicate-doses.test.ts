@@ -93,4 +93,16 @@ describe('after a change of times', () => {
 
     expect(countDuplicates(['08:00', '12:00'], ['09:00'], recordersByTime)).toBe(0);
   });
+
+  test('two logs of one old time are a duplicate, also with another old time between them', () => {
+    const doseLogs = [
+      buildDoseLog(medication, { scheduledTime: '08:00' }),
+      buildDoseLog(medication, { scheduledTime: '12:00' }),
+      buildDoseLog(medication, { scheduledTime: '08:00', administeredAt: '2027-02-01T18:00:00Z' }),
+    ];
+
+    expect(listDuplicates(doseLogs, { times: ['09:00'] })).toMatchObject([
+      { doseLogs: [doseLogs[0], doseLogs[2]] },
+    ]);
+  });
 });

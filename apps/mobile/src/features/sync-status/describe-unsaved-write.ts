@@ -1,7 +1,9 @@
+import { erasedContent } from '@care/domain/deletion/erased-content';
 import { formatMeasurement, measurementKindLabels } from '@care/domain/measurements/labels';
 import { formatAmount, formatDosage } from '@care/domain/medications/labels';
 import { getNoteTitle, listNoteDetails } from '@care/domain/notes/labels';
 import { formatDate, formatInstant } from '@care/domain/time/format';
+import isDeepEqual from 'fast-deep-equal';
 
 import type { UnsavedWrite } from './use-unsaved-writes.ts';
 import { errorMessages } from '../../api/error-messages.ts';
@@ -24,6 +26,9 @@ export function describeUnsavedWrite(
   if (reason === 'OVERWRITTEN' && record.deletedAt) {
     return [null, medicationName, 'Someone deleted a record that you changed, so it was kept.'];
   }
+  // After a restore, the device pushes its user's synced deletions again.
+  const isErased = isDeepEqual(record, { ...record, ...erasedContent[collection] });
+  if (isErased) return [null, medicationName, 'You deleted a record. Its details were not kept.'];
 
   switch (collection) {
     case 'notes':

@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ProposalCard } from './proposal-card.tsx';
-import { saveProposedNote } from './save-proposed-note.ts';
+import { saveNoteProposal } from './save-note-proposal.ts';
 import { useProposalState } from './use-proposal-state.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
@@ -44,7 +44,7 @@ export function NoteProposalCard({
       description={formatInstant(note.occurredAt, child.timeZone, now)}
       subject={subject}
       state={state}
-      onSave={() => saveProposedNote(session, child.id, proposal)}
+      onSave={() => saveNoteProposal(session, child.id, proposal)}
       onEdit={() =>
         router.navigate({
           pathname: '/note-proposal-editor',

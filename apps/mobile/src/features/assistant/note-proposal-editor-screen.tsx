@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { findNoteProposal } from './queries.ts';
-import { saveProposedNote } from './save-proposed-note.ts';
+import { saveNoteProposal } from './save-note-proposal.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { deleteDraft, loadDraft, type DraftKey } from '../../session/drafts.ts';
 import { useSession } from '../../session/session-context.ts';
@@ -38,7 +38,7 @@ function NoteProposalEditor({ proposal, draftKey, draft }: EditorProps): ReactEl
 
   async function saveNote(values: NoteFormValues): Promise<void> {
     const note = { ...convertFormValuesToNote(values, child.timeZone), id: proposal.id };
-    await saveProposedNote(session, child.id, proposal, note);
+    await saveNoteProposal(session, child.id, proposal, note);
     await deleteDraft(session.database, draftKey);
   }
 

@@ -1,6 +1,7 @@
 import { buildDoseLog, buildMedication, buildSchedule } from '@care/domain/test/build-medication';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { listChatMessages } from './queries.ts';
 import { openChat, relaunchChat, SEND_REQUEST_PATTERN, sendMessage } from '../../../test/chat.ts';
 import { pressButton, typeText } from '../../../test/interactions.ts';
 import { interceptRequests } from '../../../test/network-faults.ts';
@@ -107,6 +108,25 @@ describe('dose proposals', () => {
     expect(await screen.findByText('Given by Dana at 8:00 p.m.')).toBeVisible();
     expect(await device.listRecords('doseLogs', child.id)).toMatchObject([
       { scheduledDate: '2027-02-01', scheduledTime: '19:30', dose: 3 },
+    ]);
+  });
+
+  test('Save keeps the correction of another device that saved the same proposal', async () => {
+    const { device, owner, child } = await proposeDose();
+    await screen.findByRole('button', { name: 'Save Melatonin dose', disabled: false });
+    const [reply] = await listChatMessages(device.session.database, child.id, 1);
+    device.setOnline(false);
+    await owner.seedRecords('doseLogs', child.id, [
+      buildDoseLog(medication, { id: reply.doseProposals[0].id, scheduledTime: '19:30', dose: 6 }),
+    ]);
+
+    await pressButton('Save Melatonin dose');
+    await screen.findByText('Given by Dana at 8:00 p.m.');
+    device.setOnline(true);
+    await device.runSync();
+
+    expect(await device.listRecords('doseLogs', child.id)).toMatchObject([
+      { dose: 6, isPending: false },
     ]);
   });
 

@@ -11,6 +11,7 @@ import { loadRecordsAroundDate } from './queries.ts';
 import { findRecord } from '../../database/records.ts';
 import { useSelectedChild } from '../../session/account-context.ts';
 import { useSession } from '../../session/session-context.ts';
+import { loadProposalBase } from '../../sync/proposal-base.ts';
 import { Button } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
@@ -26,7 +27,7 @@ export interface DoseRecording extends Pick<
   /** The default is the current time. */
   administeredAt?: string | null;
   comment?: string | null;
-  /** The id of the new log. With it, a repeated call records nothing more. */
+  /** The id of a DoseProposal, which the log gets. With it, a repeated call records nothing more. */
   id?: string;
 }
 
@@ -122,7 +123,10 @@ export function useRecordDose(): DoseRecorder {
       recordedAt: now.toISOString(),
       sameDoseAsLogId: null,
     };
-    await writeRecords(child.id, { doseLogs: [doseLog] });
+    const baseRecord = recording.id
+      ? await loadProposalBase(database, { childId: child.id, collection: 'doseLogs' }, doseLog)
+      : null;
+    await writeRecords(child.id, { doseLogs: [{ ...doseLog, baseRecord }] });
     showToast(`${medication.name} recorded as ${status}`, {
       label: 'Undo',
       onPress: () => undoAction.run(id),

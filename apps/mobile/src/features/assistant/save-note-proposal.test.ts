@@ -1,7 +1,7 @@
 import { buildNote } from '@care/domain/test/build-note';
 import { MINUTE_MS } from '@care/domain/time/durations';
 
-import { saveProposedNote } from './save-proposed-note.ts';
+import { saveNoteProposal } from './save-note-proposal.ts';
 import { createTestContext } from '../../../test/test-context.ts';
 import { createDevice } from '../../../test/test-device.ts';
 import { listUnsavedWrites } from '../sync-status/use-unsaved-writes.ts';
@@ -14,7 +14,7 @@ test('keeps the change of another device that saved the same proposal', async ()
   await owner.seedRecords('notes', child.id, [{ ...proposal, text: 'corrected' }]);
 
   device.services.deviceClock.advanceTime(MINUTE_MS);
-  await saveProposedNote(device.session, child.id, proposal);
+  await saveNoteProposal(device.session, child.id, proposal);
   device.setOnline(true);
   await device.runSync();
 
@@ -27,7 +27,7 @@ test('saving a proposal again after deleting its note is not a conflict', async 
   await owner.seedRecords('notes', child.id, [{ ...proposal, deletedAt: proposal.updatedAt }]);
   const device = await createDevice(server, owner);
 
-  await saveProposedNote(device.session, child.id, proposal);
+  await saveNoteProposal(device.session, child.id, proposal);
   await device.runSync();
 
   expect(await listUnsavedWrites(device.session.database)).toEqual([]);

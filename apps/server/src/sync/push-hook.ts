@@ -23,7 +23,7 @@ export interface RecordRejection {
 /** A feature's part in a push. Each method runs in its transaction, with the collection locked. */
 interface PushHook<Name extends WritableCollectionName> {
   collectionName: Name;
-  /** Applies rules that depend on stored rows. `records` have passed the schema. */
+  /** Applies rules that depend on stored rows. `records` is not empty, and has passed the schema. */
   findRejections?(scope: PushScope, records: PushedRecord<Name>[]): Promise<RecordRejection[]>;
   /** Called before the write, to compare with the stored rows. A stored row can still win. */
   onRecordsAccepted?(scope: PushScope, records: PushedRecord<Name>[]): Promise<void>;

@@ -1,4 +1,5 @@
 import { getPushEndpoint } from '@care/domain/sync/endpoints';
+import { buildDoseLog, buildMedication, buildSchedule } from '@care/domain/test/build-medication';
 import { buildNote } from '@care/domain/test/build-note';
 import { expect, test } from 'vitest';
 
@@ -38,6 +39,27 @@ test('a later edit of another version is a conflict, which keeps the stored row'
   const result = await pushEdit({ expectedVersion: 1 });
 
   expect(result).toMatchObject({ status: 'conflict', record: { text: 'stored', version: 2 } });
+});
+
+test.each([
+  ['doseLogs', buildDoseLog],
+  ['medicationSchedules', buildSchedule],
+])('answers a push of %s in which every record conflicts', async (collectionName, buildRecord) => {
+  const { owner, child, seedRecords } = await createTestContext();
+  const medication = buildMedication();
+  const record = buildRecord(medication, { updatedAt: '2026-01-01T00:00:00.000Z' });
+  await seedRecords('medications', [medication]);
+  await seedRecords(collectionName, [record]);
+
+  const response = await owner.sendRequest(getPushEndpoint(collectionName), {
+    params: { childId: child.id },
+    body: {
+      records: [{ ...record, updatedAt: '2026-01-02T00:00:00.000Z' }],
+      expectedVersions: [{ id: record.id, version: 0 }],
+    },
+  });
+
+  expect(response).toMatchObject({ statusCode: 200, body: { results: [{ status: 'conflict' }] } });
 });
 
 test('a retry of an applied edit is not a conflict', async () => {

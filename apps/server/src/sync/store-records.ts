@@ -113,6 +113,7 @@ export async function storeRecords(
   if (hooks.length > 0 || batch.expectedVersions.length > 0) await lockCollection(transaction, key);
   const conflicts = await listConflicts(transaction, key, batch);
   const records = excludeById(batch.records, conflicts);
+  if (records.length === 0) return conflicts;
 
   const rejections: RecordRejection[] = [];
   for (const hook of hooks) {
